@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { instantSchema, uuidSchema, type LocalizedText } from '../common';
+
+export const alertLevelSchema = z.enum(['amber', 'red']).meta({ id: 'AlertLevel' });
+export type AlertLevel = z.infer<typeof alertLevelSchema>;
+
+export const alertSourceTypeSchema = z
+  .enum(['symptom', 'measure', 'adherence', 'questionnaire', 'medication'])
+  .meta({ id: 'AlertSourceType' });
+export type AlertSourceType = z.infer<typeof alertSourceTypeSchema>;
+
+export const alertOutcomeSchema = z
+  .enum([
+    'advice_given',
+    'treatment_changed',
+    'visit_arranged',
+    'sent_to_emergency',
+    'admitted',
+    'no_action_needed',
+    'entered_in_error',
+  ])
+  .meta({ id: 'AlertOutcome' });
+export type AlertOutcome = z.infer<typeof alertOutcomeSchema>;
+
+export const MAX_ALERT_NOTE_LENGTH = 2000;
+
+/** What a clinical rule asks the server to raise. */
+export interface AlertRequest {
+  sourceType: AlertSourceType;
+  /** Id of the record that triggered the rule. A source raises each cause and level once. */
+  sourceId: string;
+  level: AlertLevel;
+  /** Grouping key, such as `symptom:diarrhoea`: an amber repeat joins the open alert of its cause. */
+  cause: string;
+  /** Compared within a cause: a repeat with a higher value notifies the team again. Default 0. */
+  severity?: number;
+  title: LocalizedText;
+  detail?: LocalizedText;
+}
+
+/** The patient's view of an alert that one of their records raised. */
+export const alertReceiptSchema = z
+  .object({
+    id: uuidSchema,
+    sourceId: uuidSchema,
+    level: alertLevelSchema,
+    raisedAt: instantSchema,
+    /** Set when a professional acted on the alert, not when it was merely displayed. */
+    seenAt: instantSchema.nullable(),
+    closedAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'AlertReceipt' });
+export type AlertReceipt = z.infer<typeof alertReceiptSchema>;

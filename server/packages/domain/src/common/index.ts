@@ -1,0 +1,4 @@
+export * from './localisation';
+export * from './schemas';
+export * from './textInput';
+export * from './time';

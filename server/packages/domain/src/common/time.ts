@@ -1,0 +1,54 @@
+import moment from 'moment-timezone';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
+const MAX_CLOCK_LAG_MS = 365 * DAY_MS;
+
+export interface ResolvedTime {
+  time: string;
+  isTimeUncertain: boolean;
+}
+
+/** Replaces an implausible `clientTime` with `receivedAt`: a wrong clock must not cost a record. */
+export function resolveClientTime(clientTime: string, receivedAt: Date): ResolvedTime {
+  const leadMs = Date.parse(clientTime) - receivedAt.getTime();
+  const isPlausible = leadMs <= MAX_CLOCK_LEAD_MS && leadMs >= -MAX_CLOCK_LAG_MS;
+  return isPlausible
+    ? { time: clientTime, isTimeUncertain: false }
+    : { time: receivedAt.toISOString(), isTimeUncertain: true };
+}
+
+/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
+export function getLocalDate(instant: Date | string, timeZone: string): string {
+  return moment.tz(new Date(instant), timeZone).format('YYYY-MM-DD');
+}
+
+/** Returns the `HH:mm` wall-clock time of `instant` in `timeZone`. */
+export function getLocalTime(instant: Date | string, timeZone: string): string {
+  return moment.tz(new Date(instant), timeZone).format('HH:mm');
+}
+
+/**
+ * Returns the instant of a wall-clock time. A time that a clock change skips moves forward by the
+ * gap, and a repeated time takes its first occurrence.
+ */
+export function toInstant(localDate: string, localTime: string, timeZone: string): string {
+  return moment.tz(`${localDate}T${localTime}`, 'YYYY-MM-DDTHH:mm', timeZone).toISOString();
+}
+
+export function addDays(localDate: string, dayCount: number): string {
+  return new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Counts calendar days; negative when `toDate` precedes `fromDate`. */
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(localDate: string): number {
+  return new Date(localDate).getUTCDay() || 7;
+}

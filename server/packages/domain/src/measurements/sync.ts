@@ -1,0 +1,3 @@
+export const measurementRecordDefinitions = {};
+export const measurementOperationPayloads = {};
+export const measurementContentDefinitions = {};

@@ -1,0 +1,2 @@
+export type MessageServerEvents = Record<never, never>;
+export type MessageClientEvents = Record<never, never>;

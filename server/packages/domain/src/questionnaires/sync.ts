@@ -1,0 +1,3 @@
+export const questionnaireRecordDefinitions = {};
+export const questionnaireOperationPayloads = {};
+export const questionnaireContentDefinitions = {};

@@ -1,0 +1,2 @@
+export const scheduleRecordDefinitions = {};
+export const scheduleOperationPayloads = {};

@@ -1,0 +1,3 @@
+export const symptomRecordDefinitions = {};
+export const symptomOperationPayloads = {};
+export const symptomContentDefinitions = {};

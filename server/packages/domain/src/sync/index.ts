@@ -1,0 +1,5 @@
+export * from './content';
+export * from './definitions';
+export * from './operations';
+export * from './records';
+export * from './socketEvents';

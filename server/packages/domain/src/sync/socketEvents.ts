@@ -1,0 +1,11 @@
+import type { AlertLevel } from '../alerts';
+import type { MessageClientEvents, MessageServerEvents } from '../messages/socketEvents';
+
+/** Events are prompts to fetch, not the record: a client that missed one loses nothing. */
+export type ServerEvents = MessageServerEvents & {
+  'patient:changed': (event: { patientId: string }) => void;
+  'content:changed': () => void;
+  'alert:new': (event: { alertId: string; patientId: string; level: AlertLevel }) => void;
+};
+
+export type ClientEvents = MessageClientEvents;
