@@ -1,1 +1,2 @@
-export {};
+export * from './fileRules';
+export * from './schemas';
