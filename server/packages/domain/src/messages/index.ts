@@ -1,1 +1,4 @@
-export {};
+export * from './schemas';
+export type { SocketAcknowledgement } from './socketEvents';
+export { UNREAD_MESSAGE_GROUP } from './sync';
+export * from './thread';

@@ -1,2 +1,21 @@
-export type MessageServerEvents = Record<never, never>;
-export type MessageClientEvents = Record<never, never>;
+import type { Message, ReadMessagesEvent, SendMessageEvent } from './schemas';
+
+export type SocketAcknowledgement<Data> =
+  { data: Data } | { error: { status: number; code: string; message: string; field?: string } };
+
+export type MessageServerEvents = {
+  /** Carries no text: the recipient fetches it, so that every read of a message is audited. */
+  'message:new': (event: { patientId: string; messageId: string }) => void;
+  'message:read': (event: ReadMessagesEvent) => void;
+};
+
+export type MessageClientEvents = {
+  'message:send': (
+    event: SendMessageEvent,
+    acknowledge: (result: SocketAcknowledgement<Message>) => void,
+  ) => void;
+  'message:read': (
+    event: ReadMessagesEvent,
+    acknowledge: (result: SocketAcknowledgement<null>) => void,
+  ) => void;
+};
