@@ -1,0 +1,109 @@
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import {
+  createAccessTokenHolder,
+  type AccessTokenHolder,
+  type AccessTokenOptions,
+} from './accessTokenHolder';
+import { convertAxiosError } from './apiError';
+import type {
+  HttpMethod,
+  PathOf,
+  RequestArguments,
+  RequestFunction,
+  RequestSettings,
+} from './apiTypes';
+import type { paths } from './generated/schema';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiClientOptions extends AccessTokenOptions {
+  /** Empty in the web app, whose same-origin requests carry the refresh cookie. */
+  baseUrl: string;
+  adapter?: AxiosAdapter;
+}
+
+interface UrlInput {
+  params?: object;
+  query?: object;
+}
+
+export interface ApiClient extends AccessTokenHolder {
+  get: RequestFunction<'get'>;
+  post: RequestFunction<'post'>;
+  put: RequestFunction<'put'>;
+  patch: RequestFunction<'patch'>;
+  delete: RequestFunction<'delete'>;
+  download: <Path extends PathOf<'get'>>(
+    path: Path,
+    ...options: RequestArguments<'get', Path>
+  ) => Promise<Blob>;
+  /** The address of a route, for a transfer that a native module makes. */
+  createUrl: (path: keyof paths, input?: UrlInput) => string;
+}
+
+type RequestInput = RequestSettings & UrlInput & { body?: unknown };
+
+function interpolatePath(path: string, params: object = {}): string {
+  return Object.entries(params).reduce(
+    (url, [name, value]) => url.replace(`{${name}}`, encodeURIComponent(String(value))),
+    path,
+  );
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const tokenHolder = createAccessTokenHolder(options);
+  const http = axios.create({
+    baseURL: options.baseUrl,
+    adapter: options.adapter,
+    // Repeats the key of an array (`kind=a&kind=b`), as OpenAPI's default style does.
+    paramsSerializer: { indexes: null },
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  function sendRequest<Result>(
+    config: AxiosRequestConfig,
+    path: string,
+    input: RequestInput = {},
+  ): Promise<Result> {
+    const { onUploadProgress } = input;
+
+    async function sendWithToken(accessToken: string | null): Promise<Result> {
+      try {
+        const response = await http.request<Result>({
+          ...config,
+          url: interpolatePath(path, input.params),
+          params: input.query,
+          data: input.body,
+          headers: accessToken === null ? {} : { Authorization: `Bearer ${accessToken}` },
+          signal: input.signal,
+          timeout: input.timeoutMs ?? REQUEST_TIMEOUT_MS,
+          onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
+        });
+        return response.data;
+      } catch (error) {
+        throw convertAxiosError(error);
+      }
+    }
+
+    return input.isAnonymous ? sendWithToken(null) : tokenHolder.withAccessToken(sendWithToken);
+  }
+
+  function createRequestFunction<Method extends HttpMethod>(
+    method: Method,
+  ): RequestFunction<Method> {
+    return (path, ...[input]) => sendRequest({ method }, path, input as RequestInput);
+  }
+
+  return {
+    ...tokenHolder,
+    get: createRequestFunction('get'),
+    post: createRequestFunction('post'),
+    put: createRequestFunction('put'),
+    patch: createRequestFunction('patch'),
+    delete: createRequestFunction('delete'),
+    download: (path, ...[input]) =>
+      sendRequest({ responseType: 'blob' }, path, { timeoutMs: 0, ...(input as RequestInput) }),
+    createUrl: (path, input = {}) =>
+      http.getUri({ url: interpolatePath(path, input.params), params: input.query }),
+  };
+}

@@ -1,0 +1,6 @@
+export * from './apiClient';
+export { ApiError, isApiError, isTransientError, NO_RESPONSE_STATUS } from './apiError';
+export type * from './apiTypes';
+export * from './backoff';
+export type { components, paths } from './generated/schema';
+export * from './realtimeClient';
