@@ -1,1 +1,9 @@
-export {};
+export * from './actions';
+export * from './alertRequests';
+export * from './evaluation';
+export * from './protocolSchemas';
+export * from './questionPath';
+export * from './reports';
+export * from './reportSchemas';
+export * from './stopRules';
+export * from './validation';

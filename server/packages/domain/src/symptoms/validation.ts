@@ -1,0 +1,156 @@
+import { findMissingLanguages, LANGUAGES, type LocalizedText } from '../common';
+import type { ContentIssue } from '../sync/definitions';
+import { getMinimumAction, isMilderAction, SYMPTOM_ACTIONS } from './actions';
+import type { RedFlag, SymptomOption, SymptomProtocol, SymptomQuestion } from './protocolSchemas';
+import { listNextQuestions } from './questionPath';
+
+export type SymptomProtocolIssueCode =
+  | 'missing_translation'
+  | 'no_questions'
+  | 'too_few_options'
+  | 'duplicate_id'
+  | 'dead_end'
+  | 'question_loop'
+  | 'unreachable_question'
+  | 'action_below_minimum'
+  | 'red_flag_not_first'
+  | 'drug_rule_without_drugs'
+  | 'drug_rule_lowers_action'
+  | 'stop_rule_without_alert'
+  | `missing_red_flag_${RedFlag}`;
+
+export interface SymptomProtocolIssue extends ContentIssue {
+  code: SymptomProtocolIssueCode;
+}
+
+/** The red flags that a centre may reword but not remove, by category. */
+const REQUIRED_RED_FLAGS = new Map<string, RedFlag[]>([
+  ['fever', ['fever', 'fever_with_chills', 'confusion']],
+  ['skin_rash', ['blistering_rash']],
+  ['shortness_of_breath', ['breathlessness_at_rest']],
+  ['bleeding', ['bleeding']],
+  ['chest_pain', ['chest_pain']],
+  ['other', ['confusion']],
+]);
+
+function reportIf(
+  isInvalid: boolean,
+  code: SymptomProtocolIssueCode,
+  path: string,
+): SymptomProtocolIssue[] {
+  return isInvalid ? [{ code, path }] : [];
+}
+
+function checkRequiredText(text: LocalizedText, path: string): SymptomProtocolIssue[] {
+  return reportIf(findMissingLanguages(text).length > 0, 'missing_translation', path);
+}
+
+function checkOptionalText(text: LocalizedText, path: string): SymptomProtocolIssue[] {
+  const isEmpty = findMissingLanguages(text).length === LANGUAGES.length;
+  return isEmpty ? [] : checkRequiredText(text, path);
+}
+
+function hasDuplicateId(items: readonly { id: string }[], index: number): boolean {
+  return items.findIndex(item => item.id === items[index]?.id) !== index;
+}
+
+function hasRedFlag(question: SymptomQuestion): boolean {
+  return question.options.some(option => option.redFlag !== null);
+}
+
+function collectDescendants(
+  protocol: SymptomProtocol,
+  question: SymptomQuestion,
+): Set<SymptomQuestion> {
+  const descendants = new Set(listNextQuestions(protocol, question));
+  // Iterating a Set also visits the elements that are added meanwhile.
+  for (const descendant of descendants) {
+    listNextQuestions(protocol, descendant).forEach(next => descendants.add(next));
+  }
+  return descendants;
+}
+
+function checkOption(
+  protocol: SymptomProtocol,
+  option: SymptomOption,
+  path: string,
+): SymptomProtocolIssue[] {
+  const isDeadEnd =
+    option.nextQuestionId !== null &&
+    !protocol.questions.some(question => question.id === option.nextQuestionId);
+  const isBelowMinimum = isMilderAction(option.action, getMinimumAction(option));
+  return [
+    ...checkRequiredText(option.label, `${path}.label`),
+    ...checkOptionalText(option.hint, `${path}.hint`),
+    ...reportIf(isBelowMinimum, 'action_below_minimum', `${path}.action`),
+    ...reportIf(isDeadEnd, 'dead_end', `${path}.nextQuestionId`),
+    ...option.drugRules.flatMap((rule, index) => {
+      const rulePath = `${path}.drugRules.${index}`;
+      const isLowering = isMilderAction(rule.action, option.action);
+      // Without an alert, nobody would be asked to lift the stop rule.
+      const isSilentStop = rule.isStopRule && rule.action === 'selfcare';
+      return [
+        ...reportIf(rule.drugIds.length === 0, 'drug_rule_without_drugs', `${rulePath}.drugIds`),
+        ...reportIf(isLowering, 'drug_rule_lowers_action', `${rulePath}.action`),
+        ...reportIf(isSilentStop, 'stop_rule_without_alert', `${rulePath}.action`),
+      ];
+    }),
+  ];
+}
+
+function checkQuestions(protocol: SymptomProtocol): SymptomProtocolIssue[] {
+  const { questions } = protocol;
+  const [firstQuestion] = questions;
+  if (!firstQuestion) {
+    return [{ code: 'no_questions', path: 'questions' }];
+  }
+  const reachableQuestions = collectDescendants(protocol, firstQuestion).add(firstQuestion);
+  const questionsAfterGrading = questions
+    .filter(question => !hasRedFlag(question))
+    .flatMap(question => listNextQuestions(protocol, question));
+
+  return questions.flatMap((question, index) => {
+    const path = `questions.${index}`;
+    const isLateRedFlag = hasRedFlag(question) && questionsAfterGrading.includes(question);
+    return [
+      ...reportIf(hasDuplicateId(questions, index), 'duplicate_id', path),
+      ...reportIf(!reachableQuestions.has(question), 'unreachable_question', path),
+      ...reportIf(collectDescendants(protocol, question).has(question), 'question_loop', path),
+      ...reportIf(isLateRedFlag, 'red_flag_not_first', path),
+      ...reportIf(question.options.length < 2, 'too_few_options', path),
+      ...checkRequiredText(question.text, `${path}.text`),
+      ...checkOptionalText(question.hint, `${path}.hint`),
+      ...question.options.flatMap((option, optionIndex) => {
+        const optionPath = `${path}.options.${optionIndex}`;
+        return [
+          ...reportIf(hasDuplicateId(question.options, optionIndex), 'duplicate_id', optionPath),
+          ...checkOption(protocol, option, optionPath),
+        ];
+      }),
+    ];
+  });
+}
+
+/** Lists the reasons that `protocol` cannot be published under the content key `category`. */
+export function findSymptomProtocolIssues(
+  protocol: SymptomProtocol,
+  category = '',
+): SymptomProtocolIssue[] {
+  const options = protocol.questions.flatMap(question => question.options);
+  const hasStopRule = options.some(option => option.drugRules.some(rule => rule.isStopRule));
+  const checkStopRuleText = hasStopRule ? checkRequiredText : checkOptionalText;
+  return [
+    ...checkRequiredText(protocol.title, 'title'),
+    ...(REQUIRED_RED_FLAGS.get(category) ?? []).flatMap(redFlag => {
+      const isMissing = !options.some(option => option.redFlag === redFlag);
+      return reportIf(isMissing, `missing_red_flag_${redFlag}`, 'questions');
+    }),
+    ...checkQuestions(protocol),
+    ...SYMPTOM_ACTIONS.flatMap(action =>
+      checkRequiredText(protocol.advice[action], `advice.${action}`),
+    ),
+    ...checkRequiredText(protocol.selfCareSteps, 'selfCareSteps'),
+    ...checkStopRuleText(protocol.stopRuleText, 'stopRuleText'),
+    ...checkRequiredText(protocol.concurrentSymptomAdvice, 'concurrentSymptomAdvice'),
+  ];
+}
