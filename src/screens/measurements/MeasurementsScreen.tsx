@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, TabHeader } from '../../shared/ui';
+
+export function MeasurementsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('tabs.measurements')} />}>{null}</Screen>;
+}
