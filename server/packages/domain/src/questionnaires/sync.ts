@@ -1,3 +1,28 @@
-export const questionnaireRecordDefinitions = {};
-export const questionnaireOperationPayloads = {};
-export const questionnaireContentDefinitions = {};
+import { defineContent, defineRecord } from '../sync/definitions';
+import {
+  questionnaireResponseSchema,
+  questionnaireSchema,
+  retractQuestionnairePayloadSchema,
+  submitQuestionnairePayloadSchema,
+} from './schemas';
+import { findQuestionnaireIssues } from './validation';
+
+export const questionnaireRecordDefinitions = {
+  questionnaireResponse: defineRecord({
+    schema: questionnaireResponseSchema,
+    getSortKey: response => response.completedAt,
+    getGroupKey: response => response.questionnaireKey,
+  }),
+};
+
+export const questionnaireOperationPayloads = {
+  'questionnaire.submit': submitQuestionnairePayloadSchema,
+  'questionnaire.retract': retractQuestionnairePayloadSchema,
+};
+
+export const questionnaireContentDefinitions = {
+  questionnaire: defineContent({
+    schema: questionnaireSchema,
+    findIssues: findQuestionnaireIssues,
+  }),
+};
