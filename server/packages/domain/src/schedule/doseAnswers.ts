@@ -1,0 +1,159 @@
+import { getLocalDate, getLocalTime } from '../common';
+import { isSameDose } from './medications';
+import type { Medication } from './medicationSchemas';
+import type { AsNeededIntake, DoseConfirmation, DoseSkip } from './operationSchemas';
+import { getDoseSuspension, reconcileDoseTasks, type SchedulePatient } from './reconciliation';
+import { cancelTask, createTask, getScheduledTaskId, isTaskAnswered } from './tasks';
+import type { DoseEvent, Task } from './taskSchemas';
+
+const MAX_HISTORY_LENGTH = 50;
+
+/** How a confirmed dose departs from what the team asks for now. */
+export type DoseConflict = 'held' | 'stopped' | 'paused' | 'changed';
+
+export interface DoseContext {
+  medication: Medication;
+  patient: SchedulePatient;
+  /** When the patient answered, which for a queued operation precedes its receipt. */
+  now: Date;
+}
+
+export function appendDoseEvent(
+  task: Task,
+  action: DoseEvent['action'],
+  now: Date,
+  takenAt: string | null = null,
+): Task {
+  const event = { action, occurredAt: now.toISOString(), takenAt };
+  return { ...task, history: [...task.history, event].slice(-MAX_HISTORY_LENGTH) };
+}
+
+/** Builds the `dose.confirm` payload from the task as it is shown. */
+export function createDoseConfirmation(task: Task, takenAt: string): DoseConfirmation {
+  const { refId, localDate, doseIndex, dueAt, dose } = task;
+  if (refId === null || doseIndex === null || dose === null) {
+    throw new Error(`Task ${task.id} of kind ${task.kind} is not a scheduled dose`);
+  }
+  return { medicationId: refId, localDate, doseIndex, dueAt, dose, takenAt };
+}
+
+export function getConfirmedTaskId(confirmation: DoseConfirmation): string {
+  const { medicationId, localDate, doseIndex } = confirmation;
+  return getScheduledTaskId(medicationId, localDate, doseIndex);
+}
+
+function createUnplannedDoseTask(
+  confirmation: DoseConfirmation,
+  { medication, patient }: DoseContext,
+): Task {
+  return createTask({
+    id: getConfirmedTaskId(confirmation),
+    kind: 'dose',
+    origin: medication.origin,
+    refId: medication.id,
+    title: medication.name,
+    localDate: confirmation.localDate,
+    localTime: getLocalTime(confirmation.dueAt, patient.timeZone),
+    dueAt: confirmation.dueAt,
+    doseIndex: confirmation.doseIndex,
+    cancelReason: getDoseSuspension(medication, patient) ?? 'changed',
+  });
+}
+
+/**
+ * Records the dose that the patient was shown, whatever became of `storedTask`. A repeated
+ * confirmation keeps the first intake and only adds to the history.
+ */
+export function confirmDose(
+  storedTask: Task | null,
+  confirmation: DoseConfirmation,
+  context: DoseContext,
+): Task {
+  const { dose, takenAt } = confirmation;
+  const baseTask = storedTask ?? createUnplannedDoseTask(confirmation, context);
+  const task = appendDoseEvent(baseTask, 'taken', context.now, takenAt);
+  if (task.status === 'done') {
+    return task;
+  }
+  return {
+    ...task,
+    status: 'done',
+    doneAt: takenAt,
+    dose,
+    skipReason: null,
+    notes: '',
+    remindAt: null,
+  };
+}
+
+/** Compares the result of `confirmDose` with the task as it was stored. A moved time is no conflict. */
+export function findDoseConflict(storedTask: Task | null, doneTask: Task): DoseConflict | null {
+  if (storedTask?.status === 'done') {
+    return null;
+  }
+  const { cancelReason } = doneTask;
+  if (cancelReason !== null && cancelReason !== 'elapsed' && cancelReason !== 'removed') {
+    return cancelReason;
+  }
+  return storedTask && isSameDose(storedTask.dose, doneTask.dose) ? null : 'changed';
+}
+
+/** A skip never overwrites an intake, and never makes a cancelled dose count as due. */
+export function skipDose(task: Task, skip: Pick<DoseSkip, 'reason' | 'note'>, now: Date): Task {
+  const taskWithEvent = appendDoseEvent(task, 'skipped', now);
+  if (task.status === 'done' || task.status === 'cancelled') {
+    return taskWithEvent;
+  }
+  return {
+    ...taskWithEvent,
+    status: 'skipped',
+    skipReason: skip.reason,
+    notes: skip.note,
+    remindAt: null,
+  };
+}
+
+/** Withdraws an answer. The dose then follows the current plan, which may have changed since. */
+export function undoDoseAnswer(task: Task, { medication, patient, now }: DoseContext): Task {
+  if (!isTaskAnswered(task)) {
+    return task;
+  }
+  const reopenedTask: Task = {
+    ...appendDoseEvent(task, 'undone', now),
+    status: 'pending',
+    doneAt: null,
+    receivedAt: null,
+    isTimeUncertain: false,
+    skipReason: null,
+    notes: '',
+  };
+  if (task.isAsNeeded) {
+    return cancelTask(reopenedTask, 'removed');
+  }
+  const restoredTask = task.cancelReason
+    ? cancelTask(reopenedTask, task.cancelReason)
+    : reopenedTask;
+  const changedTasks = reconcileDoseTasks(medication, [restoredTask], patient, now);
+  return changedTasks.find(changedTask => changedTask.id === task.id) ?? restoredTask;
+}
+
+export function createAsNeededTask(
+  { taskId, dose, takenAt }: AsNeededIntake,
+  { medication, patient, now }: DoseContext,
+): Task {
+  const task = createTask({
+    id: taskId,
+    kind: 'dose',
+    origin: medication.origin,
+    refId: medication.id,
+    title: medication.name,
+    localDate: getLocalDate(takenAt, patient.timeZone),
+    localTime: getLocalTime(takenAt, patient.timeZone),
+    dueAt: takenAt,
+    status: 'done',
+    doneAt: takenAt,
+    dose,
+    isAsNeeded: true,
+  });
+  return appendDoseEvent(task, 'taken', now, takenAt);
+}

@@ -1,0 +1,173 @@
+import { addDays, getLocalDate } from '../common';
+import type {
+  Dose,
+  DoseTime,
+  DoseTimeInput,
+  Medication,
+  MedicationInput,
+} from './medicationSchemas';
+
+export type MedicationPhase = 'upcoming' | 'active' | 'held' | 'finished' | 'stopped';
+
+export function convertTimeToMinutes(localTime: string): number {
+  return Number(localTime.slice(0, 2)) * 60 + Number(localTime.slice(3));
+}
+
+/**
+ * Gives each input the `doseIndex` of the nearest previous time, and the lowest free index when
+ * none is left. Clients never choose an index, so deleting 09:00 and adding 11:00 is a move of the
+ * same dose rather than a second one.
+ */
+export function assignDoseIndexes(
+  previousTimes: readonly DoseTime[],
+  inputs: readonly DoseTimeInput[],
+): DoseTime[] {
+  const candidates = inputs
+    .flatMap(({ time }) =>
+      previousTimes.map(previous => ({
+        time,
+        doseIndex: previous.doseIndex,
+        distance: Math.abs(convertTimeToMinutes(time) - convertTimeToMinutes(previous.time)),
+      })),
+    )
+    .sort((first, second) => first.distance - second.distance);
+
+  const indexesByTime = new Map<string, number>();
+  const usedIndexes = new Set<number>();
+  for (const { time, doseIndex } of candidates) {
+    if (!indexesByTime.has(time) && !usedIndexes.has(doseIndex)) {
+      indexesByTime.set(time, doseIndex);
+      usedIndexes.add(doseIndex);
+    }
+  }
+
+  function claimFreeIndex(): number {
+    let doseIndex = 0;
+    while (usedIndexes.has(doseIndex)) {
+      doseIndex += 1;
+    }
+    usedIndexes.add(doseIndex);
+    return doseIndex;
+  }
+
+  return [...inputs]
+    .sort((first, second) => first.time.localeCompare(second.time))
+    .map(({ time, quantity, extraUnits }) => ({
+      doseIndex: indexesByTime.get(time) ?? claimFreeIndex(),
+      time,
+      quantity,
+      extraUnits: extraUnits ?? null,
+    }));
+}
+
+export function createMedication(
+  identity: Pick<Medication, 'id' | 'origin' | 'prescriberName'>,
+  input: MedicationInput,
+  now: Date,
+): Medication {
+  return {
+    ...input,
+    ...identity,
+    doseTimes: assignDoseIndexes([], input.doseTimes),
+    firstDoseTime: input.firstDoseTime ?? null,
+    firstCycleNumber: input.firstCycleNumber ?? 1,
+    status: 'active',
+    revision: 1,
+    createdAt: now.toISOString(),
+    stoppedAt: null,
+  };
+}
+
+export function reviseMedication(medication: Medication, input: MedicationInput): Medication {
+  return {
+    ...medication,
+    ...input,
+    doseTimes: assignDoseIndexes(medication.doseTimes, input.doseTimes),
+    firstDoseTime: input.firstDoseTime ?? null,
+    firstCycleNumber: input.firstCycleNumber ?? medication.firstCycleNumber,
+    revision: medication.revision + 1,
+  };
+}
+
+export function setMedicationStatus(
+  medication: Medication,
+  status: Medication['status'],
+  now: Date,
+): Medication {
+  return {
+    ...medication,
+    status,
+    stoppedAt: status === 'stopped' ? (medication.stoppedAt ?? now.toISOString()) : null,
+    revision: medication.revision + 1,
+  };
+}
+
+export function getMedicationPhase(
+  medication: Pick<Medication, 'status' | 'startDate' | 'endDate'>,
+  today: string,
+): MedicationPhase {
+  if (medication.status === 'stopped') {
+    return 'stopped';
+  }
+  if (medication.endDate !== null && medication.endDate < today) {
+    return 'finished';
+  }
+  if (medication.status === 'held') {
+    return 'held';
+  }
+  return medication.startDate > today ? 'upcoming' : 'active';
+}
+
+/** A current medication is upcoming, active or held: it still counts for interactions. */
+export function isMedicationCurrent(
+  medication: Pick<Medication, 'status' | 'startDate' | 'endDate'>,
+  today: string,
+): boolean {
+  const phase = getMedicationPhase(medication, today);
+  return phase !== 'stopped' && phase !== 'finished';
+}
+
+/** The earlier of the end date and the stop date; null for a treatment with neither. */
+export function getLastTreatmentDate(medication: Medication, timeZone: string): string | null {
+  const { stoppedAt, endDate } = medication;
+  if (stoppedAt === null) {
+    return endDate;
+  }
+  const stopDate = getLocalDate(stoppedAt, timeZone);
+  return endDate !== null && endDate < stopDate ? endDate : stopDate;
+}
+
+/** Drug ids of the treatments under way. Rest days and holds count, since toxicity outlasts a dose. */
+export function listActiveDrugIds(medications: readonly Medication[], today: string): string[] {
+  const drugIds = medications
+    .filter(medication => isMedicationCurrent(medication, today) && medication.startDate <= today)
+    .flatMap(medication => medication.drugId ?? []);
+  return [...new Set(drugIds)];
+}
+
+export const ENDING_SOON_DAYS = 7;
+
+export function isMedicationEndingSoon(medication: Medication, today: string): boolean {
+  return (
+    isMedicationCurrent(medication, today) &&
+    medication.endDate !== null &&
+    medication.endDate <= addDays(today, ENDING_SOON_DAYS)
+  );
+}
+
+export function getScheduledDose(
+  { form, strength }: Pick<Medication, 'form' | 'strength'>,
+  { quantity, extraUnits }: Omit<DoseTimeInput, 'time'>,
+): Dose {
+  return { quantity, form, strength, extraUnits: extraUnits ?? null };
+}
+
+export function isSameDose(first: Dose | null, second: Dose | null): boolean {
+  return (
+    first?.quantity === second?.quantity &&
+    first?.form === second?.form &&
+    first?.strength === second?.strength &&
+    first?.extraUnits?.quantity === second?.extraUnits?.quantity &&
+    first?.extraUnits?.strength === second?.extraUnits?.strength
+  );
+}
