@@ -39,7 +39,8 @@ function describeReport(report: SymptomReport, language: Language): string {
     .filter(answer => !answer.isRedFlag && answer.action === report.action)
     .map(answer => answer.label[language]);
   if (report.stopRules.length > 0) {
-    parts.push(`${texts.stopRule}: ${report.stopRules.map(rule => rule.drugName).join(', ')}`);
+    const drugNames = report.stopRules.map(rule => rule.drugName[language]);
+    parts.push(`${texts.stopRule}: ${drugNames.join(', ')}`);
   }
   if (isMilderAction(report.displayedAction, report.action)) {
     parts.push(texts.milderResultDisplayed);

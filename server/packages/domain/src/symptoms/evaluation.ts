@@ -1,3 +1,4 @@
+import type { LocalizedText } from '../common';
 import { getMinimumAction, getMostUrgentAction } from './actions';
 import type { SymptomDrugRule, SymptomProtocol } from './protocolSchemas';
 import { traceQuestionPath, type QuestionPathStep } from './questionPath';
@@ -11,7 +12,8 @@ import type {
 /** A drug that the patient takes, as drug rules match it and stop rules name it. */
 export interface TriageDrug {
   drugId: string;
-  name: string;
+  name: LocalizedText;
+  isAnticancer: boolean;
 }
 
 export type SymptomEvaluation = Pick<
@@ -20,7 +22,10 @@ export type SymptomEvaluation = Pick<
 >;
 
 function listMatchingDrugs(rule: SymptomDrugRule, drugs: readonly TriageDrug[]): TriageDrug[] {
-  return drugs.filter(drug => rule.drugIds.includes(drug.drugId));
+  return drugs.filter(
+    drug =>
+      rule.drugIds.includes(drug.drugId) || (rule.matchesEveryAnticancerDrug && drug.isAnticancer),
+  );
 }
 
 function evaluateStep(

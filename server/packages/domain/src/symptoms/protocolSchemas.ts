@@ -51,10 +51,12 @@ export const symptomIconSchema = z
   .meta({ id: 'SymptomIcon' });
 export type SymptomIconName = z.infer<typeof symptomIconSchema>;
 
-/** Raises an answer's action for a patient who takes one of `drugIds`. */
+/** Raises an answer's action for a patient who takes a matching drug. */
 export const symptomDrugRuleSchema = z
   .object({
     drugIds: z.array(contentKeySchema).max(MAX_RULE_DRUGS),
+    /** Also covers the drugs that a centre adds later. */
+    matchesEveryAnticancerDrug: z.boolean(),
     action: symptomActionSchema,
     isStopRule: z.boolean(),
   })

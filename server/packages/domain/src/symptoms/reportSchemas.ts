@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachmentIdsSchema } from '../attachments';
 import {
   contentKeySchema,
   createTextSchema,
@@ -14,7 +15,6 @@ import {
   symptomIconSchema,
 } from './protocolSchemas';
 
-export const MAX_SYMPTOM_ATTACHMENTS = 5;
 export const MAX_SYMPTOM_NOTE_LENGTH = 1000;
 const MAX_ACTIVE_DRUGS = 500;
 
@@ -48,7 +48,7 @@ export const evaluatedSymptomAnswerSchema = z
 export type EvaluatedSymptomAnswer = z.infer<typeof evaluatedSymptomAnswerSchema>;
 
 export const stopRuleSchema = z
-  .object({ drugId: contentKeySchema, drugName: z.string(), text: localizedTextSchema })
+  .object({ drugId: contentKeySchema, drugName: localizedTextSchema, text: localizedTextSchema })
   .meta({ id: 'StopRule' });
 export type StopRule = z.infer<typeof stopRuleSchema>;
 
@@ -95,8 +95,6 @@ export const symptomReportSchema = z
   })
   .meta({ id: 'SymptomReport' });
 export type SymptomReport = z.infer<typeof symptomReportSchema>;
-
-const attachmentIdsSchema = z.array(uuidSchema).max(MAX_SYMPTOM_ATTACHMENTS);
 
 export const symptomReportPayloadSchema = z
   .object({

@@ -1,11 +1,8 @@
+import { MAX_ATTACHMENTS_PER_RECORD } from '../attachments';
 import { DAY_MS } from '../common';
 import { evaluateSymptomAnswers, type TriageDrug } from './evaluation';
 import type { SymptomProtocol } from './protocolSchemas';
-import {
-  MAX_SYMPTOM_ATTACHMENTS,
-  type SymptomReport,
-  type SymptomReportPayload,
-} from './reportSchemas';
+import type { SymptomReport, SymptomReportPayload } from './reportSchemas';
 
 export interface SymptomReportInput {
   payload: SymptomReportPayload;
@@ -63,7 +60,7 @@ export function createSymptomReport(input: SymptomReportInput): SymptomReport | 
         }
       : null,
     note: payload.note,
-    attachmentIds: [...new Set(payload.attachmentIds)],
+    attachmentIds: payload.attachmentIds,
     status: 'open',
     createdAt: input.createdAt,
     receivedAt: null,
@@ -78,11 +75,11 @@ export function createSymptomReport(input: SymptomReportInput): SymptomReport | 
   };
 }
 
-/** Returns null when the result would exceed `MAX_SYMPTOM_ATTACHMENTS`. */
+/** Returns null when the result would exceed `MAX_ATTACHMENTS_PER_RECORD`. */
 export function mergeSymptomAttachmentIds(
   currentIds: readonly string[],
   addedIds: readonly string[],
 ): string[] | null {
   const attachmentIds = [...new Set([...currentIds, ...addedIds])];
-  return attachmentIds.length <= MAX_SYMPTOM_ATTACHMENTS ? attachmentIds : null;
+  return attachmentIds.length <= MAX_ATTACHMENTS_PER_RECORD ? attachmentIds : null;
 }

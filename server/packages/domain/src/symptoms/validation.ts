@@ -86,11 +86,12 @@ function checkOption(
     ...reportIf(isDeadEnd, 'dead_end', `${path}.nextQuestionId`),
     ...option.drugRules.flatMap((rule, index) => {
       const rulePath = `${path}.drugRules.${index}`;
+      const matchesNoDrug = rule.drugIds.length === 0 && !rule.matchesEveryAnticancerDrug;
       const isLowering = isMilderAction(rule.action, option.action);
       // Without an alert, nobody would be asked to lift the stop rule.
       const isSilentStop = rule.isStopRule && rule.action === 'selfcare';
       return [
-        ...reportIf(rule.drugIds.length === 0, 'drug_rule_without_drugs', `${rulePath}.drugIds`),
+        ...reportIf(matchesNoDrug, 'drug_rule_without_drugs', `${rulePath}.drugIds`),
         ...reportIf(isLowering, 'drug_rule_lowers_action', `${rulePath}.action`),
         ...reportIf(isSilentStop, 'stop_rule_without_alert', `${rulePath}.action`),
       ];
