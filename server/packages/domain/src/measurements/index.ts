@@ -1,4 +1,5 @@
 export * from './alerts';
+export * from './chart';
 export * from './findings';
 export * from './format';
 export * from './limits';

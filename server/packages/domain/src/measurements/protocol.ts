@@ -25,6 +25,14 @@ export type MeasurementThresholds = z.infer<typeof measurementThresholdsSchema>;
 export type ThresholdName = keyof MeasurementThresholds;
 export const THRESHOLD_NAMES = measurementThresholdsSchema.keyof().options;
 
+/** The other thresholds are whole numbers, like the values that they are compared with. */
+export const DECIMAL_THRESHOLD_NAMES: ThresholdName[] = [
+  'feverFrom',
+  'raisedTemperatureFrom',
+  'lowTemperatureBelow',
+  'weightChangePercentFrom',
+];
+
 /** Also the laxest values that a centre can publish. */
 export const DEFAULT_THRESHOLDS: MeasurementThresholds = {
   feverFrom: 38,
@@ -99,7 +107,12 @@ function findThresholdIssues(thresholds: MeasurementThresholds): ContentIssue[] 
     if (strictness < 0) {
       return [{ code: 'threshold_too_lax', path }];
     }
-    return strictness > 1 ? [{ code: 'threshold_too_strict', path }] : [];
+    if (strictness > 1) {
+      return [{ code: 'threshold_too_strict', path }];
+    }
+    const isTooPrecise =
+      !DECIMAL_THRESHOLD_NAMES.includes(name) && !Number.isInteger(thresholds[name]);
+    return isTooPrecise ? [{ code: 'threshold_not_an_integer', path }] : [];
   });
 }
 
