@@ -1,0 +1,7 @@
+export type PatientRecordParamList = {
+  PatientRecord: undefined;
+  Timeline: undefined;
+  Trends: undefined;
+  CareTeam: undefined;
+  DeletionRequest: undefined;
+};

@@ -1,0 +1,155 @@
+import { spacing } from '@senda/theme';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, View, type FlatListProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme';
+import { useBottomInset } from './useBottomInset';
+import { useRefreshControl, type RefreshProps } from './useRefreshControl';
+
+interface ScreenFrameProps {
+  /** Stays at the top and clears the status bar: a `TabHeader`, `StackHeader` or `Hero`. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+interface ScreenProps extends ScreenFrameProps, RefreshProps {
+  children: ReactNode;
+  /** A `Hero` that scrolls away with the content, in place of `header`. */
+  hero?: ReactNode;
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gutter }]}>{children}</View>
+  );
+}
+
+function useContentPadding(hasFooter: boolean): ViewStyle {
+  const bottomInset = useBottomInset();
+  return { paddingBottom: hasFooter ? spacing.gap : bottomInset + spacing.xl };
+}
+
+function FixedScreen({ header, footer, contentStyle, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+      {header ?? <View style={{ height: top }} />}
+      <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
+      {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}
+    </KeyboardAvoidingView>
+  );
+}
+
+function ScrollableScreen({
+  header,
+  hero,
+  footer,
+  contentStyle,
+  children,
+  ...refreshProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(refreshProps);
+  const contentPadding = useContentPadding(Boolean(footer));
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
+  return (
+    <View style={styles.screen}>
+      {header ?? (!hero && <View style={{ height: top }} />)}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={
+          hero
+            ? event => setIsHeroScrolled(event.nativeEvent.contentOffset.y > spacing.sm)
+            : undefined
+        }
+        contentContainerStyle={styles.grow}
+      >
+        {hero}
+        <View style={[styles.content, styles.grow, contentPadding, contentStyle]}>{children}</View>
+      </KeyboardAwareScrollView>
+      {Boolean(hero) && isHeroScrolled && (
+        <View style={[styles.statusBarBackdrop, { height: top }]} />
+      )}
+      {Boolean(footer) && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <ScreenFooter>{footer}</ScreenFooter>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+/** Gives a route its background, gutter, safe areas and keyboard handling. */
+export function Screen({ isScrollable = true, ...props }: ScreenProps): ReactElement {
+  return isScrollable ? <ScrollableScreen {...props} /> : <FixedScreen {...props} />;
+}
+
+interface ListScreenProps<Item>
+  extends ScreenFrameProps, RefreshProps, Omit<FlatListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlatList<Item>>;
+}
+
+/** A `Screen` whose content is one virtualised list. */
+export function ListScreen<Item>({
+  header,
+  footer,
+  onRefresh,
+  isRefreshing,
+  contentContainerStyle,
+  ...listProps
+}: ListScreenProps<Item>): ReactElement {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
+  const contentPadding = useContentPadding(Boolean(footer));
+  return (
+    <FixedScreen header={header} footer={footer} contentStyle={styles.unpadded}>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, styles.grow, contentPadding, contentContainerStyle]}
+        {...listProps}
+      />
+    </FixedScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { gap: spacing.gap, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
+  unpadded: { paddingTop: 0, paddingHorizontal: 0 },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.background,
+  },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.scrim,
+  },
+}));

@@ -1,0 +1,123 @@
+import { radius, sizes, spacing, type Tone } from '@senda/theme';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useErrorMessage } from '../../localisation';
+import { IconCircle, type IconComponent } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { createThemedStyles } from '../theme';
+import { ToastContext, type Toast, type ToastActions } from './toastContext';
+
+const TONE_ICONS: Record<Tone, IconComponent> = {
+  neutral: Info,
+  primary: Info,
+  accent: Info,
+  success: Check,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 9000;
+/** Clears the tab bar, or a footer with one button. */
+const BOTTOM_OFFSET = 76;
+
+interface ToastCardProps {
+  toast: Toast;
+  onDismiss: () => void;
+}
+
+function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { message, tone = 'success', action } = toast;
+
+  function runAction(): unknown {
+    onDismiss();
+    return action?.onPress();
+  }
+
+  return (
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
+      <Animated.View entering={FadeIn.duration(150)} pointerEvents="box-none" style={styles.card}>
+        <View accessible role="status" style={styles.content}>
+          <IconCircle icon={TONE_ICONS[tone]} tone={tone} size={36} />
+          <Text variant="secondaryStrong" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Button label={action.label} variant="tinted" size="compact" onPress={runAction} />
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isPlainSuccess = (toast.tone ?? 'success') === 'success' && !toast.action;
+    const timer = setTimeout(
+      () => setToast(null),
+      isPlainSuccess ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const actions = useMemo<ToastActions>(
+    () => ({
+      showToast: setToast,
+      showErrorToast: error => setToast({ message: getErrorMessage(error), tone: 'danger' }),
+    }),
+    [getErrorMessage],
+  );
+
+  return (
+    <ToastContext value={actions}>
+      {children}
+      {toast && <ToastCard toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: 6,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 6px 24px ${colors.heroCard}`,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.minTarget,
+    paddingHorizontal: 6,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,36 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode, useErrorMessage } from '../../localisation';
+import { Banner } from '../content/Banner';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = getErrorCode(error) === 'network_error';
+  return (
+    <EmptyState
+      icon={isOffline ? CloudOff : CircleAlert}
+      tone="warning"
+      title={t(isOffline ? 'errorState.offlineTitle' : 'errorState.title')}
+      message={getErrorMessage(error)}
+      action={{ label: t('actions.retry'), icon: RotateCw, onPress: onRetry }}
+    />
+  );
+}
+
+/** Shows a failed save beside its form. Renders nothing without an error. */
+export function ErrorBanner({ error }: { error: unknown }): ReactElement | null {
+  const getErrorMessage = useErrorMessage();
+  return error ? (
+    <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(error)} />
+  ) : null;
+}
