@@ -3,16 +3,16 @@ import type { DrugAppearance, DrugColor, DrugForm, DrugShape } from './schemas';
 
 export const DRUG_ILLUSTRATION_SIZE = 64;
 
+const DEFAULT_PACK_COLOR = 'blue';
 const TILT = 'rotate(-28 32 32)';
 const ELONGATED_SHAPES: DrugShape[] = ['oval', 'oblong'];
 const MAX_IMPRINT_FONT_SIZE = 11;
 /** Mean advance of a bold Inter character, in em. */
 const CHARACTER_WIDTH = 0.68;
 
-/** `neutral` marks an unknown appearance, which is drawn in a colour that no real drug has here. */
 export interface DrugPaint {
-  color: DrugColor | 'neutral';
-  tone: 'background' | 'fill' | 'shade' | 'ink';
+  color: DrugColor;
+  tone: 'tint' | 'fill' | 'shade';
 }
 
 export interface DrugIllustration {
@@ -32,14 +32,14 @@ export interface DrugIllustration {
 
 type Figure = Omit<DrugIllustration, 'background'>;
 
-function drawTablet(color: DrugPaint['color'], shape: DrugShape, text: string): Figure {
+function drawTablet({ color, shape, imprint: text }: DrugAppearance): Figure {
   const isElongated = ELONGATED_SHAPES.includes(shape);
   const tilt = isElongated ? ` ${TILT}` : '';
   const path = TABLET_PATHS[shape];
   const transform = `translate(0 -1.5)${tilt}`;
   const textWidth = isElongated ? 32 : 22;
   const fontSize = Math.min(MAX_IMPRINT_FONT_SIZE, textWidth / (text.length * CHARACTER_WIDTH));
-  const paint: DrugPaint = { color, tone: 'ink' };
+  const paint: DrugPaint = { color, tone: 'shade' };
   return {
     layers: [
       { path, paint: { color, tone: 'shade' }, transform: `translate(0 1.5)${tilt}` },
@@ -50,7 +50,7 @@ function drawTablet(color: DrugPaint['color'], shape: DrugShape, text: string): 
   };
 }
 
-function drawCapsule(capColor: DrugPaint['color'], bodyColor: DrugPaint['color']): Figure {
+function drawCapsule(capColor: DrugColor, bodyColor: DrugColor): Figure {
   const shadeTransform = `translate(0 1.2) ${TILT}`;
   const fillTransform = `translate(0 -1.2) ${TILT}`;
   const { cap, body } = CAPSULE_PATHS;
@@ -70,28 +70,40 @@ function drawCapsule(capColor: DrugPaint['color'], bodyColor: DrugPaint['color']
   };
 }
 
-function drawFigure(form: DrugForm, appearance: DrugAppearance | null): Figure {
-  const color = appearance?.color ?? 'neutral';
-  if (form === 'tablet') {
-    return drawTablet(color, appearance?.shape ?? 'round', appearance?.imprint ?? '');
-  }
-  if (form === 'capsule') {
-    return drawCapsule(color, appearance?.secondColor ?? color);
-  }
-  const tones = ['shade', 'fill', 'background'] as const;
+function drawPack(form: keyof typeof PACK_PATHS, color: DrugColor): Figure {
+  const tones = ['shade', 'fill', 'tint'] as const;
   return {
     layers: tones.map(tone => ({ path: PACK_PATHS[form][tone], paint: { color, tone } })),
     imprint: null,
   };
 }
 
-/** Describes a drug's picture, so that the phone and the web app draw the same one. */
+/**
+ * Describes a drug's picture, so that the phone and the web app draw the same one. Returns null for
+ * a tablet or capsule of unknown appearance: an invented one could resemble another of the
+ * patient's drugs.
+ */
 export function getDrugIllustration(
   form: DrugForm,
   appearance: DrugAppearance | null,
-): DrugIllustration {
-  return {
-    background: { color: appearance?.color ?? 'neutral', tone: 'background' },
-    ...drawFigure(form, appearance),
-  };
+): DrugIllustration | null {
+  const color = appearance?.color ?? DEFAULT_PACK_COLOR;
+  const background: DrugPaint = { color, tone: 'tint' };
+  if (form !== 'tablet' && form !== 'capsule') {
+    return { background, ...drawPack(form, color) };
+  }
+  if (appearance === null) {
+    return null;
+  }
+  const figure =
+    form === 'tablet'
+      ? drawTablet(appearance)
+      : drawCapsule(color, appearance.secondColor ?? color);
+  return { background, ...figure };
+}
+
+/** Shown where a drug has no picture: `paracetamol` gives `Pa`. */
+export function getDrugInitials(name: string): string {
+  const [firstLetter = '', secondLetter = ''] = name.replace(/[^\p{L}\d]/gu, '');
+  return firstLetter.toUpperCase() + secondLetter.toLowerCase();
 }

@@ -57,7 +57,6 @@ export const drugColorSchema = z
     'pink',
     'purple',
     'blue',
-    'teal',
     'green',
     'grey',
   ])
