@@ -1,8 +1,47 @@
+import { createRealtimeClient } from '@senda/api-client';
+import axios from 'axios';
+import type { ReactElement } from 'react';
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { DataServices } from '../../src/shared/services/dataServices';
+import { createFakeConnectivity } from '../fakes/fakeConnectivity';
+import { FakeSecureStorage } from '../fakes/fakeSecureStorage';
+import { openIndexedDbFile } from '../fakes/indexedDbFile';
+import { SqlJsDriver } from '../fakes/sqlJsDriver';
+import { ControlSection, ControlSwitch } from '../preview/controls';
 import type { PreviewEnvironment, PreviewGroup } from '../preview/previewGroup';
+import { createSetting, createStoredSetting } from '../preview/setting';
+
+export interface DataCommands {
+  setDiskFull: (isDiskFull: boolean) => void;
+}
 
 export async function createDataGroup(
-  _environment: PreviewEnvironment,
+  environment: PreviewEnvironment,
 ): Promise<PreviewGroup<DataServices>> {
-  return { services: {} };
+  const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
+  const sqlDriver = new SqlJsDriver(sqlJs, await openIndexedDbFile());
+  const diskFull = createSetting(false);
+  diskFull.subscribe(() => {
+    sqlDriver.isDiskFull = diskFull.get();
+  });
+
+  function StorageControls(): ReactElement {
+    return (
+      <ControlSection title="Storage">
+        <ControlSwitch label="Disk full" setting={diskFull} />
+      </ControlSection>
+    );
+  }
+
+  return {
+    services: {
+      secureStorage: new FakeSecureStorage(createStoredSetting('keychain', {})),
+      sqlDriver,
+      connectivity: createFakeConnectivity(environment.flightMode),
+      network: { httpAdapter: axios.getAdapter('xhr'), connectRealtime: createRealtimeClient },
+    },
+    commands: { setDiskFull: diskFull.set } satisfies DataCommands,
+    Controls: StorageControls,
+  };
 }

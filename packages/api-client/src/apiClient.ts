@@ -20,6 +20,8 @@ export interface ApiClientOptions extends AccessTokenOptions {
   /** Empty in the web app, whose same-origin requests carry the refresh cookie. */
   baseUrl: string;
   adapter?: AxiosAdapter;
+  /** Receives the `Date` header of each successful response but a download, which may be cached. */
+  onServerDate?: (dateHeader: string) => void;
 }
 
 interface UrlInput {
@@ -79,6 +81,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
           timeout: input.timeoutMs ?? REQUEST_TIMEOUT_MS,
           onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
         });
+        if (config.responseType !== 'blob' && typeof response.headers.date === 'string') {
+          options.onServerDate?.(response.headers.date);
+        }
         return response.data;
       } catch (error) {
         throw convertAxiosError(error);

@@ -1,0 +1,27 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Provider as ReduxProvider } from 'react-redux';
+import { useServices } from '../../shared/services';
+import { getRuntime } from './runtime';
+import { RuntimeContext } from './RuntimeContext';
+
+interface RuntimeProviderProps {
+  children: ReactNode;
+}
+
+export function RuntimeProvider({ children }: RuntimeProviderProps): ReactElement {
+  const runtime = getRuntime(useServices());
+
+  useEffect(() => {
+    void runtime.session.restore();
+    return runtime.connection.start();
+  }, [runtime]);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <ReduxProvider store={runtime.reduxStore}>
+        <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+      </ReduxProvider>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,26 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Services } from '../../shared/services';
+import { createCore, type Core } from './core';
+import { createQueryClient } from './queryClient';
+
+/** The app's long-lived objects. None of them needs a mounted React tree. */
+export interface Runtime extends Core {
+  queryClient: QueryClient;
+}
+
+const runtimesByServices = new WeakMap<Services, Runtime>();
+
+function createRuntime(services: Services): Runtime {
+  const core = createCore(services);
+  return {
+    ...core,
+    queryClient: createQueryClient(core),
+  };
+}
+
+/** The screens and the background handlers share one runtime, and so one database connection. */
+export function getRuntime(services: Services): Runtime {
+  const runtime = runtimesByServices.get(services) ?? createRuntime(services);
+  runtimesByServices.set(services, runtime);
+  return runtime;
+}

@@ -1,0 +1,27 @@
+import { shallowEqual } from 'react-redux';
+import { useAppSelector, useRuntime } from '../runtime/RuntimeContext';
+import type { SessionActions } from './sessionActions';
+import type { Account, SignOutReason } from './sessionSlice';
+import { selectSessionStage, type SessionStage } from './sessionStage';
+
+export interface Session {
+  stage: SessionStage;
+  account: Account | null;
+  /** Why the user was signed out, when it was not their choice. */
+  signOutReason: SignOutReason | null;
+}
+
+export function useSession(): Session {
+  return useAppSelector(
+    state => ({
+      stage: selectSessionStage(state),
+      account: state.session.account,
+      signOutReason: state.session.signOutReason,
+    }),
+    shallowEqual,
+  );
+}
+
+export function useSessionActions(): SessionActions {
+  return useRuntime().session;
+}

@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Schemas } from '@senda/api-client';
+import type { Centre } from '@senda/domain';
+
+export type Account = Schemas['Account'];
+
+export interface Profile {
+  account: Account;
+  /** Gives the consent terms before the first sync, and the emergency numbers after a lock. */
+  centre: Centre | null;
+}
+
+export type SignOutReason = 'expired' | 'erased';
+
+export interface SessionState {
+  status: 'loading' | 'storageError' | 'ready';
+  account: Account | null;
+  centre: Centre | null;
+  /** True when the patient has put off renewed terms until the next launch. */
+  isConsentPostponed: boolean;
+  signOutReason: SignOutReason | null;
+}
+
+const initialState: SessionState = {
+  status: 'loading',
+  account: null,
+  centre: null,
+  isConsentPostponed: false,
+  signOutReason: null,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    profileLoaded(state, action: PayloadAction<Profile>) {
+      return { ...state, ...action.payload, status: 'ready', signOutReason: null };
+    },
+    consentPostponed(state) {
+      state.isConsentPostponed = true;
+    },
+    signedOut(_state, action: PayloadAction<SignOutReason | null>) {
+      return { ...initialState, status: 'ready', signOutReason: action.payload };
+    },
+    restoreFailed(state) {
+      state.status = 'storageError';
+    },
+  },
+});
+
+export const { profileLoaded, consentPostponed, signedOut, restoreFailed } = sessionSlice.actions;

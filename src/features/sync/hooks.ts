@@ -1,0 +1,161 @@
+import type { ApiClient, RealtimeClient } from '@senda/api-client';
+import type { Centre, Operation, Patient, ServerEvents } from '@senda/domain';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { z } from 'zod';
+import { useServices } from '../../shared/services';
+import type { Core } from '../runtime/core';
+import { LOCAL_QUERY_OPTIONS, RECORD_QUERY_KEY } from '../runtime/queryClient';
+import { useAppSelector, useRuntime } from '../runtime/RuntimeContext';
+import type { RecordStore } from './recordStore';
+import type { ValueScope } from './storedValues';
+import { selectPendingOperations } from './syncSlice';
+
+interface RecordQueryOptions {
+  enabled?: boolean;
+  /** Shows the previous key's result, instead of a loading state, while a new key loads. */
+  keepPreviousData?: boolean;
+}
+
+/** Runs `query` on the local store, and again whenever a record or the content changes. */
+export function useRecordQuery<Data>(
+  queryKey: QueryKey,
+  query: (store: RecordStore) => Promise<Data>,
+  options: RecordQueryOptions = {},
+): UseQueryResult<Data> {
+  const { records } = useRuntime();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: [...RECORD_QUERY_KEY, ...queryKey],
+    queryFn: () => query(records.getStore()),
+    enabled: options.enabled,
+    placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+export function useOptionalPatient(): Patient | null {
+  return useAppSelector(state => state.sync.snapshot.patient);
+}
+
+/** A professional and a patient with a locked record have the centre that came with the account. */
+export function useOptionalCentre(): Centre | null {
+  return useAppSelector(state => state.sync.snapshot.centre ?? state.session.centre);
+}
+
+export function usePatient(): Patient {
+  const patient = useOptionalPatient();
+  if (!patient) {
+    throw new Error('usePatient requires a patient whose first sync has ended');
+  }
+  return patient;
+}
+
+export function useCentre(): Centre {
+  const centre = useOptionalCentre();
+  if (!centre) {
+    throw new Error('useCentre requires a signed-in user');
+  }
+  return centre;
+}
+
+export function useApi(): ApiClient {
+  return useRuntime().api;
+}
+
+export function useCreateId(): () => string {
+  return useServices().createUuid;
+}
+
+export function useEnqueueOperation(): Core['enqueueOperation'] {
+  return useRuntime().enqueueOperation;
+}
+
+/** The operations that the server has not accepted yet, oldest first. */
+export function usePendingOperations(): Operation[] {
+  return useAppSelector(selectPendingOperations);
+}
+
+export interface SyncStatus {
+  isOffline: boolean;
+  isSyncing: boolean;
+  pendingCount: number;
+  lastSyncedAt: string | null;
+  /** From 0 to 1; stays at 1 once the first sync has ended. */
+  firstSyncProgress: number;
+  errorCode: string | null;
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useAppSelector(state => {
+    const { isOffline, isSyncing, errorCode, pullProgress, snapshot } = state.sync;
+    return {
+      isOffline,
+      isSyncing,
+      errorCode,
+      pendingCount: selectPendingOperations(state).length,
+      lastSyncedAt: snapshot.lastSyncedAt,
+      firstSyncProgress: snapshot.lastSyncedAt === null ? pullProgress : 1,
+    };
+  }, shallowEqual);
+}
+
+/** Unlike `useSyncStatus`, it does not render again for each sync. */
+export function useIsOffline(): boolean {
+  return useAppSelector(state => state.sync.isOffline);
+}
+
+export function useSyncNow(): () => Promise<void> {
+  return useRuntime().sync.syncNow;
+}
+
+/** Null while nobody who may connect is signed in. */
+export function useSocket(): RealtimeClient | null {
+  const { connection } = useRuntime();
+  return useSyncExternalStore(connection.subscribe, connection.getSocket);
+}
+
+export function useSocketEvent<Event extends keyof ServerEvents>(
+  event: Event,
+  listener: ServerEvents[Event],
+): void {
+  const socket = useSocket();
+  const handleEvent = useEffectEvent(listener);
+  useEffect(() => socket?.subscribe(event, handleEvent), [socket, event]);
+}
+
+export interface StoredValue<Value> {
+  value: Value;
+  isLoading: boolean;
+  /** Updates `value` at once, and resolves when it is on disk. */
+  setValue: (value: Value) => Promise<void>;
+}
+
+export function useStoredValue<Value>(
+  scope: ValueScope,
+  key: string,
+  schema: z.ZodType<Value>,
+  defaultValue: Value,
+): StoredValue<Value> {
+  const { storedValues } = useRuntime();
+  const queryClient = useQueryClient();
+  const { data, isPending } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: ['storedValue', scope, key],
+    queryFn: () => storedValues.getValue(scope, key, schema),
+  });
+  const setValue = useCallback(
+    (value: Value) => {
+      queryClient.setQueryData(['storedValue', scope, key], value);
+      return storedValues.setValue(scope, key, value);
+    },
+    [queryClient, storedValues, scope, key],
+  );
+  return { value: data ?? defaultValue, isLoading: isPending, setValue };
+}

@@ -1,0 +1,106 @@
+import type { ApiClient, RealtimeClient, Unsubscribe } from '@senda/api-client';
+import { MINUTE_MS } from '@senda/domain';
+import type { CoreDependencies } from '../runtime/core';
+import type { ReduxStore } from '../runtime/reduxStore';
+import { selectSessionStage } from '../session/sessionStage';
+import type { SyncEngine } from './syncEngine';
+import { syncActions } from './syncSlice';
+
+/** Bounds how long a lost socket event can go unnoticed while the app is open. */
+const MAX_SYNC_INTERVAL_MS = 15 * MINUTE_MS;
+
+const SYNC_EVENTS = ['patient:changed', 'content:changed', 'message:new', 'message:read'] as const;
+
+/** Holds the socket of the open app, and starts a sync whenever the server may have news. */
+export interface ServerConnection {
+  /** Returns the function that stops it. A background task never starts it. */
+  start: () => () => void;
+  getSocket: () => RealtimeClient | null;
+  /** Calls `listener` when the result of `getSocket` changes. */
+  subscribe: (listener: () => void) => Unsubscribe;
+  subscribeToConnect: (listener: () => void) => Unsubscribe;
+}
+
+interface ConnectionDependencies {
+  services: CoreDependencies;
+  api: ApiClient;
+  reduxStore: ReduxStore;
+  sync: SyncEngine;
+  refreshProfile: () => Promise<void>;
+}
+
+function addListener(listeners: Set<() => void>, listener: () => void): Unsubscribe {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function createServerConnection({
+  services,
+  api,
+  reduxStore,
+  sync,
+  refreshProfile,
+}: ConnectionDependencies): ServerConnection {
+  const socketListeners = new Set<() => void>();
+  const connectListeners = new Set([() => sync.requestSync()]);
+  let socket: RealtimeClient | null = null;
+
+  function openSocket(): RealtimeClient {
+    const client = services.network.connectRealtime({ url: services.serverUrl, api });
+    SYNC_EVENTS.forEach(event => client.subscribe(event, () => sync.requestSync()));
+    client.subscribeToConnection(isConnected => {
+      if (isConnected) {
+        connectListeners.forEach(listener => listener());
+      }
+    });
+    return client;
+  }
+
+  function setSocketOpen(isOpen: boolean): void {
+    if (isOpen !== (socket !== null)) {
+      socket?.close();
+      socket = isOpen ? openSocket() : null;
+      socketListeners.forEach(listener => listener());
+    }
+  }
+
+  function handleStateChange(): void {
+    const stage = selectSessionStage(reduxStore.getState());
+    setSocketOpen(stage === 'patient' || stage === 'professional');
+  }
+
+  function handleConnectivityChange(isOnline: boolean): void {
+    reduxStore.dispatch(syncActions.connectivityChanged({ isOnline }));
+    if (isOnline) {
+      sync.requestSync();
+      // The stored profile stays in force until the server can be asked.
+      refreshProfile().catch(() => undefined);
+    }
+  }
+
+  function handleClockTick(): void {
+    const { lastSyncedAt } = reduxStore.getState().sync.snapshot;
+    const elapsedMs = services.clock.now().getTime() - new Date(lastSyncedAt ?? 0).getTime();
+    if (!socket?.isConnected() || Math.abs(elapsedMs) >= MAX_SYNC_INTERVAL_MS) {
+      sync.requestSync();
+    }
+  }
+
+  return {
+    start: () => {
+      const subscriptions = [
+        reduxStore.subscribe(handleStateChange),
+        services.connectivity.subscribe(handleConnectivityChange),
+        services.clock.subscribe(handleClockTick),
+      ];
+      handleStateChange();
+      return () => {
+        subscriptions.forEach(unsubscribe => unsubscribe());
+        setSocketOpen(false);
+      };
+    },
+    getSocket: () => socket,
+    subscribe: listener => addListener(socketListeners, listener),
+    subscribeToConnect: listener => addListener(connectListeners, listener),
+  };
+}
