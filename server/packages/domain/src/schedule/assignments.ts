@@ -9,11 +9,9 @@ import {
 import { createTask, getScheduledTaskId } from './tasks';
 import type { Assignment, AssignmentInput, CancelReason, Task } from './taskSchemas';
 
-/** How far from `dueAt` an entry of another calendar day still completes a task. */
-const COMPLETION_TOLERANCE_MS: Record<Assignment['kind'], number> = {
-  measure: 3 * HOUR_MS,
-  questionnaire: 48 * HOUR_MS,
-};
+/** An entry this close to `dueAt` completes a task even across midnight. */
+const ON_TIME_DISTANCE_MS = 3 * HOUR_MS;
+/** A questionnaire covers several days, so it may be answered this much early or late. */
 const MAX_COMPLETION_DISTANCE_MS = 48 * HOUR_MS;
 
 /** A recorded measurement or questionnaire response. */
@@ -106,9 +104,8 @@ function filterMatchingTasks(tasks: readonly Task[], { kind, refId }: TaskComple
 }
 
 /**
- * Returns the task that the entry completes, marked done: the nearest of the same day, else the
- * nearest within the tolerance. Returns null when that task is already done, so that a repeated
- * morning reading does not complete the evening's task.
+ * Returns the nearest task that the entry completes, marked done. Returns null when that task is
+ * already done, so that a repeated morning reading does not complete the evening's task.
  */
 export function completeMatchingTask(
   tasks: readonly Task[],
@@ -125,8 +122,14 @@ export function completeMatchingTask(
       Number(first.status === 'done') - Number(second.status === 'done'),
   );
   const task =
-    candidates.find(candidate => candidate.localDate === localDate) ??
-    candidates.find(candidate => getDistanceMs(candidate) <= COMPLETION_TOLERANCE_MS[kind]);
+    candidates.find(
+      candidate =>
+        candidate.localDate === localDate || getDistanceMs(candidate) <= ON_TIME_DISTANCE_MS,
+    ) ??
+    candidates.find(
+      candidate =>
+        kind === 'questionnaire' && getDistanceMs(candidate) <= MAX_COMPLETION_DISTANCE_MS,
+    );
   return task && task.status !== 'done' ? { ...task, status: 'done', doneAt: completedAt } : null;
 }
 

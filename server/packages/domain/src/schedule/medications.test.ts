@@ -1,0 +1,72 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createDoseTimes,
+  createMedicationInput,
+  MADRID,
+  parseMadridTime,
+  startTreatment,
+} from './test/factories';
+import {
+  assignDoseIndexes,
+  getLastTreatmentDate,
+  getMedicationPhase,
+  setMedicationStatus,
+} from './medications';
+import { medicationInputSchema, type MedicationInput } from './medicationSchemas';
+
+describe('assignDoseIndexes', () => {
+  const previousTimes = assignDoseIndexes([], createDoseTimes(['09:00', '21:00']));
+
+  it.each([
+    [
+      ['11:00', '21:00'],
+      [0, 1],
+    ],
+    [['20:00'], [1]],
+    [
+      ['08:00', '14:00', '22:00'],
+      [0, 2, 1],
+    ],
+  ])('maps 09:00 and 21:00 changed to %j onto indexes %j', (times, expectedIndexes) => {
+    const doseTimes = assignDoseIndexes(previousTimes, createDoseTimes(times));
+
+    expect(doseTimes.map(doseTime => doseTime.doseIndex)).toEqual(expectedIndexes);
+  });
+});
+
+describe('getMedicationPhase', () => {
+  const { medication } = startTreatment({ endDate: '2027-01-20' });
+
+  it.each([
+    ['2027-01-11', 'upcoming'],
+    ['2027-01-20', 'active'],
+    ['2027-01-21', 'finished'],
+  ])('on %s is %s', (today, expectedPhase) => {
+    expect(getMedicationPhase(medication, today)).toBe(expectedPhase);
+  });
+});
+
+describe('getLastTreatmentDate', () => {
+  it('returns the stop date when it precedes endDate', () => {
+    const { medication } = startTreatment({ endDate: '2027-01-20' });
+
+    const stopped = setMedicationStatus(medication, 'stopped', parseMadridTime('01-15 00:30'));
+
+    expect(getLastTreatmentDate(stopped, MADRID)).toBe('2027-01-15');
+  });
+});
+
+describe('medicationInputSchema', () => {
+  it.each<[string, Partial<MedicationInput>]>([
+    ['doseTimes', { doseTimes: [] }],
+    ['doseTimes', { doseTimes: createDoseTimes(['09:00', '09:00']) }],
+    ['doseTimes.0.quantity', { doseTimes: createDoseTimes(['09:00'], 0) }],
+    ['endDate', { endDate: '2027-01-11' }],
+    ['firstDoseTime', { firstDoseTime: '10:00' }],
+    ['regimen.doseDays', { regimen: { type: 'cycleDays', lengthDays: 28, doseDays: [1, 29] } }],
+  ])('reports %s for %j', (expectedPath, overrides) => {
+    const result = medicationInputSchema.safeParse(createMedicationInput(overrides));
+
+    expect(result.error?.issues[0]?.path.join('.')).toBe(expectedPath);
+  });
+});
