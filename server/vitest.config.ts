@@ -2,14 +2,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    projects: [
-      {
-        test: {
-          name: 'domain',
-          include: ['packages/domain/**/*.test.ts', 'data/**/*.test.ts'],
-          testTimeout: 60_000,
-        },
-      },
-    ],
+    include: ['{src,test,data,dev,packages/domain/src}/**/*.test.ts'],
+    // Each file has its own database and server, so files can share loaded modules.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
   },
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, uuidSchema, type LocalizedText } from '../common';
+import { createTextSchema, instantSchema, uuidSchema, type LocalizedText } from '../common';
 
 export const alertLevelSchema = z.enum(['amber', 'red']).meta({ id: 'AlertLevel' });
 export type AlertLevel = z.infer<typeof alertLevelSchema>;
@@ -23,6 +23,14 @@ export const alertOutcomeSchema = z
 export type AlertOutcome = z.infer<typeof alertOutcomeSchema>;
 
 export const MAX_ALERT_NOTE_LENGTH = 2000;
+
+export const alertClosureSchema = z.object({
+  outcome: alertOutcomeSchema,
+  note: createTextSchema(MAX_ALERT_NOTE_LENGTH),
+  /** The number of occurrences that the professional saw. A newer one refuses the closure. */
+  occurrenceCount: z.int().min(1),
+});
+export type AlertClosure = z.infer<typeof alertClosureSchema>;
 
 /** What a clinical rule asks the server to raise. */
 export interface AlertRequest {

@@ -21,6 +21,8 @@ export const patientSchema = z
     status: patientStatusSchema,
     cardiacGroup: z.boolean(),
     consentAt: instantSchema.nullable(),
+    /** Lower than the centre's `consentVersion` while a renewed consent is pending. */
+    consentVersion: z.int().nullable(),
     deletionRequestedAt: instantSchema.nullable(),
   })
   .meta({ id: 'Patient' });

@@ -27,7 +27,7 @@ export interface ContentDefinition<Body> {
   /** The shape of a draft, which may be incomplete. */
   schema: z.ZodType<Body>;
   /** The rules that a body must meet to be published. */
-  findIssues: (body: Body) => ContentIssue[];
+  findIssues: (body: Body, key: string) => ContentIssue[];
 }
 
 export function defineContent<Body>(definition: ContentDefinition<Body>): ContentDefinition<Body> {

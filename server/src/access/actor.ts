@@ -1,0 +1,64 @@
+import type { ProfessionalRole } from '@senda/domain';
+import { ApiError } from '../http/ApiError';
+import type { Services } from '../services';
+
+interface BaseActor {
+  userId: string;
+  sessionId: string;
+  centreId: string;
+  /** The centre's content counter when the request was authenticated. */
+  contentVersion: number;
+  name: string;
+}
+
+export interface PatientActor extends BaseActor {
+  kind: 'patient';
+  patientId: string;
+  /** Stays true while a renewed consent is pending, so that care is not interrupted. */
+  hasConsented: boolean;
+  isLocked: boolean;
+  /** The patient's sync counter when the request was authenticated. */
+  version: number;
+  syncEpoch: string;
+  lastSyncAt: string | null;
+}
+
+export interface ProfessionalActor extends BaseActor {
+  kind: 'professional';
+  professionalId: string;
+  role: ProfessionalRole;
+  isAdministrator: boolean;
+  needsTotpEnrolment: boolean;
+}
+
+export type Actor = PatientActor | ProfessionalActor;
+
+/**
+ * Loads the user of a session. It runs on every request, so that a sign-out, a deactivation or a
+ * lock takes effect at once instead of when the access token expires.
+ */
+export async function loadActor(services: Services, sessionId: string): Promise<Actor> {
+  const [row] = await services.prisma.$queryRaw<{ actor: Actor | null }[]>`
+    SELECT coalesce(
+      (SELECT json_build_object(
+          'kind', 'patient', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
+          'centreId', c.id, 'contentVersion', c.content_version, 'syncEpoch', c.sync_epoch,
+          'patientId', p.id, 'version', p.version, 'lastSyncAt', p.last_sync_at,
+          'hasConsented', p.consent_at IS NOT NULL,
+          'isLocked', p.deletion_requested_at IS NOT NULL)
+        FROM patients p JOIN centres c ON c.id = p.centre_id
+        WHERE p.user_id = s.user_id),
+      (SELECT json_build_object(
+          'kind', 'professional', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
+          'centreId', c.id, 'contentVersion', c.content_version,
+          'professionalId', p.id, 'role', p.role, 'isAdministrator', p.is_administrator,
+          'needsTotpEnrolment', c.is_totp_required AND u.totp_enabled_at IS NULL)
+        FROM professionals p JOIN centres c ON c.id = p.centre_id JOIN users u ON u.id = p.user_id
+        WHERE p.user_id = s.user_id AND p.deactivated_at IS NULL)
+    ) AS actor
+    FROM sessions s WHERE s.id = ${sessionId}::uuid`;
+  if (!row?.actor) {
+    throw new ApiError(401, 'unauthenticated', 'The session has ended');
+  }
+  return row.actor;
+}

@@ -1,0 +1,9 @@
+/** Converts a nullable `timestamptz` column to a record's instant. */
+export function toNullableInstant(date: Date | null): string | null {
+  return date?.toISOString() ?? null;
+}
+
+/** Converts a `date` column, which Prisma returns as UTC midnight, to `YYYY-MM-DD`. */
+export function toLocalDate(date: Date): string {
+  return date.toISOString().slice(0, 10);
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+const driverErrorSchema = z.object({ cause: z.object({ originalCode: z.string() }) });
+
+/** The places in which Prisma and pg report PostgreSQL's SQLSTATE. */
+const sqlStateSchema = z.union([
+  z
+    .object({ meta: z.object({ driverAdapterError: driverErrorSchema }) })
+    .transform(error => error.meta.driverAdapterError.cause.originalCode),
+  driverErrorSchema.transform(error => error.cause.originalCode),
+  z.object({ code: z.string() }).transform(error => error.code),
+]);
+
+const UNIQUE_VIOLATION = '23505';
+const DISK_FULL = '53100';
+
+export function isUniqueViolation(error: unknown): boolean {
+  return sqlStateSchema.safeParse(error).data === UNIQUE_VIOLATION;
+}
+
+/** True when the database's disk or the server's own disk is full. */
+export function isDiskFullError(error: unknown): boolean {
+  const code = sqlStateSchema.safeParse(error).data;
+  return code === DISK_FULL || code === 'ENOSPC';
+}

@@ -1,0 +1,141 @@
+import type { AlertOutcome, AlertSourceType, LocalizedText } from '@senda/domain';
+import type { Database } from '../../database/client';
+import { toLocalDate, toNullableInstant } from '../../database/conversions';
+import type { Prisma } from '../../generated/prisma/client';
+import { createNotFoundError } from '../../http/ApiError';
+import type { Alert, AlertCounts, AlertPage, OverdueAlert } from './schemas';
+
+interface Page {
+  limit: number;
+  offset: number;
+}
+
+const ownerSelection = { select: { id: true, name: true, role: true } } as const;
+
+const alertRelations = {
+  patient: { select: { id: true, name: true, recordNumber: true, birthDate: true, phone: true } },
+  assignee: ownerSelection,
+  closedBy: ownerSelection,
+  occurrences: { orderBy: [{ raisedAt: 'asc' }, { version: 'asc' }] },
+} satisfies Prisma.AlertInclude;
+
+/** Overdue alerts lead their level, but no amber precedes a red. */
+const URGENCY_ORDER: Prisma.AlertOrderByWithRelationInput[] = [
+  { level: 'desc' },
+  { dueAt: 'asc' },
+  { id: 'asc' },
+];
+const CLOSURE_ORDER: Prisma.AlertOrderByWithRelationInput[] = [{ closedAt: 'desc' }, { id: 'asc' }];
+
+function toAlert(row: Prisma.AlertGetPayload<{ include: typeof alertRelations }>): Alert {
+  return {
+    id: row.id,
+    patient: { ...row.patient, birthDate: toLocalDate(row.patient.birthDate) },
+    sourceType: row.sourceType as AlertSourceType,
+    sourceId: row.sourceId,
+    cause: row.cause,
+    level: row.level,
+    status: row.status,
+    title: row.title as LocalizedText,
+    detail: row.detail as LocalizedText | null,
+    raisedAt: row.raisedAt.toISOString(),
+    dueAt: row.dueAt.toISOString(),
+    assignee: row.assignee,
+    closedAt: toNullableInstant(row.closedAt),
+    closedBy: row.closedBy,
+    outcome: row.outcome as AlertOutcome | null,
+    closingNote: row.closingNote,
+    occurrences: row.occurrences.map(occurrence => ({
+      sourceId: occurrence.sourceId,
+      title: occurrence.title as LocalizedText,
+      raisedAt: occurrence.raisedAt.toISOString(),
+      retractedAt: toNullableInstant(occurrence.retractedAt),
+    })),
+  };
+}
+
+export async function getAlert(
+  database: Database,
+  patientId: string,
+  alertId: string,
+): Promise<Alert> {
+  const row = await database.alert.findFirst({
+    where: { id: alertId, patientId },
+    include: alertRelations,
+  });
+  if (!row) {
+    throw createNotFoundError('alertId');
+  }
+  return toAlert(row);
+}
+
+export async function listAlerts(
+  database: Database,
+  where: Prisma.AlertWhereInput,
+  page: Page,
+): Promise<AlertPage> {
+  const orderBy = where.status === 'closed' ? CLOSURE_ORDER : URGENCY_ORDER;
+  const [rows, totalCount] = await Promise.all([
+    database.alert.findMany({
+      where,
+      orderBy,
+      include: alertRelations,
+      take: page.limit,
+      skip: page.offset,
+    }),
+    database.alert.count({ where }),
+  ]);
+  return { items: rows.map(toAlert), totalCount };
+}
+
+export async function countOpenAlerts(
+  database: Database,
+  professionalId: string,
+  now: Date,
+): Promise<AlertCounts> {
+  const [counts] = await database.$queryRaw<[AlertCounts]>`
+    SELECT count(*) FILTER (WHERE a.level = 'red')::int AS "redCount",
+      count(*) FILTER (WHERE a.level = 'amber')::int AS "amberCount",
+      count(*) FILTER (WHERE a.due_at < ${now})::int AS "overdueCount",
+      count(*) FILTER (WHERE a.level = 'red' AND a.assignee_id IS NULL)::int AS "unassignedRedCount",
+      coalesce(array_agg(a.id::text) FILTER (WHERE a.level = 'red'), '{}') AS "redAlertIds"
+    FROM alerts a
+    JOIN care_links l ON l.patient_id = a.patient_id AND l.professional_id = ${professionalId}::uuid
+    JOIN patients p ON p.id = a.patient_id AND p.deletion_requested_at IS NULL
+    WHERE a.status = 'open'`;
+  return counts;
+}
+
+export async function listOverdueAlerts(
+  database: Database,
+  centreId: string,
+  now: Date,
+  page: Page,
+): Promise<{ items: OverdueAlert[]; totalCount: number }> {
+  const where: Prisma.AlertWhereInput = {
+    status: 'open',
+    dueAt: { lt: now },
+    patient: { centreId, deletionRequestedAt: null },
+  };
+  const careLinks = {
+    where: { professional: { deactivatedAt: null } },
+    select: { professional: ownerSelection },
+  };
+  const rows = await database.alert.findMany({
+    where,
+    orderBy: URGENCY_ORDER,
+    take: page.limit,
+    skip: page.offset,
+    include: { assignee: ownerSelection, patient: { include: { careLinks } } },
+  });
+  const items = rows.map(({ patient, ...row }) => ({
+    id: row.id,
+    patient: { id: patient.id, name: patient.name, recordNumber: patient.recordNumber },
+    level: row.level,
+    raisedAt: row.raisedAt.toISOString(),
+    dueAt: row.dueAt.toISOString(),
+    assignee: row.assignee,
+    careTeam: patient.careLinks.map(link => link.professional),
+  }));
+  return { items, totalCount: await database.alert.count({ where }) };
+}

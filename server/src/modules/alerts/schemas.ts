@@ -1,0 +1,85 @@
+import {
+  alertLevelSchema,
+  alertOutcomeSchema,
+  alertSourceTypeSchema,
+  instantSchema,
+  localDateSchema,
+  localizedTextSchema,
+  professionalRoleSchema,
+  uuidSchema,
+} from '@senda/domain';
+import { z } from 'zod';
+
+const alertOwnerSchema = z
+  .object({ id: uuidSchema, name: z.string(), role: professionalRoleSchema })
+  .meta({ id: 'AlertOwner' });
+
+export const alertSchema = z
+  .object({
+    id: uuidSchema,
+    patient: z.object({
+      id: uuidSchema,
+      name: z.string(),
+      recordNumber: z.string(),
+      birthDate: localDateSchema,
+      phone: z.string(),
+    }),
+    sourceType: alertSourceTypeSchema,
+    sourceId: uuidSchema,
+    cause: z.string(),
+    level: alertLevelSchema,
+    status: z.enum(['open', 'closed']),
+    title: localizedTextSchema,
+    detail: localizedTextSchema.nullable(),
+    raisedAt: instantSchema,
+    dueAt: instantSchema,
+    assignee: alertOwnerSchema.nullable(),
+    closedAt: instantSchema.nullable(),
+    closedBy: alertOwnerSchema.nullable(),
+    outcome: alertOutcomeSchema.nullable(),
+    closingNote: z.string().nullable(),
+    occurrences: z
+      .array(
+        z.object({
+          sourceId: uuidSchema,
+          title: localizedTextSchema,
+          raisedAt: instantSchema,
+          retractedAt: instantSchema.nullable(),
+        }),
+      )
+      .meta({ description: 'The records that raised or joined the alert, oldest first.' }),
+  })
+  .meta({ id: 'Alert' });
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertPageSchema = z
+  .object({ items: z.array(alertSchema), totalCount: z.int() })
+  .meta({ id: 'AlertPage' });
+export type AlertPage = z.infer<typeof alertPageSchema>;
+
+export const alertCountsSchema = z
+  .object({
+    redCount: z.int(),
+    amberCount: z.int(),
+    overdueCount: z.int(),
+    unassignedRedCount: z.int(),
+    redAlertIds: z
+      .array(uuidSchema)
+      .meta({ description: 'Lets a client find reds raised while it was disconnected.' }),
+  })
+  .meta({ id: 'AlertCounts' });
+export type AlertCounts = z.infer<typeof alertCountsSchema>;
+
+/** An overdue alert without clinical content. */
+export const overdueAlertSchema = z
+  .object({
+    id: uuidSchema,
+    patient: z.object({ id: uuidSchema, name: z.string(), recordNumber: z.string() }),
+    level: alertLevelSchema,
+    raisedAt: instantSchema,
+    dueAt: instantSchema,
+    assignee: alertOwnerSchema.nullable(),
+    careTeam: z.array(alertOwnerSchema),
+  })
+  .meta({ id: 'OverdueAlert' });
+export type OverdueAlert = z.infer<typeof overdueAlertSchema>;

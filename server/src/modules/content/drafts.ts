@@ -1,0 +1,166 @@
+import {
+  contentDefinitions,
+  normalizeSearchText,
+  type ContentBodyOf,
+  type ContentIssue,
+  type ContentKind,
+} from '@senda/domain';
+import type { ProfessionalActor } from '../../access/actor';
+import type { Database } from '../../database/client';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
+import type { Services } from '../../services';
+import { writeCentreData } from './centreWrite';
+
+/** One item as its editor sees it. */
+export interface ContentEntry<Kind extends ContentKind> {
+  key: string;
+  published: {
+    version: number;
+    body: ContentBodyOf<Kind>;
+    publishedAt: string;
+    isStarterContent: boolean;
+  } | null;
+  draft: { body: ContentBodyOf<Kind>; updatedAt: string; issues: ContentIssue[] } | null;
+}
+
+interface EntryFilter {
+  q: string;
+  onlyDrafts: boolean;
+  limit: number;
+  offset: number;
+}
+
+/** Administrators manage all content; pharmacists also maintain the drug table. */
+function requireEditor(actor: ProfessionalActor, kind: ContentKind): void {
+  if (!actor.isAdministrator && !(kind === 'drug' && actor.role === 'pharmacist')) {
+    throw new ApiError(403, 'forbidden', `The role ${actor.role} cannot edit ${kind} content`);
+  }
+}
+
+async function loadEntries<Kind extends ContentKind>(
+  database: Database,
+  centreId: string,
+  kind: Kind,
+  keys: string[],
+): Promise<ContentEntry<Kind>[]> {
+  const where = { centreId, kind, key: { in: keys } };
+  const versions = await database.contentVersion.findMany({
+    where,
+    distinct: 'key',
+    orderBy: { version: 'desc' },
+  });
+  const drafts = await database.contentDraft.findMany({ where });
+  return keys.map(key => {
+    const version = versions.find(row => row.key === key) ?? null;
+    const draft = drafts.find(row => row.key === key) ?? null;
+    return {
+      key,
+      published: version && {
+        version: version.version,
+        body: version.body as ContentBodyOf<Kind>,
+        publishedAt: version.publishedAt.toISOString(),
+        isStarterContent: version.publishedById === null,
+      },
+      draft: draft && {
+        body: draft.body as ContentBodyOf<Kind>,
+        updatedAt: draft.updatedAt.toISOString(),
+        issues: contentDefinitions[kind].findIssues(draft.body as ContentBodyOf<Kind>, key),
+      },
+    };
+  });
+}
+
+export async function listEntries<Kind extends ContentKind>(
+  services: Services,
+  centreId: string,
+  kind: Kind,
+  filter: EntryFilter,
+): Promise<{ items: ContentEntry<Kind>[]; totalCount: number }> {
+  const rows = await services.prisma.$queryRaw<{ key: string }[]>`
+    SELECT key FROM (
+      SELECT centre_id, kind, key FROM content_drafts
+      UNION SELECT centre_id, kind, key FROM content_versions WHERE NOT ${filter.onlyDrafts}
+    ) items
+    WHERE centre_id = ${centreId}::uuid AND kind = ${kind}
+      AND strpos(translate(key, '-_', '  '), ${normalizeSearchText(filter.q)}) > 0
+    ORDER BY key`;
+  const keys = rows.slice(filter.offset, filter.offset + filter.limit).map(row => row.key);
+  return {
+    items: await loadEntries(services.prisma, centreId, kind, keys),
+    totalCount: rows.length,
+  };
+}
+
+export async function getEntry<Kind extends ContentKind>(
+  services: Services,
+  centreId: string,
+  kind: Kind,
+  key: string,
+): Promise<ContentEntry<Kind>> {
+  const [entry] = await loadEntries(services.prisma, centreId, kind, [key]);
+  if (!entry?.published && !entry?.draft) {
+    throw createNotFoundError('key');
+  }
+  return entry;
+}
+
+export async function saveDraft<Kind extends ContentKind>(
+  services: Services,
+  actor: ProfessionalActor,
+  kind: Kind,
+  key: string,
+  body: ContentBodyOf<Kind>,
+): Promise<void> {
+  requireEditor(actor, kind);
+  const id = { centreId: actor.centreId, kind, key };
+  const data = { body, updatedAt: services.clock.now() };
+  await services.prisma.contentDraft.upsert({
+    where: { centreId_kind_key: id },
+    create: { ...id, ...data },
+    update: data,
+  });
+}
+
+export async function discardDraft(
+  services: Services,
+  actor: ProfessionalActor,
+  kind: ContentKind,
+  key: string,
+): Promise<void> {
+  requireEditor(actor, kind);
+  await services.prisma.contentDraft.deleteMany({ where: { centreId: actor.centreId, kind, key } });
+}
+
+export async function publishDraft<Kind extends ContentKind>(
+  services: Services,
+  actor: ProfessionalActor,
+  kind: Kind,
+  key: string,
+): Promise<void> {
+  requireEditor(actor, kind);
+  const where = { centreId: actor.centreId, kind, key };
+  await writeCentreData(services, actor.centreId, async ({ transaction, contentVersion, now }) => {
+    const draft = await transaction.contentDraft.findFirst({ where });
+    if (!draft) {
+      throw new ApiError(409, 'draft_missing', `${kind} ${key} has no draft to publish`, 'key');
+    }
+    const body = draft.body as ContentBodyOf<Kind>;
+    const [issue] = contentDefinitions[kind].findIssues(body, key);
+    if (issue) {
+      throw new ApiError(422, 'content_invalid', `${issue.path}: ${issue.code}`, issue.path);
+    }
+    const version = (await transaction.contentVersion.count({ where })) + 1;
+    await transaction.contentVersion.create({
+      data: {
+        ...where,
+        version,
+        contentVersion,
+        body,
+        publishedAt: now,
+        publishedById: actor.professionalId,
+      },
+    });
+    // Matching updatedAt keeps a draft that a colleague saved during this transaction.
+    await transaction.contentDraft.deleteMany({ where: { ...where, updatedAt: draft.updatedAt } });
+  });
+}

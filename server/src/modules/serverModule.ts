@@ -1,0 +1,16 @@
+import type { Route } from '../http/route';
+import type { Job } from '../jobs/job';
+import type { SocketEvent } from '../realtime/socketEvent';
+import type { StarterContent } from './content/starterContent';
+import type { OperationHandlers } from './sync/operationHandler';
+import type { RecordSources } from './sync/recordSource';
+
+/** What one area contributes to the server. */
+export interface ServerModule {
+  routes?: Route[];
+  operationHandlers?: OperationHandlers;
+  recordSources?: RecordSources;
+  socketEvents?: SocketEvent[];
+  jobs?: Job[];
+  starterContent?: StarterContent[];
+}

@@ -1,0 +1,24 @@
+import type { OperationOf, OperationType } from '@senda/domain';
+import type { PatientWrite } from './patientWrite';
+
+/**
+ * Applies a run of consecutive operations of one type; replays have been removed.
+ * Throwing an `ApiError` rejects the operation at fault, and any other error makes the phone retry.
+ */
+export type OperationHandler<Type extends OperationType> = (
+  write: PatientWrite,
+  operations: OperationOf<Type>[],
+) => Promise<void>;
+
+export type OperationHandlers = { [Type in OperationType]?: OperationHandler<Type> };
+
+/** Builds a handler from a function that applies one operation. */
+export function handleEach<Type extends OperationType>(
+  applyOperation: (write: PatientWrite, operation: OperationOf<Type>) => Promise<unknown>,
+): OperationHandler<Type> {
+  return async (write, operations) => {
+    for (const operation of operations) {
+      await applyOperation(write, operation);
+    }
+  };
+}

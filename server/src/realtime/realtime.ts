@@ -1,0 +1,74 @@
+import type { ServerEvents } from '@senda/domain';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool, PoolClient } from 'pg';
+import type { Logger } from 'pino';
+import { Server, type BroadcastOperator } from 'socket.io';
+import type { Config } from '../config';
+import { createPool } from '../database/client';
+
+const ADAPTER_POOL_SIZE = 4;
+const MAX_EVENT_BYTES = 64 * 1024;
+
+/** Event payloads are `unknown` until an event's schema has parsed them. */
+type UnparsedClientEvents = Record<string, (...parameters: unknown[]) => void>;
+
+export interface SocketData {
+  userId: string;
+  sessionId: string;
+  centreId: string;
+}
+
+export type SocketServer = Server<
+  UnparsedClientEvents,
+  ServerEvents,
+  Record<never, never>,
+  SocketData
+>;
+type Recipients = Pick<BroadcastOperator<ServerEvents, SocketData>, 'emit'>;
+
+/** Reaches the sockets of every server instance. A socket's rooms are its `SocketData` ids. */
+export interface Realtime {
+  io: SocketServer;
+  toUsers: (userIds: string[]) => Recipients;
+  toCentre: (centreId: string) => Recipients;
+  disconnectSessions: (sessionIds: string[]) => void;
+  close: () => Promise<void>;
+}
+
+/** The adapter never releases its LISTEN client after a lost connection, which would drain `pool`. */
+function releaseEndedClients(pool: Pool): void {
+  const checkedOutClients = new Set<PoolClient>();
+  pool.on('acquire', client => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
+  pool.on('connect', client =>
+    client.on('end', () => checkedOutClients.has(client) && client.release(true)),
+  );
+}
+
+export function createRealtime(config: Config, logger: Logger): Realtime {
+  const pool = createPool(config.databaseUrl, ADAPTER_POOL_SIZE, logger);
+  releaseEndedClients(pool);
+  const io: SocketServer = new Server({
+    adapter: createAdapter(pool, {
+      errorHandler: error => logger.warn({ err: error }, 'Socket event fan-out failed'),
+    }),
+    // Long polling would need sticky sessions in front of several instances.
+    transports: ['websocket'],
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    serveClient: false,
+  });
+  // Socket.IO treats an empty room list as "every socket", so the list always has an unused room.
+  const selectRooms = (rooms: string[]): ReturnType<SocketServer['to']> =>
+    io.to(['unused', ...rooms]);
+
+  return {
+    io,
+    toUsers: selectRooms,
+    toCentre: centreId => selectRooms([centreId]),
+    disconnectSessions: sessionIds => selectRooms(sessionIds).disconnectSockets(true),
+    close: async () => {
+      await io.sockets.adapter.close();
+      await pool.end();
+    },
+  };
+}
