@@ -1,3 +1,8 @@
+import { STARTER_DRUGS } from '../../../data/drugs';
 import type { ServerModule } from '../serverModule';
+import { searchDrugsRoute } from './routes';
 
-export const drugsModule: ServerModule = {};
+export const drugsModule: ServerModule = {
+  routes: [searchDrugsRoute],
+  starterContent: STARTER_DRUGS,
+};
