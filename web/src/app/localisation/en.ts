@@ -1,0 +1,17 @@
+export { default as accessCodes } from '../../features/accessCodes/locales/en.json';
+export { default as alerts } from '../../features/alerts/locales/en.json';
+export { default as attachments } from '../../features/attachments/locales/en.json';
+export { default as audit } from '../../features/audit/locales/en.json';
+export { default as auth } from '../../features/auth/locales/en.json';
+export { default as centre } from '../../features/centre/locales/en.json';
+export { default as deletion } from '../../features/deletion/locales/en.json';
+export { default as drugs } from '../../features/drugs/locales/en.json';
+export { default as measurements } from '../../features/measurements/locales/en.json';
+export { default as messages } from '../../features/messages/locales/en.json';
+export { default as patientRecord } from '../../features/patientRecord/locales/en.json';
+export { default as patients } from '../../features/patients/locales/en.json';
+export { default as questionnaires } from '../../features/questionnaires/locales/en.json';
+export { default as schedule } from '../../features/schedule/locales/en.json';
+export { default as staff } from '../../features/staff/locales/en.json';
+export { default as symptoms } from '../../features/symptoms/locales/en.json';
+export { default as common } from '../../shared/locales/en.json';

@@ -1,0 +1,17 @@
+export { default as accessCodes } from '../../features/accessCodes/locales/es.json';
+export { default as alerts } from '../../features/alerts/locales/es.json';
+export { default as attachments } from '../../features/attachments/locales/es.json';
+export { default as audit } from '../../features/audit/locales/es.json';
+export { default as auth } from '../../features/auth/locales/es.json';
+export { default as centre } from '../../features/centre/locales/es.json';
+export { default as deletion } from '../../features/deletion/locales/es.json';
+export { default as drugs } from '../../features/drugs/locales/es.json';
+export { default as measurements } from '../../features/measurements/locales/es.json';
+export { default as messages } from '../../features/messages/locales/es.json';
+export { default as patientRecord } from '../../features/patientRecord/locales/es.json';
+export { default as patients } from '../../features/patients/locales/es.json';
+export { default as questionnaires } from '../../features/questionnaires/locales/es.json';
+export { default as schedule } from '../../features/schedule/locales/es.json';
+export { default as staff } from '../../features/staff/locales/es.json';
+export { default as symptoms } from '../../features/symptoms/locales/es.json';
+export { default as common } from '../../shared/locales/es.json';

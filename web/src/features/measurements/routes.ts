@@ -1,0 +1,3 @@
+import type { AreaRoutes } from '../../shared/routing';
+
+export const measurementRoutes: AreaRoutes = {};

@@ -1,0 +1,5 @@
+export type { Formatter } from './createFormatter';
+export { getLanguage, LANGUAGE_NAMES, setLanguage, SUPPORTED_LANGUAGES } from './language';
+export { serverClock } from './serverClock';
+export { useFormat } from './useFormat';
+export { useNow } from './useNow';

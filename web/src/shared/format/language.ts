@@ -1,0 +1,28 @@
+import type { Language } from '@senda/domain';
+import i18next from 'i18next';
+
+const STORAGE_KEY = 'senda.language';
+
+/** Each language is named in itself, so that a reader of either can find their own. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
+export const SUPPORTED_LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+
+function findLanguage(tags: (string | null | undefined)[]): Language {
+  const codes = tags.map(tag => tag?.slice(0, 2));
+  return (
+    codes.find((code): code is Language => code !== undefined && code in LANGUAGE_NAMES) ?? 'en'
+  );
+}
+
+export function detectLanguage(): Language {
+  return findLanguage([localStorage.getItem(STORAGE_KEY), ...navigator.languages]);
+}
+
+export function getLanguage(): Language {
+  return findLanguage([i18next.language]);
+}
+
+export async function setLanguage(language: Language): Promise<void> {
+  localStorage.setItem(STORAGE_KEY, language);
+  await i18next.changeLanguage(language);
+}

@@ -1,0 +1,4 @@
+export { FormModal } from './FormModal';
+export { LocalizedTextInput } from './LocalizedTextInput';
+export { UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { useSchemaValidator } from './useSchemaValidator';

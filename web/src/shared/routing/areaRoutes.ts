@@ -1,0 +1,13 @@
+import type { RouteObject } from 'react-router';
+
+/** The lazy routes that one feature area adds. Paths are relative to the parent named here. */
+export interface AreaRoutes {
+  /** Under `/`, for professionals. */
+  pages?: RouteObject[];
+  /** Under `/patients/:patientId`, for the care team and the patient. */
+  patientRecordTabs?: RouteObject[];
+  /** Under `/protocols`, for professionals. */
+  protocolTabs?: RouteObject[];
+  /** Under `/centre`, for administrators. */
+  centreTabs?: RouteObject[];
+}

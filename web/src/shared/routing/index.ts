@@ -1,0 +1,2 @@
+export type { AreaRoutes } from './areaRoutes';
+export { useUrlState } from './useUrlState';

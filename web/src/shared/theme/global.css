@@ -1,0 +1,19 @@
+body {
+  background: var(--senda-background);
+  font-size: var(--mantine-font-size-sm);
+  overflow-wrap: break-word;
+}
+
+h1 {
+  letter-spacing: -0.02em;
+}
+
+:where(a, [tabindex='0']):focus-visible,
+.mantine-focus-auto:focus-visible {
+  outline: 2px solid var(--senda-primary);
+  outline-offset: 2px;
+}
+
+.lucide {
+  flex: none;
+}
