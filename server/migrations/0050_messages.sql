@@ -1,5 +1,3 @@
--- Up Migration
-
 CREATE TABLE messages (
   id uuid PRIMARY KEY,
   patient_id uuid NOT NULL REFERENCES patients ON DELETE CASCADE,
@@ -11,16 +9,12 @@ CREATE TABLE messages (
   sender_role text NOT NULL CHECK (sender_role IN ('patient', 'pharmacist', 'physician', 'nurse')),
   body text NOT NULL,
   attachment_ids uuid[] NOT NULL,
-  sent_at timestamptz NOT NULL,
-  received_at timestamptz NOT NULL,
-  read_at timestamptz,
+  sent_at timestamptz(3) NOT NULL,
+  received_at timestamptz(3) NOT NULL,
+  read_at timestamptz(3),
   UNIQUE (patient_id, sequence)
 );
 
 CREATE INDEX messages_patient_version_index ON messages (patient_id, version);
 CREATE INDEX messages_unread_by_team_index ON messages (patient_id)
   WHERE sender_role = 'patient' AND read_at IS NULL;
-
--- Down Migration
-
-DROP TABLE messages;

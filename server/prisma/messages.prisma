@@ -8,9 +8,9 @@ model Message {
   senderRole    String    @map("sender_role")
   body          String
   attachmentIds String[]  @map("attachment_ids") @db.Uuid
-  sentAt        DateTime  @map("sent_at") @db.Timestamptz
-  receivedAt    DateTime  @map("received_at") @db.Timestamptz
-  readAt        DateTime? @map("read_at") @db.Timestamptz
+  sentAt        DateTime  @map("sent_at") @db.Timestamptz(3)
+  receivedAt    DateTime  @map("received_at") @db.Timestamptz(3)
+  readAt        DateTime? @map("read_at") @db.Timestamptz(3)
 
   @@unique([patientId, sequence])
   @@map("messages")

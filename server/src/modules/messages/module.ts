@@ -1,3 +1,12 @@
 import type { ServerModule } from '../serverModule';
+import { messageOperationHandlers } from './operationHandlers';
+import { loadMessages } from './records';
+import { messageRoutes } from './routes';
+import { messageSocketEvents } from './socketEvents';
 
-export const messagesModule: ServerModule = {};
+export const messagesModule: ServerModule = {
+  routes: messageRoutes,
+  operationHandlers: messageOperationHandlers,
+  recordSources: { message: { table: 'messages', load: loadMessages } },
+  socketEvents: messageSocketEvents,
+};

@@ -1,0 +1,3 @@
+export * from './fixtures';
+export { InMemoryServer } from './inMemoryServer';
+export * from './signIn';
