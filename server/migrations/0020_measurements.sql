@@ -21,7 +21,7 @@ CREATE TABLE measurements (
 );
 
 CREATE INDEX measurements_patient_version_index ON measurements (patient_id, version);
-CREATE INDEX measurements_patient_taken_at_index ON measurements (patient_id, taken_at);
+CREATE INDEX measurements_patient_taken_at_index ON measurements (patient_id, taken_at, id);
 
 -- Down Migration
 

@@ -1,1 +1,5 @@
-export type QuestionnairesParamList = {};
+export type QuestionnairesParamList = {
+  Questionnaires: undefined;
+  Questionnaire: { questionnaireKey: string };
+  QuestionnaireResult: { responseId: string };
+};

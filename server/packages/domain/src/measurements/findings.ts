@@ -1,4 +1,5 @@
 import type { AlertLevel } from '../alerts';
+import { DAY_MS } from '../common';
 import type { MeasurementProtocol, MeasurementStep, MeasurementThresholds } from './protocol';
 import type { Measurement, MeasurementFinding, MeasurementValues } from './schemas';
 
@@ -54,8 +55,9 @@ export function classifyMeasurement(
   }
 }
 
-export function hasFollowUpQuestion({ finding }: Pick<Measurement, 'finding'>): boolean {
-  return finding !== null && FINDING_ACTIONS[finding] === 'follow_up';
+export function isFollowUpPending({ finding, isUnwell, retractedAt }: Measurement): boolean {
+  const hasQuestion = finding !== null && FINDING_ACTIONS[finding] === 'follow_up';
+  return hasQuestion && isUnwell === null && retractedAt === null;
 }
 
 export function getMeasurementAlertLevel({ finding, isUnwell }: Assessment): AlertLevel | null {
@@ -75,4 +77,9 @@ export function getMeasurementStep(
     return protocol.unwellStep;
   }
   return finding && protocol.steps[finding];
+}
+
+/** A step concerns the hours after its reading, so screens stop offering it after a day. */
+export function isStepCurrent({ takenAt }: Measurement, now: Date): boolean {
+  return now.getTime() - Date.parse(takenAt) < DAY_MS;
 }

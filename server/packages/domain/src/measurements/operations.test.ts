@@ -19,8 +19,11 @@ function buildWeight(value1: number, dayOffset: number): Measurement {
   return buildMeasurement({ type: 'weight', value1, takenAt });
 }
 
-function getWeightFinding(weight: Measurement, weights: Measurement[]): MeasurementFinding | null {
-  return applyWeightRule(weight, weights, DEFAULT_THRESHOLDS).finding;
+function getWeightFinding(
+  weight: Measurement,
+  weights: Measurement[],
+): MeasurementFinding | null | undefined {
+  return applyWeightRule([weight], weights, DEFAULT_THRESHOLDS)[0]?.finding;
 }
 
 describe('createMeasurement', () => {
@@ -93,6 +96,26 @@ describe('applyWeightRule', () => {
     expect(getWeightFinding(buildWeight(60, 0), [buildWeight(70, -7.001)])).toBeNull();
   });
 
+  it('flags the later reading of a batch that is out of order', () => {
+    const weights = applyWeightRule(
+      [buildWeight(66, 0), buildWeight(70, -2)],
+      [],
+      DEFAULT_THRESHOLDS,
+    );
+
+    expect(weights.map(weight => weight.finding)).toEqual(['weight_loss', null]);
+  });
+
+  it('flags only the second of two readings with the same time', () => {
+    const weights = applyWeightRule(
+      [buildWeight(70, 0), buildWeight(66, 0)],
+      [],
+      DEFAULT_THRESHOLDS,
+    );
+
+    expect(weights.map(weight => weight.finding)).toEqual([null, 'weight_loss']);
+  });
+
   it('ignores a retracted reading', () => {
     const retractedWeight = retractMeasurement(buildWeight(90, -1), NOW.toISOString());
 
@@ -111,7 +134,7 @@ describe('reviseLaterWeights', () => {
 
   it('clears a finding that only a retracted reading caused', () => {
     const mistakenWeight = buildWeight(90, -1);
-    const laterWeight = applyWeightRule(buildWeight(70, 0), [mistakenWeight], DEFAULT_THRESHOLDS);
+    const laterWeight: Measurement = { ...buildWeight(70, 0), finding: 'weight_loss' };
     const retractedWeight = retractMeasurement(mistakenWeight, NOW.toISOString());
 
     expect(
@@ -130,7 +153,7 @@ describe('reviseLaterWeights', () => {
       for (const weight of weights) {
         const storedWeights = [...weightsById.values()];
         [
-          applyWeightRule(weight, storedWeights, DEFAULT_THRESHOLDS),
+          ...applyWeightRule([weight], storedWeights, DEFAULT_THRESHOLDS),
           ...reviseLaterWeights([weight], storedWeights, DEFAULT_THRESHOLDS),
         ].forEach(changed => weightsById.set(changed.id, changed));
       }

@@ -1,8 +1,9 @@
 import { resolveClientTime } from '../common';
+import type { TaskCompletion } from '../schedule/assignments';
 import { classifyMeasurement } from './findings';
 import type { MeasurementThresholds } from './protocol';
 import { MEASUREMENT_UNITS, type Measurement, type RecordMeasurementPayload } from './schemas';
-import { classifyWeightChange, findWeightChange, isWithinWeightWindow } from './weight';
+import { classifyWeightChange, findWeightChange, isWeight, isWithinWeightWindow } from './weight';
 
 /** Builds the record of a valid payload. A weight gets its finding from `applyWeightRule`. */
 export function createMeasurement(
@@ -30,27 +31,49 @@ export function createMeasurement(
   };
 }
 
-/** Returns `weight` with the finding that `weights` give it. */
-export function applyWeightRule(
+function classifyWeight(
   weight: Measurement,
-  weights: Measurement[],
+  references: Measurement[],
   thresholds: MeasurementThresholds,
 ): Measurement {
   return {
     ...weight,
-    finding: classifyWeightChange(findWeightChange(weight, weights), thresholds),
+    finding: classifyWeightChange(findWeightChange(weight, references), thresholds),
   };
 }
 
 /**
- * Returns the stored weights whose finding changes because an earlier weight was added or
- * retracted. `storedWeights` must cover `getWeightContextRange` of `changedWeights`.
+ * Returns `newMeasurements` with a finding for each weight among them. Of two weights with the same
+ * time, the one entered second is compared with the one entered first.
+ * `storedWeights` must cover `getWeightContextRange(newMeasurements)`.
  */
-export function reviseLaterWeights(
-  changedWeights: Measurement[],
+export function applyWeightRule(
+  newMeasurements: Measurement[],
   storedWeights: Measurement[],
   thresholds: MeasurementThresholds,
 ): Measurement[] {
+  return newMeasurements.map((measurement, index) => {
+    if (!isWeight(measurement)) {
+      return measurement;
+    }
+    const earlierWeights = newMeasurements.filter(
+      (other, otherIndex) =>
+        isWeight(other) && (otherIndex < index || other.takenAt < measurement.takenAt),
+    );
+    return classifyWeight(measurement, [...storedWeights, ...earlierWeights], thresholds);
+  });
+}
+
+/**
+ * Returns the stored weights whose finding changes because an earlier weight was added or
+ * retracted. `storedWeights` must cover `getWeightContextRange(changedMeasurements)`.
+ */
+export function reviseLaterWeights(
+  changedMeasurements: Measurement[],
+  storedWeights: Measurement[],
+  thresholds: MeasurementThresholds,
+): Measurement[] {
+  const changedWeights = changedMeasurements.filter(isWeight);
   const changedIds = new Set(changedWeights.map(weight => weight.id));
   const otherWeights = storedWeights.filter(
     weight => !changedIds.has(weight.id) && !weight.retractedAt,
@@ -60,7 +83,7 @@ export function reviseLaterWeights(
     const isAffected = changedWeights.some(
       changed => changed.takenAt < weight.takenAt && isWithinWeightWindow(changed, weight),
     );
-    const revisedWeight = isAffected ? applyWeightRule(weight, allWeights, thresholds) : weight;
+    const revisedWeight = isAffected ? classifyWeight(weight, allWeights, thresholds) : weight;
     return revisedWeight.finding === weight.finding ? [] : [revisedWeight];
   });
 }
@@ -72,4 +95,8 @@ export function answerFollowUp(measurement: Measurement, isUnwell: boolean): Mea
 
 export function retractMeasurement(measurement: Measurement, retractedAt: string): Measurement {
   return { ...measurement, retractedAt: measurement.retractedAt ?? retractedAt };
+}
+
+export function toMeasurementCompletion({ type, takenAt }: Measurement): TaskCompletion {
+  return { kind: 'measure', refId: type, completedAt: takenAt };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { findMissingLanguages, localizedTextSchema, type LocalizedText } from '../common';
 import type { ContentIssue } from '../sync/definitions';
-import { MEASUREMENT_FINDINGS, measurementFindingSchema } from './schemas';
+import { MEASUREMENT_FINDINGS } from './schemas';
 
 /** A centre has one measurement protocol, stored under this content key. */
 export const MEASUREMENT_PROTOCOL_KEY = 'default';
@@ -71,7 +71,19 @@ export type MeasurementStep = z.infer<typeof measurementStepSchema>;
 export const measurementProtocolSchema = z
   .object({
     thresholds: measurementThresholdsSchema,
-    steps: z.record(measurementFindingSchema, measurementStepSchema),
+    steps: z.object({
+      fever: measurementStepSchema,
+      raised_temperature: measurementStepSchema,
+      low_temperature: measurementStepSchema,
+      weight_gain: measurementStepSchema,
+      weight_loss: measurementStepSchema,
+      high_blood_pressure: measurementStepSchema,
+      low_blood_pressure: measurementStepSchema,
+      high_heart_rate: measurementStepSchema,
+      low_heart_rate: measurementStepSchema,
+      severe_pain: measurementStepSchema,
+      poor_condition: measurementStepSchema,
+    }),
     followUpQuestion: localizedTextSchema,
     /** Replaces the finding's step when the follow-up answer is yes. */
     unwellStep: measurementStepSchema,

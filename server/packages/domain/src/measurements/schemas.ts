@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { instantSchema, uuidSchema, versionNumberSchema } from '../common';
 
+export const MAX_MEASUREMENTS_PER_PAGE = 5000;
+
 /** In display order. */
 export const measurementTypeSchema = z
   .enum(['temperature', 'weight', 'systolic_diastolic', 'heart_rate', 'pain', 'general_condition'])

@@ -11,12 +11,24 @@ export interface WeightChange {
   percent: number;
 }
 
-/** Returns the span of weights that a change at any of `instants` is compared with or affects. */
-export function getWeightContextRange(instants: string[]): { from: string; to: string } {
-  const times = instants.map(instant => Date.parse(instant));
+export function isWeight(measurement: Measurement): boolean {
+  return measurement.type === 'weight';
+}
+
+/**
+ * Returns the span of readings that the weights among `measurements` are compared with or affect,
+ * or null when there is no weight. `to` is exclusive.
+ */
+export function getWeightContextRange(
+  measurements: Measurement[],
+): { from: string; to: string } | null {
+  const times = measurements.filter(isWeight).map(weight => Date.parse(weight.takenAt));
+  if (times.length === 0) {
+    return null;
+  }
   return {
     from: new Date(Math.min(...times) - WEIGHT_WINDOW_MS).toISOString(),
-    to: new Date(Math.max(...times) + WEIGHT_WINDOW_MS).toISOString(),
+    to: new Date(Math.max(...times) + WEIGHT_WINDOW_MS + 1).toISOString(),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { AlertRequest } from '../alerts';
 import { createLocalizedText, resolveClientTime, type Language } from '../common';
+import type { TaskCompletion } from '../schedule/assignments';
 import {
   evaluateAnswer,
   formatScoreOutOf,
@@ -118,4 +119,11 @@ export function createQuestionnaireAlert(
     title: createLocalizedText(language => formatResponseTitle(response, language)),
     detail: alertingAnswers.length > 0 ? answerSummary : (response.bandLabel ?? undefined),
   };
+}
+
+export function toResponseCompletion({
+  questionnaireKey,
+  completedAt,
+}: QuestionnaireResponse): TaskCompletion {
+  return { kind: 'questionnaire', refId: questionnaireKey, completedAt };
 }
