@@ -21,6 +21,12 @@ export interface DrugCatalog {
   ingredientsByNameKey: Map<string, Ingredient[]>;
 }
 
+export const EMPTY_DRUG_CATALOG: DrugCatalog = {
+  drugs: [],
+  drugById: new Map(),
+  ingredientsByNameKey: new Map(),
+};
+
 export function listDrugNames(drug: DrugBody): string[] {
   return [drug.name.en, drug.name.es, drug.activeIngredient, ...drug.brands, ...drug.synonyms];
 }

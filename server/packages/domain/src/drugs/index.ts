@@ -1,4 +1,9 @@
-export { createDrugCatalog, listDrugNames, type DrugCatalog } from './drugCatalog';
+export {
+  createDrugCatalog,
+  EMPTY_DRUG_CATALOG,
+  listDrugNames,
+  type DrugCatalog,
+} from './drugCatalog';
 export * from './drugClasses';
 export * from './drugDraft';
 export { createDrugId, getSpellingKey, splitNameList } from './drugNames';
@@ -9,3 +14,4 @@ export * from './presentations';
 export * from './resolveDrug';
 export * from './schemas';
 export * from './searchDrugs';
+export * from './drugTexts';

@@ -7,19 +7,29 @@ import type { Drug, DrugContraindication } from './schemas';
 /** Shorter free text, such as `B` or `gel`, would match ordinary words of an interaction text. */
 const MIN_COMPARED_NAME_LENGTH = 4;
 
+const textKeyByDrug = new WeakMap<Drug, string>();
+
 function isNameOf(name: string, ingredient: Ingredient): boolean {
   return ingredient.nameKeys.includes(getSpellingKey(name));
 }
 
+function getInteractionTextKey(drug: Drug): string {
+  const textKey =
+    textKeyByDrug.get(drug) ??
+    getSpellingKey(
+      [
+        drug.interactionText.en,
+        drug.interactionText.es,
+        drug.sourceLabel?.interactionText ?? '',
+        ...drug.interactingIngredients,
+      ].join(' '),
+    );
+  textKeyByDrug.set(drug, textKey);
+  return textKey;
+}
+
 function isNamedInInteractionText(drug: Drug, ingredient: Ingredient): boolean {
-  const textKey = getSpellingKey(
-    [
-      drug.interactionText.en,
-      drug.interactionText.es,
-      drug.sourceLabel?.interactionText ?? '',
-      ...drug.interactingIngredients,
-    ].join(' '),
-  );
+  const textKey = getInteractionTextKey(drug);
   return ingredient.nameKeys.some(
     nameKey => nameKey.length >= MIN_COMPARED_NAME_LENGTH && containsWholeWords(textKey, nameKey),
   );

@@ -147,3 +147,9 @@ export interface DrugReference {
   drugId: string | null;
   name: string;
 }
+
+/** The fields of a medication that select its picture. */
+export interface DrugProduct extends DrugReference {
+  strength: string;
+  form: DrugForm;
+}

@@ -1,0 +1,50 @@
+import {
+  findDrug,
+  findDrugPresentation,
+  getDrugIllustration,
+  getDrugInitials,
+  type DrugProduct,
+} from '@senda/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDrugCatalog } from '../../features/medications/useDrugCatalog';
+import { createThemedStyles, Text } from '../../shared/ui';
+import { DrugDrawing } from './DrugDrawing';
+
+interface DrugImageProps {
+  medication: DrugProduct;
+  size?: number;
+}
+
+/** The centre's photograph, else an illustration, else initials. The name beside it is its label. */
+export function DrugImage({ medication, size = 48 }: DrugImageProps): ReactElement {
+  const styles = useStyles();
+  const drug = findDrug(useDrugCatalog(), medication);
+  const presentation = findDrugPresentation(drug, medication.strength, medication.form);
+  const illustration = getDrugIllustration(medication.form, presentation?.appearance ?? null);
+  return (
+    <View aria-hidden style={[styles.tile, { width: size, height: size, borderRadius: size / 3 }]}>
+      {illustration ? (
+        <DrugDrawing illustration={illustration} size={size} />
+      ) : (
+        <Text
+          variant="heading"
+          color="accent"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size / 2 }}
+        >
+          {getDrugInitials(medication.name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.accentTint,
+  },
+}));
