@@ -29,7 +29,8 @@ CREATE TABLE medications (
 );
 
 CREATE INDEX medications_patient_version_index ON medications (patient_id, version);
-CREATE INDEX medications_extend_at_index ON medications (extend_at) WHERE extend_at IS NOT NULL;
+CREATE INDEX medications_extend_at_index ON medications (extend_at, patient_id)
+  WHERE extend_at IS NOT NULL;
 
 CREATE TABLE medication_changes (
   patient_id uuid NOT NULL REFERENCES patients ON DELETE CASCADE,
@@ -68,7 +69,8 @@ CREATE TABLE assignments (
   PRIMARY KEY (patient_id, id)
 );
 
-CREATE INDEX assignments_extend_at_index ON assignments (extend_at) WHERE extend_at IS NOT NULL;
+CREATE INDEX assignments_extend_at_index ON assignments (extend_at, patient_id)
+  WHERE extend_at IS NOT NULL;
 
 CREATE TABLE tasks (
   patient_id uuid NOT NULL REFERENCES patients ON DELETE CASCADE,
@@ -101,7 +103,7 @@ CREATE TABLE tasks (
 
 CREATE INDEX tasks_patient_version_index ON tasks (patient_id, version);
 CREATE INDEX tasks_patient_local_date_index ON tasks (patient_id, local_date);
-CREATE INDEX tasks_unanswered_doses_index ON tasks (due_at)
+CREATE INDEX tasks_unanswered_doses_index ON tasks (due_at, patient_id)
   WHERE kind = 'dose' AND status IN ('pending', 'postponed');
 
 -- Down Migration

@@ -1,6 +1,7 @@
 import { toInstant } from '../common';
 import type { ScheduleOrigin } from './medicationSchemas';
-import { createTask } from './tasks';
+import type { SchedulePatient } from './reconciliation';
+import { cancelTask, createTask } from './tasks';
 import type { AppointmentInput, Task } from './taskSchemas';
 
 export function createAppointmentTask(
@@ -27,4 +28,21 @@ export function setAppointmentAttended(task: Task, isAttended: boolean, now: Dat
     return { ...task, status: 'done', doneAt: task.doneAt ?? now.toISOString() };
   }
   return { ...task, status: task.cancelReason === null ? 'pending' : 'cancelled', doneAt: null };
+}
+
+/** Returns the future visits to cancel while follow-up is paused, or to restore when it resumes. */
+export function reconcileVisitTasks(
+  visits: readonly Task[],
+  patient: SchedulePatient,
+  now: Date,
+): Task[] {
+  const futureVisits = visits.filter(task => Date.parse(task.dueAt) > now.getTime());
+  if (patient.status !== 'active') {
+    return futureVisits
+      .filter(task => task.status === 'pending')
+      .map(task => cancelTask(task, 'paused'));
+  }
+  return futureVisits
+    .filter(task => task.status === 'cancelled' && task.cancelReason === 'paused')
+    .map(task => ({ ...task, status: 'pending', cancelReason: null }));
 }

@@ -1,6 +1,6 @@
 import { getLocalDate, getLocalTime } from '../common';
-import { isSameDose } from './medications';
-import type { Medication } from './medicationSchemas';
+import { getScheduledDose, isSameDose } from './medications';
+import type { Dose, Medication } from './medicationSchemas';
 import type { AsNeededIntake, DoseConfirmation, DoseSkip } from './operationSchemas';
 import { getDoseSuspension, reconcileDoseTasks, type SchedulePatient } from './reconciliation';
 import { cancelTask, createTask, getScheduledTaskId, isTaskAnswered } from './tasks';
@@ -156,4 +156,14 @@ export function createAsNeededTask(
     isAsNeeded: true,
   });
   return appendDoseEvent(task, 'taken', now, takenAt);
+}
+
+export function findAsNeededConflict(
+  dose: Dose,
+  { medication, patient }: DoseContext,
+): DoseConflict | null {
+  const { regimen } = medication;
+  const isCurrentDose =
+    regimen.type === 'asNeeded' && isSameDose(dose, getScheduledDose(medication, regimen));
+  return getDoseSuspension(medication, patient) ?? (isCurrentDose ? null : 'changed');
 }

@@ -11,6 +11,7 @@ export * from './occurrences';
 export * from './operationSchemas';
 export * from './postponement';
 export * from './reconciliation';
+export * from './scheduleAlerts';
 export * from './tasks';
 export * from './taskSchemas';
 export * from './taskStatus';

@@ -76,6 +76,7 @@ export const regimenSchema = z
   ])
   .meta({ id: 'Regimen' });
 export type Regimen = z.infer<typeof regimenSchema>;
+export const REGIMEN_TYPES = regimenSchema.options.map(option => option.shape.type.value);
 
 const doseTimeInputSchema = z
   .object({
@@ -171,6 +172,11 @@ export const medicationSchema = z
   })
   .meta({ id: 'Medication' });
 export type Medication = z.infer<typeof medicationSchema>;
+
+export const medicationPhaseSchema = z
+  .enum(['upcoming', 'active', 'held', 'finished', 'stopped'])
+  .meta({ id: 'MedicationPhase' });
+export type MedicationPhase = z.infer<typeof medicationPhaseSchema>;
 
 export const changeReasonSchema = createTextSchema(MAX_CHANGE_REASON_LENGTH);
 

@@ -1,13 +1,17 @@
 import { addDays, getLocalDate } from '../common';
+import type { InteractionSubject } from '../drugs';
 import type {
   Dose,
   DoseTime,
   DoseTimeInput,
   Medication,
   MedicationInput,
+  MedicationPhase,
 } from './medicationSchemas';
 
-export type MedicationPhase = 'upcoming' | 'active' | 'held' | 'finished' | 'stopped';
+export const ENDING_SOON_DAYS = 7;
+
+const REGIMEN_PRIORITY = { onOff: 0, cycleDays: 0, daily: 1, weekdays: 1, asNeeded: 2 };
 
 export function convertTimeToMinutes(localTime: string): number {
   return Number(localTime.slice(0, 2)) * 60 + Number(localTime.slice(3));
@@ -137,6 +141,11 @@ export function getLastTreatmentDate(medication: Medication, timeZone: string): 
   return endDate !== null && endDate < stopDate ? endDate : stopDate;
 }
 
+export function toInteractionSubject(medication: Medication, timeZone: string): InteractionSubject {
+  const { id, drugId, name, startDate } = medication;
+  return { id, drugId, name, startDate, endDate: getLastTreatmentDate(medication, timeZone) };
+}
+
 /** Drug ids of the treatments under way. Rest days and holds count, since toxicity outlasts a dose. */
 export function listActiveDrugIds(medications: readonly Medication[], today: string): string[] {
   const drugIds = medications
@@ -145,7 +154,10 @@ export function listActiveDrugIds(medications: readonly Medication[], today: str
   return [...new Set(drugIds)];
 }
 
-export const ENDING_SOON_DAYS = 7;
+/** Sorts cyclic regimens first and as-needed ones last, which puts the main treatment on top. */
+export function compareMedicationPriority(first: Medication, second: Medication): number {
+  return REGIMEN_PRIORITY[first.regimen.type] - REGIMEN_PRIORITY[second.regimen.type];
+}
 
 export function isMedicationEndingSoon(medication: Medication, today: string): boolean {
   return (

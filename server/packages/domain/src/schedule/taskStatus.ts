@@ -28,6 +28,11 @@ export function getTaskStatus(task: TaskTiming, now: Date): TaskStatus {
   return task.status === 'postponed' ? 'postponed' : 'pending';
 }
 
+/** An unanswered dose that was due before this instant is missed. */
+export function getMissedDoseCutoff(now: Date): Date {
+  return new Date(now.getTime() - DOSE_MISSED_AFTER_MS);
+}
+
 /** An open task is one that the app still asks the patient to do. */
 export function isTaskOpen(task: TaskTiming, now: Date): boolean {
   const status = getTaskStatus(task, now);

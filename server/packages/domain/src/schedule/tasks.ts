@@ -4,6 +4,8 @@ import type { CancelReason, Task, TaskKind } from './taskSchemas';
 /** Changing this namespace changes every scheduled task's id and would duplicate every dose. */
 const TASK_ID_NAMESPACE = '6f1d3c52-8a47-4e0b-9c35-2b7e5d90a1f4';
 
+export const VISIT_KINDS: TaskKind[] = ['appointment', 'checkup'];
+
 type RequiredTaskField = 'id' | 'kind' | 'origin' | 'title' | 'localDate' | 'localTime' | 'dueAt';
 
 /** `sourceId` is a medication or assignment id. The time of day is not part of the identity. */
@@ -38,7 +40,7 @@ export function createTask(fields: Pick<Task, RequiredTaskField> & Partial<Task>
 }
 
 export function cancelTask(task: Task, cancelReason: CancelReason): Task {
-  return { ...task, status: 'cancelled', cancelReason, remindAt: null };
+  return { ...task, status: 'cancelled', cancelReason, doneAt: null, remindAt: null };
 }
 
 /** Drops a postponement, which was relative to the previous due time. */
@@ -55,7 +57,7 @@ export function isTaskAnswered(task: Pick<Task, 'status'>): boolean {
 }
 
 export function isVisitTask(task: Pick<Task, 'kind'>): boolean {
-  return task.kind === 'appointment' || task.kind === 'checkup';
+  return VISIT_KINDS.includes(task.kind);
 }
 
 export function sortTasks(tasks: readonly Task[]): Task[] {

@@ -1,0 +1,48 @@
+import { createAdherenceAlert, findAdherenceLapses, sortTasks, type Task } from '@senda/domain';
+import { raiseAlert } from '../alerts/raiseAlert';
+import type { PatientWrite } from '../sync/patientWrite';
+import { toTask } from './records';
+
+const MAX_LOADED_DOSES = 500;
+
+/** Loads the medication's taken, skipped and missed doses since the last intake before `dose`. */
+async function listDosesSinceLastIntake(
+  { transaction, patient }: PatientWrite,
+  dose: Task,
+): Promise<Task[]> {
+  const scope = { patientId: patient.id, refId: dose.refId };
+  const { _max: lastIntake } = await transaction.task.aggregate({
+    where: { ...scope, status: 'done', dueAt: { lt: dose.dueAt } },
+    _max: { dueAt: true },
+  });
+  const rows = await transaction.task.findMany({
+    where: {
+      ...scope,
+      status: { in: ['done', 'skipped', 'missed'] },
+      dueAt: { gt: lastIntake.dueAt ?? undefined },
+    },
+    orderBy: { dueAt: 'desc' },
+    take: MAX_LOADED_DOSES,
+  });
+  return rows.map(toTask);
+}
+
+/** Raises an alert for each lapse that one of the newly missed or skipped `doses` belongs to. */
+export async function raiseAdherenceAlerts(write: PatientWrite, doses: Task[]): Promise<void> {
+  const { patient, now } = write;
+  if (patient.status !== 'active') {
+    return;
+  }
+  const doseIds = new Set(doses.map(dose => dose.id));
+  const checkedMedicationIds = new Set<string | null>();
+  for (const dose of sortTasks(doses)) {
+    if (dose.origin !== 'prescribed' || checkedMedicationIds.has(dose.refId)) {
+      continue;
+    }
+    checkedMedicationIds.add(dose.refId);
+    const lapses = findAdherenceLapses(await listDosesSinceLastIntake(write, dose), now);
+    for (const lapse of lapses.filter(tasks => tasks.some(task => doseIds.has(task.id)))) {
+      await raiseAlert(write, createAdherenceAlert(lapse, patient.lastSyncAt));
+    }
+  }
+}

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createInitialAssignmentTasks,
+  getAssignmentSchedule,
+  getReconciliationRange,
+  MEASUREMENT_NAMES,
+  measurementTypeSchema,
+  reconcileAssignmentTasks,
+  type Assignment,
+  type AssignmentInput,
+  type LocalizedText,
+  type Task,
+} from '@senda/domain';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
+import { getContentVersion } from '../content/publishedContent';
+import type { PatientWrite } from '../sync/patientWrite';
+import { listTasks } from './queries';
+import { toAssignment } from './records';
+import { getNextExtensionTime, saveTasks } from './storage';
+
+async function findTitle(
+  { transaction, patient }: PatientWrite,
+  { kind, refId }: AssignmentInput,
+): Promise<LocalizedText | undefined> {
+  if (kind === 'questionnaire') {
+    return (await getContentVersion(transaction, patient, 'questionnaire', refId))?.body.title;
+  }
+  const { data: measurementType } = measurementTypeSchema.safeParse(refId);
+  return measurementType && MEASUREMENT_NAMES[measurementType];
+}
+
+async function saveAssignmentTasks(
+  write: PatientWrite,
+  assignment: Assignment,
+  tasks: Task[],
+): Promise<void> {
+  const { transaction, patient, now } = write;
+  const isActive = assignment.stoppedAt === null && patient.status === 'active';
+  const { endDate = null } = getAssignmentSchedule(assignment);
+  await saveTasks(write, tasks);
+  await transaction.assignment.updateMany({
+    where: { patientId: patient.id, id: assignment.id },
+    data: { extendAt: isActive ? getNextExtensionTime(endDate, patient.timeZone, now) : null },
+  });
+}
+
+export async function reconcileAssignment(
+  write: PatientWrite,
+  assignment: Assignment,
+): Promise<void> {
+  const { transaction, patient, now } = write;
+  const { fromDate } = getReconciliationRange(patient.timeZone, now);
+  const storedTasks = await listTasks(transaction, patient.id, {
+    fromDate,
+    assignmentId: assignment.id,
+  });
+  const changedTasks = reconcileAssignmentTasks(assignment, storedTasks, patient, now);
+  await saveAssignmentTasks(write, assignment, changedTasks);
+}
+
+export async function createAssignment(
+  write: PatientWrite,
+  input: AssignmentInput,
+): Promise<Assignment> {
+  const { transaction, patient, now } = write;
+  if (patient.status === 'discharged') {
+    throw new ApiError(409, 'patient_discharged', 'A discharged patient takes no assignment');
+  }
+  const title = await findTitle(write, input);
+  if (!title) {
+    throw createNotFoundError('refId');
+  }
+  const row = await transaction.assignment.create({
+    data: {
+      ...input,
+      patientId: patient.id,
+      id: randomUUID(),
+      title: title[patient.language],
+      timesOfDay: [...input.timesOfDay].sort(),
+      startDate: new Date(input.startDate),
+      endDate: input.endDate && new Date(input.endDate),
+      createdAt: now,
+    },
+  });
+  const assignment = toAssignment(row);
+  const tasks = createInitialAssignmentTasks(assignment, patient, now);
+  await saveAssignmentTasks(write, assignment, tasks);
+  return assignment;
+}
+
+export async function stopAssignment(write: PatientWrite, assignmentId: string): Promise<void> {
+  const [row] = await write.transaction.assignment.updateManyAndReturn({
+    where: { patientId: write.patient.id, id: assignmentId, stoppedAt: null },
+    data: { stoppedAt: write.now },
+  });
+  if (!row) {
+    throw createNotFoundError('assignmentId');
+  }
+  await reconcileAssignment(write, toAssignment(row));
+}

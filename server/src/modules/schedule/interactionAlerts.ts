@@ -1,0 +1,32 @@
+import {
+  findInteractions,
+  getInteractionAlert,
+  getLocalDate,
+  toInteractionSubject,
+  type Medication,
+} from '@senda/domain';
+import { raiseAlert } from '../alerts/raiseAlert';
+import { loadDrugCatalog } from '../drugs/drugCatalog';
+import type { PatientWrite } from '../sync/patientWrite';
+import { listMedications } from './queries';
+
+/** A prescriber has seen the warnings in the form, so only a red one alerts for a prescription. */
+export async function raiseInteractionAlert(
+  write: PatientWrite,
+  medication: Medication,
+  savedAt: Date,
+): Promise<void> {
+  const { transaction, patient } = write;
+  const medications = await listMedications(transaction, patient.id);
+  const alert = getInteractionAlert(
+    findInteractions(
+      await loadDrugCatalog(transaction, patient),
+      toInteractionSubject(medication, patient.timeZone),
+      medications.map(other => toInteractionSubject(other, patient.timeZone)),
+      getLocalDate(savedAt, patient.timeZone),
+    ),
+  );
+  if (alert && (medication.origin === 'patient' || alert.level === 'red')) {
+    await raiseAlert(write, { ...alert, sourceType: 'medication', sourceId: medication.id });
+  }
+}

@@ -1,0 +1,111 @@
+import { getMissedDoseCutoff } from '@senda/domain';
+import { NIL as NIL_UUID } from 'uuid';
+import { Prisma } from '../../generated/prisma/client';
+import type { Job } from '../../jobs/job';
+import type { Services } from '../../services';
+import { writePatientData, type PatientWrite } from '../sync/patientWrite';
+import { raiseAdherenceAlerts } from './adherenceAlerts';
+import { reconcileAssignment } from './assignments';
+import { cancelDosesBeforeActivation } from './patientSchedule';
+import { toAssignment, toMedication, toTask } from './records';
+import { reconcileMedication } from './storage';
+
+const PAGE_SIZE = 500;
+
+interface WorkItem {
+  dueAt: Date;
+  patientId: string;
+}
+
+function listWorkItems(
+  services: Services,
+  workQuery: Prisma.Sql,
+  after: WorkItem,
+): Promise<WorkItem[]> {
+  return services.prisma.$queryRaw<WorkItem[]>`
+    SELECT due_at AS "dueAt", patient_id AS "patientId" FROM (${workQuery}) AS work(due_at, patient_id)
+    WHERE (due_at, patient_id) > (${after.dueAt}::timestamptz, ${after.patientId}::uuid)
+      AND (SELECT deletion_requested_at FROM patients WHERE id = patient_id) IS NULL
+    ORDER BY due_at, patient_id LIMIT ${PAGE_SIZE}`;
+}
+
+/**
+ * Runs `action` in one transaction for each patient in `workQuery`, which selects a time and a
+ * patient id in index order. A patient who fails does not delay the others.
+ */
+async function processPatients(
+  services: Services,
+  workQuery: Prisma.Sql,
+  action: (write: PatientWrite) => Promise<void>,
+): Promise<void> {
+  let failureCount = 0;
+  let cursor: WorkItem | undefined = { dueAt: new Date(0), patientId: NIL_UUID };
+  while (cursor) {
+    const page = await listWorkItems(services, workQuery, cursor);
+    for (const patientId of new Set(page.map(item => item.patientId))) {
+      try {
+        await writePatientData(services, patientId, action);
+      } catch (error) {
+        failureCount += 1;
+        services.logger.error({ err: error, patientId }, `${action.name} failed`);
+      }
+    }
+    cursor = page.at(PAGE_SIZE - 1);
+  }
+  if (failureCount > 0) {
+    throw new Error(`${action.name} failed for ${failureCount} patients`);
+  }
+}
+
+async function markPatientDosesMissed(write: PatientWrite): Promise<void> {
+  const { transaction, patient, version, now } = write;
+  if (patient.userId === null) {
+    return cancelDosesBeforeActivation(write);
+  }
+  const rows = await transaction.task.updateManyAndReturn({
+    where: {
+      patientId: patient.id,
+      kind: 'dose',
+      status: { in: ['pending', 'postponed'] },
+      dueAt: { lt: getMissedDoseCutoff(now) },
+    },
+    data: { status: 'missed', version },
+  });
+  await raiseAdherenceAlerts(write, rows.map(toTask));
+}
+
+export function markMissedDoses(services: Services): Promise<void> {
+  const missedBefore = getMissedDoseCutoff(services.clock.now());
+  const workQuery = Prisma.sql`
+    SELECT due_at, patient_id FROM tasks
+    WHERE kind = 'dose' AND status IN ('pending', 'postponed')
+      AND due_at < ${missedBefore}::timestamptz`;
+  return processPatients(services, workQuery, markPatientDosesMissed);
+}
+
+async function extendPatientTasks(write: PatientWrite): Promise<void> {
+  const { transaction, patient, now } = write;
+  const where = { patientId: patient.id, extendAt: { lte: now } };
+  for (const row of await transaction.medication.findMany({ where })) {
+    await reconcileMedication(write, toMedication(row), now);
+  }
+  for (const row of await transaction.assignment.findMany({ where })) {
+    await reconcileAssignment(write, toAssignment(row));
+  }
+}
+
+export function extendTasks(services: Services): Promise<void> {
+  const now = services.clock.now();
+  const workQuery = Prisma.sql`
+    SELECT * FROM (
+      SELECT extend_at, patient_id FROM medications
+      UNION ALL SELECT extend_at, patient_id FROM assignments
+    ) sources WHERE extend_at <= ${now}::timestamptz`;
+  return processPatients(services, workQuery, extendPatientTasks);
+}
+
+export const scheduleJobs: Job[] = [
+  { name: 'markMissedDoses', cron: '*/5 * * * *', run: markMissedDoses },
+  // Hourly, because each time zone reaches midnight at its own hour.
+  { name: 'extendTasks', cron: '7 * * * *', run: extendTasks },
+];

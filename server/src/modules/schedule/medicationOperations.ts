@@ -1,0 +1,79 @@
+import {
+  createMedication,
+  reviseMedication,
+  setMedicationStatus,
+  type Medication,
+  type OperationOf,
+} from '@senda/domain';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
+import type { PatientWrite } from '../sync/patientWrite';
+import { raiseInteractionAlert } from './interactionAlerts';
+import { getOperationTime } from './operationTime';
+import { loadMedicationChanges, requireMedication } from './queries';
+import { insertMedication, updateMedication } from './storage';
+
+async function requireOwnMedication(
+  write: PatientWrite,
+  medicationId: string,
+): Promise<Medication> {
+  const field = 'payload.medicationId';
+  const medication = await requireMedication(write, medicationId, field);
+  if (medication.origin !== 'patient') {
+    throw new ApiError(403, 'prescription_locked', `${field} names a prescription`, field);
+  }
+  return medication;
+}
+
+export async function addOwnMedication(
+  write: PatientWrite,
+  operation: OperationOf<'medication.add'>,
+): Promise<void> {
+  const { medicationId, medication: input } = operation.payload;
+  const addedAt = getOperationTime(write, operation);
+  const medication = createMedication(
+    { id: medicationId, origin: 'patient', prescriberName: null },
+    input,
+    addedAt,
+  );
+  await insertMedication(write, medication);
+  await raiseInteractionAlert(write, medication, addedAt);
+}
+
+export async function updateOwnMedication(
+  write: PatientWrite,
+  operation: OperationOf<'medication.update'>,
+): Promise<void> {
+  const { medicationId, medication: input } = operation.payload;
+  const updatedAt = getOperationTime(write, operation);
+  const medication = reviseMedication(await requireOwnMedication(write, medicationId), input);
+  await updateMedication(write, medication, updatedAt);
+  await raiseInteractionAlert(write, medication, updatedAt);
+}
+
+export async function stopOwnMedication(
+  write: PatientWrite,
+  operation: OperationOf<'medication.stop'>,
+): Promise<void> {
+  const medication = await requireOwnMedication(write, operation.payload.medicationId);
+  const stoppedAt = getOperationTime(write, operation);
+  await updateMedication(write, setMedicationStatus(medication, 'stopped', stoppedAt), stoppedAt);
+}
+
+export async function acknowledgeChange(
+  write: PatientWrite,
+  operation: OperationOf<'medication.acknowledgeChange'>,
+): Promise<void> {
+  const { transaction, patient, version } = write;
+  const [change] = await loadMedicationChanges(
+    transaction,
+    [operation.payload.changeId],
+    patient.id,
+  );
+  if (!change) {
+    throw createNotFoundError('payload.changeId');
+  }
+  await transaction.medicationChange.updateMany({
+    where: { patientId: patient.id, id: change.id, acknowledgedAt: null },
+    data: { acknowledgedAt: getOperationTime(write, operation), version },
+  });
+}

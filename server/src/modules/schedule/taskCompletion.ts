@@ -1,0 +1,51 @@
+import {
+  addDays,
+  completeMatchingTask,
+  getCompletionRange,
+  reopenCompletedTask,
+  type Task,
+  type TaskCompletion,
+} from '@senda/domain';
+import type { PatientWrite } from '../sync/patientWrite';
+import { listTasks } from './queries';
+import { saveTasks } from './storage';
+
+async function listCandidateTasks(
+  write: PatientWrite,
+  completions: TaskCompletion[],
+): Promise<Task[]> {
+  const times = completions.map(completion => completion.completedAt).sort();
+  const [firstTime, lastTime] = [times.at(0), times.at(-1)];
+  if (!firstTime || !lastTime) {
+    return [];
+  }
+  // A local date is at most one day from the UTC date of the same instant.
+  return listTasks(write.transaction, write.patient.id, {
+    fromDate: addDays(getCompletionRange(firstTime).from.slice(0, 10), -1),
+    toDate: addDays(getCompletionRange(lastTime).to.slice(0, 10), 1),
+    kind: [...new Set(completions.map(completion => completion.kind))],
+  });
+}
+
+/** Marks the assigned tasks that new measurements or questionnaire responses fulfil. */
+export async function completeTasks(
+  write: PatientWrite,
+  completions: TaskCompletion[],
+): Promise<void> {
+  let tasks = await listCandidateTasks(write, completions);
+  const doneTasks: Task[] = [];
+  for (const completion of completions) {
+    const doneTask = completeMatchingTask(tasks, completion, write.patient.timeZone);
+    if (doneTask) {
+      tasks = tasks.map(task => (task.id === doneTask.id ? doneTask : task));
+      doneTasks.push({ ...doneTask, receivedAt: write.now.toISOString() });
+    }
+  }
+  await saveTasks(write, doneTasks);
+}
+
+/** Reopens the task that a retracted entry had completed. */
+export async function reopenTask(write: PatientWrite, completion: TaskCompletion): Promise<void> {
+  const task = reopenCompletedTask(await listCandidateTasks(write, [completion]), completion);
+  await saveTasks(write, task ? [{ ...task, receivedAt: null }] : []);
+}
