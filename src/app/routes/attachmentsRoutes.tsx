@@ -1,3 +1,6 @@
+import { FileViewerScreen } from '../../screens/attachments/FileViewerScreen';
 import { Stack } from '../stack';
 
-export const attachmentsRoutes = <Stack.Group>{null}</Stack.Group>;
+export const attachmentsRoutes = (
+  <Stack.Screen name="FileViewer" component={FileViewerScreen} options={{ animation: 'fade' }} />
+);

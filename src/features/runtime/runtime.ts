@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../../shared/services';
+import { createUploadQueue, type UploadQueue } from '../attachments/uploadQueue';
 import { createCore, type Core } from './core';
 import { createQueryClient } from './queryClient';
 
 /** The app's long-lived objects. None of them needs a mounted React tree. */
 export interface Runtime extends Core {
   queryClient: QueryClient;
+  uploads: UploadQueue;
 }
 
 const runtimesByServices = new WeakMap<Services, Runtime>();
@@ -15,6 +17,7 @@ function createRuntime(services: Services): Runtime {
   return {
     ...core,
     queryClient: createQueryClient(core),
+    uploads: createUploadQueue(core, services.fileStorage),
   };
 }
 

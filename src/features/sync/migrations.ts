@@ -41,4 +41,13 @@ export const MIGRATIONS: string[][] = [
        PRIMARY KEY (owner, key)
      )`,
   ],
+  [
+    `CREATE TABLE uploads (
+       id TEXT PRIMARY KEY,
+       user_id TEXT NOT NULL,
+       status TEXT NOT NULL,
+       error_code TEXT,
+       data TEXT NOT NULL
+     )`,
+  ],
 ];

@@ -1,0 +1,135 @@
+import { MAX_ATTACHMENTS_PER_RECORD, type AttachmentParentType } from '@senda/domain';
+import { useState } from 'react';
+import { getErrorCode } from '../../shared/localisation';
+import { useServices } from '../../shared/services';
+import type { PickedFile } from '../../shared/services/fileServices';
+import { useToast } from '../../shared/ui';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { getFileLocation, type LocalFile } from './localFiles';
+import { prepareFile } from './prepareFile';
+import { uploadFile } from './uploadFile';
+
+export interface DraftItem {
+  /** `sizeBytes` is 0 until the file is ready. */
+  file: LocalFile;
+  status: 'preparing' | 'ready' | 'uploading' | 'failed';
+  progress: number;
+  errorCode: string | null;
+}
+
+export interface AttachmentDraft {
+  parentType: AttachmentParentType;
+  items: DraftItem[];
+  /** The files that are ready, for the `attachmentIds` of a report or a message. */
+  ids: string[];
+  isPreparing: boolean;
+  remainingCount: number;
+  canAdd: boolean;
+  isPickerOpen: boolean;
+  openPicker: () => void;
+  closePicker: () => void;
+  addFiles: (pickedFiles: PickedFile[]) => Promise<void>;
+  removeFile: (file: LocalFile) => Promise<void>;
+  /** Queues the files of `ids`. It never rejects, so that a file cannot cost its report. */
+  enqueue: (parentId: string) => Promise<void>;
+  /** Uploads the files of `ids` at once, for a professional, who has no queue. */
+  upload: (target: { patientId: string; parentId: string }) => Promise<void>;
+}
+
+/** Holds the files that the user has chosen for a report or a message that is not saved yet. */
+export function useAttachmentDraft(
+  parentType: AttachmentParentType,
+  maxFileCount: number = MAX_ATTACHMENTS_PER_RECORD,
+): AttachmentDraft {
+  const services = useServices();
+  const { api, uploads } = useRuntime();
+  const { showErrorToast } = useToast();
+  const [items, setItems] = useState<DraftItem[]>([]);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const readyFiles = items
+    .filter(({ status }) => status === 'ready' || status === 'uploading')
+    .map(({ file }) => file);
+  const ids = readyFiles.map(file => file.id);
+  const remainingCount = maxFileCount - items.filter(({ status }) => status !== 'failed').length;
+
+  function updateItem(id: string, changes: Partial<DraftItem>): void {
+    setItems(currentItems =>
+      currentItems.map(item => (item.file.id === id ? { ...item, ...changes } : item)),
+    );
+  }
+
+  function clearSubmittedItems(): void {
+    setItems(currentItems =>
+      currentItems.filter(item => item.status !== 'failed' && !ids.includes(item.file.id)),
+    );
+  }
+
+  async function addFiles(pickedFiles: PickedFile[]): Promise<void> {
+    if (pickedFiles.length > remainingCount) {
+      showErrorToast('too_many_attachments');
+    }
+    const acceptedFiles = pickedFiles
+      .slice(0, remainingCount)
+      .map(file => ({ ...file, id: services.createUuid() }));
+    const newItems = acceptedFiles.map(({ id, kind, fileName }): DraftItem => ({
+      file: { id, kind, fileName, sizeBytes: 0 },
+      status: 'preparing',
+      progress: 0,
+      errorCode: null,
+    }));
+    setItems(currentItems => [...currentItems, ...newItems]);
+    // One at a time: each decoded camera photo takes tens of megabytes.
+    for (const { id, ...pickedFile } of acceptedFiles) {
+      try {
+        const file = await prepareFile(services, id, pickedFile, progress =>
+          updateItem(id, { progress }),
+        );
+        updateItem(id, { file, status: 'ready' });
+      } catch (error) {
+        updateItem(id, { status: 'failed', errorCode: getErrorCode(error) ?? 'file_unreadable' });
+      }
+    }
+  }
+
+  async function removeFile(file: LocalFile): Promise<void> {
+    setItems(currentItems => currentItems.filter(item => item.file.id !== file.id));
+    await services.fileStorage.deleteFile(getFileLocation(file, 'cache'));
+  }
+
+  async function enqueueFiles(parentId: string): Promise<void> {
+    clearSubmittedItems();
+    if (readyFiles.length > 0) {
+      await uploads
+        .addFiles(readyFiles, { parentType, parentId })
+        .catch(() => showErrorToast('attachments_not_saved'));
+    }
+  }
+
+  async function uploadFiles(target: { patientId: string; parentId: string }): Promise<void> {
+    for (const file of readyFiles) {
+      updateItem(file.id, { status: 'uploading', progress: 0 });
+      await uploadFile(api, services.fileStorage, {
+        file,
+        target: { ...target, parentType },
+        onProgress: progress => updateItem(file.id, { progress }),
+      }).finally(() => updateItem(file.id, { status: 'ready' }));
+    }
+    clearSubmittedItems();
+  }
+
+  return {
+    parentType,
+    items,
+    ids,
+    isPreparing: items.some(({ status }) => status === 'preparing'),
+    remainingCount,
+    canAdd: remainingCount > 0,
+    isPickerOpen,
+    openPicker: () => setIsPickerOpen(true),
+    closePicker: () => setIsPickerOpen(false),
+    addFiles,
+    removeFile,
+    enqueue: enqueueFiles,
+    upload: uploadFiles,
+  };
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ViewerFile } from '../../features/navigation/params/attachments';
+import { FileCard } from './FileCard';
+import { FileThumbnail } from './FileThumbnail';
+
+interface CentreFileCardProps {
+  fileId: string;
+  title: string;
+}
+
+/** Opens a PDF that the centre published, such as a drug's leaflet. */
+export function CentreFileCard({ fileId, title }: CentreFileCardProps): ReactElement {
+  const { t } = useTranslation('attachments');
+  const navigation = useNavigation();
+  const file: ViewerFile = { owner: 'centre', id: fileId, kind: 'pdf', title };
+  return (
+    <FileCard
+      thumbnail={<FileThumbnail file={file} />}
+      title={title}
+      detail={t('kinds.pdf')}
+      onPress={() => navigation.navigate('FileViewer', { files: [file], initialIndex: 0 })}
+    />
+  );
+}
