@@ -1,8 +1,15 @@
-import type { AlertOutcome, AlertSourceType, LocalizedText } from '@senda/domain';
+import {
+  findActiveStopRules,
+  type AlertOutcome,
+  type AlertSourceType,
+  type LocalizedText,
+  type SymptomReport,
+} from '@senda/domain';
 import type { Database } from '../../database/client';
 import { toLocalDate, toNullableInstant } from '../../database/conversions';
 import type { Prisma } from '../../generated/prisma/client';
 import { createNotFoundError } from '../../http/ApiError';
+import { listSymptomReports } from '../symptoms/queries';
 import type { Alert, AlertCounts, AlertPage, OverdueAlert } from './schemas';
 
 interface Page {
@@ -27,7 +34,12 @@ const URGENCY_ORDER: Prisma.AlertOrderByWithRelationInput[] = [
 ];
 const CLOSURE_ORDER: Prisma.AlertOrderByWithRelationInput[] = [{ closedAt: 'desc' }, { id: 'asc' }];
 
-function toAlert(row: Prisma.AlertGetPayload<{ include: typeof alertRelations }>): Alert {
+type AlertRow = Prisma.AlertGetPayload<{ include: typeof alertRelations }>;
+
+function toAlert(row: AlertRow, unclosedReports: SymptomReport[]): Alert {
+  const reports = unclosedReports.filter(report =>
+    row.occurrences.some(occurrence => occurrence.sourceId === report.id),
+  );
   return {
     id: row.id,
     patient: { ...row.patient, birthDate: toLocalDate(row.patient.birthDate) },
@@ -45,6 +57,7 @@ function toAlert(row: Prisma.AlertGetPayload<{ include: typeof alertRelations }>
     closedBy: row.closedBy,
     outcome: row.outcome as AlertOutcome | null,
     closingNote: row.closingNote,
+    stopRuleDrugNames: findActiveStopRules(reports).map(rule => rule.drugName),
     occurrences: row.occurrences.map(occurrence => ({
       sourceId: occurrence.sourceId,
       title: occurrence.title as LocalizedText,
@@ -52,6 +65,15 @@ function toAlert(row: Prisma.AlertGetPayload<{ include: typeof alertRelations }>
       retractedAt: toNullableInstant(occurrence.retractedAt),
     })),
   };
+}
+
+async function listUnclosedReports(database: Database, rows: AlertRow[]): Promise<SymptomReport[]> {
+  const reportIds = rows
+    .filter(row => row.sourceType === 'symptom')
+    .flatMap(row => row.occurrences.map(occurrence => occurrence.sourceId));
+  return reportIds.length === 0
+    ? []
+    : listSymptomReports(database, { id: { in: reportIds }, closedAt: null });
 }
 
 export async function getAlert(
@@ -66,7 +88,7 @@ export async function getAlert(
   if (!row) {
     throw createNotFoundError('alertId');
   }
-  return toAlert(row);
+  return toAlert(row, await listUnclosedReports(database, [row]));
 }
 
 export async function listAlerts(
@@ -85,7 +107,8 @@ export async function listAlerts(
     }),
     database.alert.count({ where }),
   ]);
-  return { items: rows.map(toAlert), totalCount };
+  const reports = await listUnclosedReports(database, rows);
+  return { items: rows.map(row => toAlert(row, reports)), totalCount };
 }
 
 export async function countOpenAlerts(

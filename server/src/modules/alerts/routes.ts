@@ -95,9 +95,7 @@ export const alertRoutes: Route[] = [
     body: alertClosureSchema,
     response: alertSchema,
     handle: async ({ services, actor, params: { patientId, alertId }, body }) => {
-      await writePatientData(services, patientId, write =>
-        closeAlert(write, alertId, actor.professionalId, body),
-      );
+      await writePatientData(services, patientId, write => closeAlert(write, alertId, actor, body));
       return getAlert(services.prisma, patientId, alertId);
     },
   }),

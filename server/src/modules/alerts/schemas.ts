@@ -38,6 +38,9 @@ export const alertSchema = z
     closedBy: alertOwnerSchema.nullable(),
     outcome: alertOutcomeSchema.nullable(),
     closingNote: z.string().nullable(),
+    stopRuleDrugNames: z
+      .array(localizedTextSchema)
+      .meta({ description: 'Unless it is empty, closing requires `stopRuleDecision`.' }),
     occurrences: z
       .array(
         z.object({

@@ -1,5 +1,7 @@
 import type { AlertClosure } from '@senda/domain';
+import type { ProfessionalActor } from '../../access/actor';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
+import { closeSymptomReports } from '../symptoms/reportStatus';
 import type { PatientWrite } from '../sync/patientWrite';
 
 async function requireOpenAlert(write: PatientWrite, alertId: string): Promise<void> {
@@ -51,35 +53,41 @@ export async function assignAlert(
   await markAlertsSeen(write, { alertId });
 }
 
+/** Also closes a symptom alert's reports, so that no stop rule stays in force without an owner. */
 export async function closeAlert(
   write: PatientWrite,
   alertId: string,
-  professionalId: string,
+  professional: Pick<ProfessionalActor, 'professionalId' | 'name'>,
   closure: AlertClosure,
 ): Promise<void> {
   const { transaction, now, version } = write;
   await requireOpenAlert(write, alertId);
-  const { count } = await transaction.alertOccurrence.updateMany({
+  const occurrences = await transaction.alertOccurrence.updateManyAndReturn({
     where: { alertId },
     data: { closedAt: now, version },
+    select: { sourceId: true },
   });
-  if (count !== closure.occurrenceCount) {
+  if (occurrences.length !== closure.occurrenceCount) {
     throw new ApiError(
       409,
       'alert_changed',
-      `The alert now has ${count} occurrences`,
+      `The alert now has ${occurrences.length} occurrences`,
       'occurrenceCount',
     );
   }
-  await transaction.alert.update({
+  const { sourceType } = await transaction.alert.update({
     where: { id: alertId },
     data: {
       status: 'closed',
       closedAt: now,
-      closedById: professionalId,
+      closedById: professional.professionalId,
       outcome: closure.outcome,
       closingNote: closure.note,
     },
   });
   await markAlertsSeen(write, { alertId });
+  if (sourceType === 'symptom') {
+    const reportIds = occurrences.map(occurrence => occurrence.sourceId);
+    await closeSymptomReports(write, { ...closure, reportIds, professional });
+  }
 }

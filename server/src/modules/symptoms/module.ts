@@ -1,3 +1,17 @@
+import { STARTER_SYMPTOM_PROTOCOLS } from '../../../data/symptomProtocols';
 import type { ServerModule } from '../serverModule';
+import { symptomOperationHandlers } from './operations';
+import { listSymptomReports } from './queries';
+import { symptomRoutes } from './routes';
 
-export const symptomsModule: ServerModule = {};
+export const symptomsModule: ServerModule = {
+  routes: symptomRoutes,
+  operationHandlers: symptomOperationHandlers,
+  recordSources: {
+    symptomReport: {
+      table: 'symptom_reports',
+      load: (database, ids) => listSymptomReports(database, { id: { in: ids } }),
+    },
+  },
+  starterContent: STARTER_SYMPTOM_PROTOCOLS.map(item => ({ kind: 'symptomProtocol', ...item })),
+};

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, instantSchema, uuidSchema, type LocalizedText } from '../common';
+import { symptomClosureSchema } from '../symptoms/reportSchemas';
 
 export const alertLevelSchema = z.enum(['amber', 'red']).meta({ id: 'AlertLevel' });
 export type AlertLevel = z.infer<typeof alertLevelSchema>;
@@ -29,6 +30,8 @@ export const alertClosureSchema = z.object({
   note: createTextSchema(MAX_ALERT_NOTE_LENGTH),
   /** The number of occurrences that the professional saw. A newer one refuses the closure. */
   occurrenceCount: z.int().min(1),
+  // Closing a symptom alert also closes its reports.
+  ...symptomClosureSchema.shape,
 });
 export type AlertClosure = z.infer<typeof alertClosureSchema>;
 

@@ -5,5 +5,7 @@ export * from './protocolSchemas';
 export * from './questionPath';
 export * from './reports';
 export * from './reportSchemas';
+export * from './steps';
 export * from './stopRules';
+export * from './triageDrugs';
 export * from './validation';

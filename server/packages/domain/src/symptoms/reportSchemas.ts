@@ -119,3 +119,16 @@ export const symptomAttachPayloadSchema = z
 export const symptomRetractPayloadSchema = z
   .object({ reportId: uuidSchema })
   .meta({ id: 'SymptomRetractPayload' });
+
+export const symptomReviewSchema = z
+  .object({ teamNote: symptomNoteSchema.optional() })
+  .meta({ id: 'SymptomReview' });
+
+export const symptomClosureSchema = z
+  .object({
+    ...symptomReviewSchema.shape,
+    /** Required when a report that is being closed has a stop rule. */
+    stopRuleDecision: stopRuleDecisionSchema.optional(),
+  })
+  .meta({ id: 'SymptomClosure' });
+export type SymptomClosure = z.infer<typeof symptomClosureSchema>;

@@ -83,3 +83,9 @@ export function mergeSymptomAttachmentIds(
   const attachmentIds = [...new Set([...currentIds, ...addedIds])];
   return attachmentIds.length <= MAX_ATTACHMENTS_PER_RECORD ? attachmentIds : null;
 }
+
+export function requiresImmediateCall(
+  report: Pick<SymptomReport, 'action' | 'concurrentSymptom'>,
+): boolean {
+  return report.action === 'urgent' || report.concurrentSymptom !== null;
+}

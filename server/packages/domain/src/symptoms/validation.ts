@@ -4,6 +4,8 @@ import { getMinimumAction, isMilderAction, SYMPTOM_ACTIONS } from './actions';
 import type { RedFlag, SymptomOption, SymptomProtocol, SymptomQuestion } from './protocolSchemas';
 import { listNextQuestions } from './questionPath';
 
+type NamedRedFlag = Exclude<RedFlag, 'other'>;
+
 export type SymptomProtocolIssueCode =
   | 'missing_translation'
   | 'no_questions'
@@ -17,14 +19,14 @@ export type SymptomProtocolIssueCode =
   | 'drug_rule_without_drugs'
   | 'drug_rule_lowers_action'
   | 'stop_rule_without_alert'
-  | `missing_red_flag_${RedFlag}`;
+  | `missing_red_flag_${NamedRedFlag}`;
 
 export interface SymptomProtocolIssue extends ContentIssue {
   code: SymptomProtocolIssueCode;
 }
 
 /** The red flags that a centre may reword but not remove, by category. */
-const REQUIRED_RED_FLAGS = new Map<string, RedFlag[]>([
+const REQUIRED_RED_FLAGS = new Map<string, NamedRedFlag[]>([
   ['fever', ['fever', 'fever_with_chills', 'confusion']],
   ['skin_rash', ['blistering_rash']],
   ['shortness_of_breath', ['breathlessness_at_rest']],
@@ -135,7 +137,7 @@ function checkQuestions(protocol: SymptomProtocol): SymptomProtocolIssue[] {
 /** Lists the reasons that `protocol` cannot be published under the content key `category`. */
 export function findSymptomProtocolIssues(
   protocol: SymptomProtocol,
-  category = '',
+  category: string,
 ): SymptomProtocolIssue[] {
   const options = protocol.questions.flatMap(question => question.options);
   const hasStopRule = options.some(option => option.drugRules.some(rule => rule.isStopRule));
