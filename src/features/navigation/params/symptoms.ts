@@ -1,1 +1,20 @@
-export type SymptomsParamList = {};
+/** A patient record that can raise an alert. */
+export type AlertSource = {
+  sourceType: 'symptomReport' | 'measurement' | 'questionnaireResponse';
+  sourceId: string;
+};
+
+export type UrgentResult = AlertSource & {
+  /** What the patient recorded, as a sentence. */
+  summary: string;
+  /** The centre's text for this result. */
+  advice: string;
+};
+
+export type SymptomsParamList = {
+  /** Without parameters it is plain emergency help. */
+  Urgent: UrgentResult | undefined;
+  SymptomWizard: undefined;
+  SymptomResult: { reportId: string };
+  SymptomReport: { reportId: string };
+};

@@ -1,0 +1,24 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryState, Screen, StackHeader, type QueryResult } from '../../shared/ui';
+import { GetHelpButton } from './GetHelpButton';
+
+/** Fills a report's screen while it loads, after a read error, and after the server refuses it. */
+export function ReportFallback({ query }: { query: QueryResult<unknown> }): ReactElement {
+  const { t } = useTranslation('symptoms');
+  return (
+    <Screen header={<StackHeader />} footer={<GetHelpButton />}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon={CloudAlert}
+            tone="warning"
+            title={t('delivery.notSent.title')}
+            message={t('delivery.notSent.message')}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
