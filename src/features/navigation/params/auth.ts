@@ -1,10 +1,8 @@
 export type AuthParamList = {
   Start: undefined;
   Activation: undefined;
+  Registration: { activationToken: string; centreName: string };
   SignIn: undefined;
   PasswordRecovery: undefined;
-  Consent: undefined;
-  FirstSync: undefined;
-  Locked: undefined;
   StorageError: undefined;
 };

@@ -1,0 +1,63 @@
+import type { Clock } from '../../src/shared/services';
+import { createTickingClock } from '../../src/shared/services/tickingClock';
+import { createStoredSetting } from './setting';
+
+/** The body of `GET` and `PUT /dev/clock`. A null `now` is the real time. */
+interface ServerClock {
+  now: string | null;
+  isFrozen: boolean;
+}
+
+interface ClockAdjustment {
+  offsetMs: number;
+  frozenAt: string | null;
+}
+
+export interface PreviewClock extends Clock {
+  /** Adopts the server's time. While the server is unreachable, the last known time runs on. */
+  refreshClock: () => Promise<void>;
+  /** Sets the time of the phone and of the server. Null returns both to the real time. */
+  setClock: (now: string | null, isFrozen?: boolean) => Promise<void>;
+}
+
+const REFRESH_INTERVAL_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export async function createPreviewClock(serverUrl: string): Promise<PreviewClock> {
+  const clockUrl = `${serverUrl}/dev/clock`;
+  const adjustment = createStoredSetting<ClockAdjustment>('clock', { offsetMs: 0, frozenAt: null });
+
+  function getNow(): Date {
+    const { offsetMs, frozenAt } = adjustment.get();
+    return new Date(frozenAt ?? Date.now() + offsetMs);
+  }
+
+  async function refreshClock(): Promise<void> {
+    const response = await fetch(clockUrl, {
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    }).catch(() => null);
+    if (response?.ok) {
+      const { now, isFrozen } = (await response.json()) as ServerClock;
+      adjustment.set({
+        offsetMs: now ? Date.parse(now) - Date.now() : 0,
+        frozenAt: isFrozen ? now : null,
+      });
+    }
+  }
+
+  async function setClock(now: string | null, isFrozen = false): Promise<void> {
+    const response = await fetch(clockUrl, {
+      method: 'PUT',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ now, isFrozen } satisfies ServerClock),
+    });
+    if (!response.ok) {
+      throw new Error(`PUT ${clockUrl} returned status ${response.status}`);
+    }
+    await refreshClock();
+  }
+
+  await refreshClock();
+  setInterval(() => void refreshClock(), REFRESH_INTERVAL_MS);
+  return { ...createTickingClock(getNow, adjustment.subscribe), refreshClock, setClock };
+}

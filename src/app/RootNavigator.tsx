@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useSession } from '../features/session/hooks';
+import type { SessionStage } from '../features/session/sessionStage';
+import { useOptionalPatient } from '../features/sync/hooks';
+import { SheetHost } from '../shared/ui';
+import { OfflineBannerLayout } from './OfflineBannerLayout';
+import { PatientHome } from './PatientHome';
+import { attachmentsRoutes } from './routes/attachmentsRoutes';
+import { authRoutes, storageErrorRoute } from './routes/authRoutes';
+import { measurementsRoutes } from './routes/measurementsRoutes';
+import { medicationsRoutes } from './routes/medicationsRoutes';
+import { messagesRoutes } from './routes/messagesRoutes';
+import { questionnairesRoutes } from './routes/questionnairesRoutes';
+import { scheduleRoutes } from './routes/scheduleRoutes';
+import { emergencyRoutes, symptomsRoutes } from './routes/symptomsRoutes';
+import { renderScreenLayout } from './ScreenErrorBoundary';
+import { Stack } from './stack';
+
+const patientDataRoutes = (
+  <>
+    {scheduleRoutes}
+    {medicationsRoutes}
+    {measurementsRoutes}
+    {questionnairesRoutes}
+    {symptomsRoutes}
+    {messagesRoutes}
+    {attachmentsRoutes}
+  </>
+);
+
+function getRoutes(stage: SessionStage, hasPatientData: boolean): ReactElement {
+  switch (stage) {
+    case 'storageError':
+      return storageErrorRoute;
+    case 'loading':
+    case 'signedOut':
+    case 'professional':
+      return authRoutes;
+    case 'consent':
+    case 'firstSync':
+    case 'locked':
+    case 'patient':
+      return (
+        <>
+          <Stack.Screen name="Tabs" component={PatientHome} />
+          {emergencyRoutes}
+          {hasPatientData && patientDataRoutes}
+        </>
+      );
+  }
+}
+
+export function RootNavigator(): ReactElement {
+  const { stage, account } = useSession();
+  const hasPatientData =
+    useOptionalPatient() !== null && (stage === 'patient' || stage === 'consent');
+  return (
+    // The key drops open sheets in the same render as the data that they read.
+    <SheetHost key={`${account !== null}-${hasPatientData}`}>
+      <OfflineBannerLayout>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+          {getRoutes(stage, hasPatientData)}
+        </Stack.Navigator>
+      </OfflineBannerLayout>
+    </SheetHost>
+  );
+}
