@@ -2,6 +2,7 @@ import { HOUR_MS, type Language } from '@senda/domain';
 import { z } from 'zod';
 import { readSignedToken, signToken } from '../../access/signedTokens';
 import type { Services } from '../../services';
+import { startPatientSchedule } from '../schedule/patientSchedule';
 import { writePatientData } from '../sync/patientWrite';
 import { createUser } from './accounts';
 import { consumeCode, createInvalidCodeError } from './codes';
@@ -72,8 +73,9 @@ export async function registerPatient(
     const userId = await createUser(write.transaction, email, passwordHash, write.now);
     await write.transaction.patient.update({
       where: { id: claims.patientId },
-      data: { userId, language, timeZone },
+      data: { userId, language },
     });
+    await startPatientSchedule(write, timeZone);
     return userId;
   });
 }

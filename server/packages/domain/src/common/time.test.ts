@@ -1,0 +1,28 @@
+import { describe, expect, it } from 'vitest';
+import { addDays, getIsoWeekday, resolveClientTime } from './time';
+
+describe('resolveClientTime', () => {
+  const receivedAt = new Date('2027-01-12T10:00:00.000Z');
+
+  it.each(['2027-01-12T10:05:00.000Z', '2026-01-12T10:00:00.000Z'])('keeps %s', time => {
+    expect(resolveClientTime(time, receivedAt)).toEqual({ time, isTimeUncertain: false });
+  });
+
+  it.each(['2027-01-12T10:05:00.001Z', '2026-01-12T09:59:59.999Z'])(
+    'replaces %s with the receipt time',
+    time => {
+      expect(resolveClientTime(time, receivedAt)).toEqual({
+        time: receivedAt.toISOString(),
+        isTimeUncertain: true,
+      });
+    },
+  );
+});
+
+it('adds calendar days across a leap day', () => {
+  expect(addDays('2028-02-28', 2)).toBe('2028-03-01');
+});
+
+it('numbers Sunday as weekday 7', () => {
+  expect(getIsoWeekday('2027-01-10')).toBe(7);
+});
