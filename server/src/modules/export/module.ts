@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { exportRoutes } from './routes';
 
-export const exportModule: ServerModule = {};
+export const exportModule: ServerModule = { routes: exportRoutes };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { patientRecordRoutes } from './routes';
 
-export const patientRecordModule: ServerModule = {};
+export const patientRecordModule: ServerModule = { routes: patientRecordRoutes };
