@@ -78,12 +78,16 @@ export const weeklyCheckIn: Questionnaire = {
       {
         none: { en: 'As usual', es: 'Como siempre' },
         mild: { en: 'Red or dry, without pain', es: 'Rojas o secas, sin dolor' },
-        moderate: { en: 'Sore or peeling', es: 'Me duelen o se pelan', symptomKey: 'hand_foot' },
+        moderate: {
+          en: 'Sore or peeling',
+          es: 'Me duelen o se pelan',
+          symptomKey: 'hand_foot_syndrome',
+        },
         severe: {
           en: 'So sore that dressing or walking is hard',
           es: 'Me duelen tanto que me cuesta vestirme o andar',
           alertLevel: 'amber',
-          symptomKey: 'hand_foot',
+          symptomKey: 'hand_foot_syndrome',
         },
       },
     ),

@@ -1,3 +1,24 @@
+import { MEASUREMENT_PROTOCOL_KEY } from '@senda/domain';
+import { starterMeasurementProtocol } from '../../../data/measurementProtocol';
 import type { ServerModule } from '../serverModule';
+import { handleEach } from '../sync/operationHandler';
+import { recordMeasurements, storeFollowUpAnswer, storeMeasurementRetraction } from './operations';
+import { loadMeasurements } from './records';
+import { measurementRoutes } from './routes';
 
-export const measurementsModule: ServerModule = {};
+export const measurementsModule: ServerModule = {
+  routes: measurementRoutes,
+  operationHandlers: {
+    'measurement.record': recordMeasurements,
+    'measurement.answerFollowUp': handleEach(storeFollowUpAnswer),
+    'measurement.retract': handleEach(storeMeasurementRetraction),
+  },
+  recordSources: { measurement: { table: 'measurements', load: loadMeasurements } },
+  starterContent: [
+    {
+      kind: 'measurementProtocol',
+      key: MEASUREMENT_PROTOCOL_KEY,
+      body: starterMeasurementProtocol,
+    },
+  ],
+};
