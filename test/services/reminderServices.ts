@@ -1,10 +1,19 @@
+import { FakeBackgroundScheduler } from '../../dev/fakes/fakeBackgroundScheduler';
+import { FakeNotifications } from '../../dev/fakes/fakeNotifications';
+import { FakePushGateway } from '../../dev/fakes/fakePushGateway';
 import type { ReminderServices } from '../../src/shared/services/reminderServices';
 import type { TestCoreServices } from './coreServices';
 
-export interface TestReminderServices extends ReminderServices {}
+export interface TestReminderServices extends ReminderServices {
+  notifications: FakeNotifications;
+  backgroundScheduler: FakeBackgroundScheduler;
+  pushGateway: FakePushGateway;
+}
 
-export async function createTestReminderServices(
-  _core: TestCoreServices,
-): Promise<TestReminderServices> {
-  return {};
+export function createTestReminderServices(core: TestCoreServices): TestReminderServices {
+  return {
+    notifications: new FakeNotifications(core),
+    backgroundScheduler: new FakeBackgroundScheduler(),
+    pushGateway: new FakePushGateway(),
+  };
 }

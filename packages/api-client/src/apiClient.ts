@@ -44,6 +44,7 @@ export interface ApiClient extends AccessTokenHolder {
 }
 
 type RequestInput = RequestSettings & UrlInput & { body?: unknown };
+type UntypedRequestFunction = <Result>(path: string, input?: RequestSettings) => Promise<Result>;
 
 function interpolatePath(path: string, params: object = {}): string {
   return Object.entries(params).reduce(
@@ -93,10 +94,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return input.isAnonymous ? sendWithToken(null) : tokenHolder.withAccessToken(sendWithToken);
   }
 
-  function createRequestFunction<Method extends HttpMethod>(
-    method: Method,
-  ): RequestFunction<Method> {
-    return (path, ...[input]) => sendRequest({ method }, path, input as RequestInput);
+  function createRequestFunction(method: HttpMethod): UntypedRequestFunction {
+    return (path, input) => sendRequest({ method }, path, input);
   }
 
   return {
@@ -106,8 +105,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     put: createRequestFunction('put'),
     patch: createRequestFunction('patch'),
     delete: createRequestFunction('delete'),
-    download: (path, ...[input]) =>
-      sendRequest({ responseType: 'blob' }, path, { timeoutMs: 0, ...(input as RequestInput) }),
+    download: (path: string, input?: RequestSettings) =>
+      sendRequest({ responseType: 'blob' }, path, { timeoutMs: 0, ...input }),
     createUrl: (path, input = {}) =>
       http.getUri({ url: interpolatePath(path, input.params), params: input.query }),
   };

@@ -3,4 +3,6 @@ export { ApiError, isApiError, isTransientError, NO_RESPONSE_STATUS } from './ap
 export type * from './apiTypes';
 export * from './backoff';
 export type { components, paths } from './generated/schema';
+export * from './messageOutbox';
+export * from './messageThread';
 export * from './realtimeClient';

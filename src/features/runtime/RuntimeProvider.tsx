@@ -10,12 +10,19 @@ interface RuntimeProviderProps {
 }
 
 export function RuntimeProvider({ children }: RuntimeProviderProps): ReactElement {
-  const runtime = getRuntime(useServices());
+  const services = useServices();
+  const runtime = getRuntime(services);
 
   useEffect(() => {
     void runtime.session.restore();
     return runtime.connection.start();
   }, [runtime]);
+
+  // The clock also ticks on return to the foreground, when a system setting may have changed.
+  useEffect(
+    () => services.clock.subscribe(() => void runtime.reminders.reconcile()),
+    [runtime, services],
+  );
 
   return (
     <RuntimeContext value={runtime}>

@@ -1,8 +1,9 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
+import { reminderSlice } from '../reminders/reminderSlice';
 import { sessionSlice } from '../session/sessionSlice';
 import { syncSlice } from '../sync/syncSlice';
 
-const rootReducer = combineSlices(sessionSlice, syncSlice);
+const rootReducer = combineSlices(reminderSlice, sessionSlice, syncSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type ReduxStore = Store<RootState>;

@@ -1,12 +1,17 @@
+import type { MessageOutbox } from '@senda/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../../shared/services';
 import { createUploadQueue, type UploadQueue } from '../attachments/uploadQueue';
+import { createTeamOutbox } from '../messages/teamOutbox';
+import { createReminders, type Reminders } from '../reminders/reminders';
 import { createCore, type Core } from './core';
 import { createQueryClient } from './queryClient';
 
 /** The app's long-lived objects. None of them needs a mounted React tree. */
 export interface Runtime extends Core {
   queryClient: QueryClient;
+  reminders: Reminders;
+  teamOutbox: MessageOutbox;
   uploads: UploadQueue;
 }
 
@@ -17,6 +22,8 @@ function createRuntime(services: Services): Runtime {
   return {
     ...core,
     queryClient: createQueryClient(core),
+    reminders: createReminders(core, services),
+    teamOutbox: createTeamOutbox(core),
     uploads: createUploadQueue(core, services.fileStorage),
   };
 }

@@ -11,6 +11,8 @@ export type RecoveryInput = Omit<BodyOf<'post', '/auth/recovery'>, DeviceField>;
 
 export interface SessionActions {
   restore: () => Promise<void>;
+  /** A random id of this installation. */
+  getDeviceId: () => Promise<string>;
   activate: (input: ActivationInput) => Promise<ResponseOf<'post', '/activation'>>;
   register: (input: RegistrationInput) => Promise<void>;
   signIn: (input: SignInInput) => Promise<void>;
@@ -35,9 +37,10 @@ export function createSessionActions(
 
   return {
     restore: () => manager.restore(),
+    getDeviceId: () => manager.getDeviceId(),
 
     async activate(input) {
-      const body = { ...input, deviceId: await manager.storage.loadDeviceId() };
+      const body = { ...input, deviceId: await manager.getDeviceId() };
       return api.post('/activation', { body, isAnonymous: true });
     },
 
@@ -52,7 +55,7 @@ export function createSessionActions(
     },
 
     async recover(input) {
-      const deviceId = await manager.storage.loadDeviceId();
+      const deviceId = await manager.getDeviceId();
       const body = { ...input, deviceId, deviceName: device.getName() };
       await manager.startSession(await api.post('/auth/recovery', { body, isAnonymous: true }));
     },

@@ -33,7 +33,7 @@ function getTokens({ accessToken, refreshToken }: Schemas['SessionResult']): Tok
 
 /** Applies each transition of the session to the local data, one transition at a time. */
 export class SessionManager {
-  readonly storage: SessionStorage;
+  private readonly storage: SessionStorage;
   private readonly runExclusive = createMutex();
   private isSigningOut = false;
 
@@ -53,6 +53,10 @@ export class SessionManager {
         this.dependencies.reduxStore.dispatch(restoreFailed());
       }
     });
+  }
+
+  getDeviceId(): Promise<string> {
+    return this.runExclusive(() => this.storage.loadDeviceId());
   }
 
   async startSession(result: Schemas['SessionResult']): Promise<void> {

@@ -121,6 +121,16 @@ export function useSocket(): RealtimeClient | null {
   return useSyncExternalStore(connection.subscribe, connection.getSocket);
 }
 
+/** Null also while the connection is down. */
+export function useConnectedSocket(): RealtimeClient | null {
+  const socket = useSocket();
+  const subscribe = useCallback(
+    (listener: () => void) => socket?.subscribeToConnection(listener) ?? (() => undefined),
+    [socket],
+  );
+  return useSyncExternalStore(subscribe, () => (socket?.isConnected() ? socket : null));
+}
+
 export function useSocketEvent<Event extends keyof ServerEvents>(
   event: Event,
   listener: ServerEvents[Event],

@@ -88,6 +88,7 @@ export function createServerConnection({
 
   return {
     start: () => {
+      sync.setRetryEnabled(true);
       const subscriptions = [
         reduxStore.subscribe(handleStateChange),
         services.connectivity.subscribe(handleConnectivityChange),
@@ -97,6 +98,7 @@ export function createServerConnection({
       return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
         setSocketOpen(false);
+        sync.setRetryEnabled(false);
       };
     },
     getSocket: () => socket,

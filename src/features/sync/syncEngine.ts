@@ -60,6 +60,12 @@ export class SyncEngine {
     this.afterPushRetryTimer.reset();
   }
 
+  /** Only an open app retries by timer; a closed one waits for its next background task. */
+  setRetryEnabled(isEnabled: boolean): void {
+    this.syncRetryTimer.setEnabled(isEnabled);
+    this.afterPushRetryTimer.setEnabled(isEnabled);
+  }
+
   requestSync(): void {
     void this.syncNow();
   }

@@ -65,3 +65,7 @@ export const { selectQueue } = syncSlice.selectors;
 export const selectPendingOperations = createSelector(selectQueue, queue =>
   queue.filter(entry => entry.status === 'pending').map(entry => entry.operation),
 );
+
+export const selectRejectedEntries = createSelector(selectQueue, queue =>
+  queue.filter(entry => entry.status === 'rejected' || entry.status === 'acknowledged'),
+);

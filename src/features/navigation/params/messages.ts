@@ -1,1 +1,3 @@
-export type MessagesParamList = {};
+export type MessagesParamList = {
+  PatientThread: { patientId: string; patientName: string };
+};

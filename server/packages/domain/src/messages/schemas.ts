@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { professionalRoleSchema } from '../accounts';
+import { attachmentIdsSchema } from '../attachments';
 import { createTextSchema, instantSchema, uuidSchema } from '../common';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MAX_ATTACHMENTS_PER_MESSAGE = 5;
 export const MAX_MESSAGES_PER_READ = 100;
 
 export const senderRoleSchema = z
@@ -34,7 +34,7 @@ export const messageDraftSchema = z
   .object({
     messageId: uuidSchema,
     body: createTextSchema(MAX_MESSAGE_LENGTH, 0),
-    attachmentIds: z.array(uuidSchema).max(MAX_ATTACHMENTS_PER_MESSAGE),
+    attachmentIds: attachmentIdsSchema,
   })
   .refine(draft => draft.body !== '' || draft.attachmentIds.length > 0, {
     path: ['body'],

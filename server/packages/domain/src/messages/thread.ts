@@ -27,7 +27,7 @@ export function getMessageStatus(message: Message): MessageStatus {
 export function createPendingMessage(
   event: SendMessageEvent,
   sender: MessageSender,
-  sequence: number,
+  sequence = 0,
 ): Message {
   const { messageId, ...content } = event;
   return { id: messageId, sequence, ...content, ...sender, receivedAt: null, readAt: null };
@@ -36,6 +36,19 @@ export function createPendingMessage(
 export interface ThreadEntry {
   message: Message;
   status: MessageStatus;
+}
+
+/** Lists `messages`, followed by the entries of this device that they do not include yet. */
+export function listThreadEntries(messages: Message[], localEntries: ThreadEntry[]): ThreadEntry[] {
+  const messageIds = new Set(messages.map(message => message.id));
+  const lastSequence = messages.at(-1)?.sequence ?? 0;
+  return [
+    ...messages.map(message => ({ message, status: getMessageStatus(message) })),
+    ...localEntries.filter(
+      ({ message, status }) =>
+        !messageIds.has(message.id) && (status !== 'sent' || message.sequence > lastSequence),
+    ),
+  ];
 }
 
 export interface ThreadRow extends ThreadEntry {

@@ -1,0 +1,56 @@
+import type { ThreadRow } from '@senda/domain';
+import { spacing } from '@senda/theme';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
+import type { Thread } from '../../features/messages/thread';
+import { EmptyState, QueryState, Screen } from '../../shared/ui';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+import { ThreadSkeleton } from './ThreadSkeleton';
+
+interface ThreadLayoutProps {
+  thread: Thread;
+  header: ReactNode;
+  notice?: ReactNode;
+}
+
+/** A whole screen: the messages, above a composer that follows the keyboard. */
+export function ThreadLayout({ thread, header, notice }: ThreadLayoutProps): ReactElement {
+  const { t } = useTranslation('messages');
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  return (
+    <Screen header={header} isScrollable={false} contentStyle={styles.content}>
+      <View style={styles.notice}>{notice}</View>
+      <View style={styles.messages}>
+        <QueryState query={thread.query} skeleton={<ThreadSkeleton />}>
+          {entries =>
+            entries.length > 0 ? (
+              <MessageList thread={thread} entries={entries} listRef={listRef} />
+            ) : (
+              <ScrollView contentContainerStyle={styles.empty}>
+                <EmptyState
+                  icon={MessageCircle}
+                  title={t('empty.title')}
+                  message={t(`empty.${thread.side}`)}
+                />
+              </ScrollView>
+            )
+          }
+        </QueryState>
+      </View>
+      <MessageComposer
+        thread={thread}
+        onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0 },
+  notice: { paddingHorizontal: spacing.gutter },
+  messages: { flex: 1 },
+  empty: { flexGrow: 1 },
+});
