@@ -1,10 +1,10 @@
 import type { BluetoothServices } from '../../src/shared/services/bluetoothServices';
-import type { TestCoreServices } from './coreServices';
+import { FakeBluetooth } from '../bluetooth/fakeBluetooth';
 
-export interface TestBluetoothServices extends BluetoothServices {}
+export interface TestBluetoothServices extends BluetoothServices {
+  bluetooth: FakeBluetooth;
+}
 
-export async function createTestBluetoothServices(
-  _core: TestCoreServices,
-): Promise<TestBluetoothServices> {
-  return {};
+export function createTestBluetoothServices(): TestBluetoothServices {
+  return { bluetooth: new FakeBluetooth() };
 }

@@ -1,0 +1,24 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../features/navigation';
+import { useQuestionnaireSession } from '../../features/questionnaires/hooks';
+import { EmptyState, QueryState, Screen, StackHeader } from '../../shared/ui';
+import { QuestionnaireWizard } from '../../widgets/questionnaires/QuestionnaireWizard';
+
+export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): ReactElement {
+  const { t } = useTranslation('questionnaires');
+  const query = useQuestionnaireSession(route.params.questionnaireKey);
+  if (query.data) {
+    return <QuestionnaireWizard session={query.data} />;
+  }
+  return (
+    <Screen header={<StackHeader />}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState icon={SearchX} title={t('missing.title')} message={t('missing.message')} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { formatMeasurement, type RecordMeasurementPayload } from '@senda/domain';
+import { spacing } from '@senda/theme';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { findLatestPressureByUser } from '../../features/bluetooth/cuffMeasurements';
+import type { PairedMonitor } from '../../features/bluetooth/pairedMonitors';
+import { usePatient } from '../../features/sync/hooks';
+import { useFormatter } from '../../shared/localisation';
+import { Button, OptionCard } from '../../shared/ui';
+import { StepHeading } from '../symptoms/StepHeading';
+
+interface CuffUserQuestionProps {
+  monitor: PairedMonitor;
+  onAnswer: (userId: number | null) => Promise<void>;
+}
+
+/** Identifies users by their readings: the number sent for "user 1" is 0 on some cuffs and 1 on others. */
+export function CuffUserQuestion({ monitor, onAnswer }: CuffUserQuestionProps): ReactElement {
+  const { t } = useTranslation(['bluetooth', 'common']);
+  const patient = usePatient();
+  const { language, formatDateTime } = useFormatter();
+  const [selection, setSelection] = useState<{ userId: number | null } | null>(null);
+
+  function describeTime({ takenAt, isTimeUncertain }: RecordMeasurementPayload): string {
+    return isTimeUncertain ? t('user.unknownTime') : formatDateTime(takenAt);
+  }
+
+  return (
+    <>
+      <StepHeading title={t('user.title')} hint={t('user.hint')} />
+      <View role="radiogroup" aria-label={t('user.title')} style={styles.options}>
+        {[...findLatestPressureByUser(monitor, patient)].map(([userId, pressure]) => (
+          <OptionCard
+            key={userId}
+            title={formatMeasurement(pressure, language)}
+            description={describeTime(pressure)}
+            isSelected={selection?.userId === userId}
+            onPress={() => setSelection({ userId })}
+          />
+        ))}
+        <OptionCard
+          title={t('user.none')}
+          isSelected={selection?.userId === null}
+          onPress={() => setSelection({ userId: null })}
+        />
+      </View>
+      <Button
+        label={t('common:actions.continue')}
+        isDisabled={!selection}
+        onPress={() => selection && onAnswer(selection.userId)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.gap },
+});

@@ -1,0 +1,36 @@
+import {
+  formatMeasurementValue,
+  MEASUREMENT_UNIT_LABELS,
+  type MeasurementValues,
+} from '@senda/domain';
+import type { ReactElement } from 'react';
+import { useFormatter } from '../../shared/localisation';
+import { Text } from '../../shared/ui';
+import { StyleSheet, View } from 'react-native';
+
+interface MeasurementValueProps {
+  values: MeasurementValues;
+  size?: 'regular' | 'large';
+}
+
+export function MeasurementValue({
+  values,
+  size = 'regular',
+}: MeasurementValueProps): ReactElement {
+  const { language } = useFormatter();
+  const isLarge = size === 'large';
+  return (
+    <View accessible style={styles.row}>
+      <Text variant={isLarge ? 'display' : 'largeTitle'}>
+        {formatMeasurementValue(values, language)}
+      </Text>
+      <Text variant={isLarge ? 'bodyMedium' : 'caption'} color="textMuted">
+        {MEASUREMENT_UNIT_LABELS[values.type][language]}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
+});

@@ -1,0 +1,17 @@
+import type { MeasurementType } from '@senda/domain';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Heart from 'lucide-react-native/icons/heart';
+import Smile from 'lucide-react-native/icons/smile';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Weight from 'lucide-react-native/icons/weight';
+import Zap from 'lucide-react-native/icons/zap';
+import type { IconComponent } from '../../shared/ui';
+
+export const MEASUREMENT_ICONS: Record<MeasurementType, IconComponent> = {
+  temperature: Thermometer,
+  weight: Weight,
+  systolic_diastolic: Gauge,
+  heart_rate: Heart,
+  pain: Zap,
+  general_condition: Smile,
+};
