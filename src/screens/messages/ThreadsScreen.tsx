@@ -22,17 +22,10 @@ export function ThreadsScreen(): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const search = searchText.trim();
   const query = useThreadSummaries(search);
   const summaries = query.data ?? [];
   const emptyKey = search === '' ? 'empty' : 'noMatch';
-
-  async function refreshThreads(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   return (
     <ListScreen
@@ -73,8 +66,7 @@ export function ThreadsScreen(): ReactElement {
         </QueryState>
       }
       onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
-      onRefresh={refreshThreads}
-      isRefreshing={isRefreshing}
+      onRefresh={() => query.refetch()}
       contentContainerStyle={styles.list}
     />
   );
