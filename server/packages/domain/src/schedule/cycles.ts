@@ -1,8 +1,8 @@
 import { addDays, countDaysBetween } from '../common';
+import { DAYS_PER_WEEK } from './calendar';
 import { MAX_CYCLE_LENGTH_DAYS, type MedicationInput, type Regimen } from './medicationSchemas';
 import { isDoseDate, listDatesInRange, type DoseCycle, type DoseSchedule } from './occurrences';
 
-const DAYS_PER_WEEK = 7;
 const DAY_RANGE_PATTERN = /^(\d{1,3})(?:-(\d{1,3}))?$/;
 
 /** The fields that decide when doses fall; both `Medication` and `MedicationInput` have them. */

@@ -1,6 +1,7 @@
 export * from './adherence';
 export * from './appointments';
 export * from './assignments';
+export * from './calendar';
 export * from './cycles';
 export * from './doseAnswers';
 export * from './doseText';

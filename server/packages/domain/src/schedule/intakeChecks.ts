@@ -49,6 +49,10 @@ function getPlannedIntervals(
   };
 }
 
+export function isLongBeforeDue(task: Task, time: Date): boolean {
+  return Date.parse(task.dueAt) - time.getTime() > DOSE_MISSED_AFTER_MS;
+}
+
 /** Checks an intake of `task` at `takenAt` against its due time and the medication's other intakes. */
 export function findEarlyIntakeWarning(
   task: Task,
@@ -69,8 +73,7 @@ export function findEarlyIntakeWarning(
   if (otherTakenAt !== null) {
     return { type: 'closeToOtherIntake', otherTakenAt };
   }
-  const leadMs = Date.parse(task.dueAt) - Date.parse(takenAt);
-  return leadMs > DOSE_MISSED_AFTER_MS ? { type: 'longBeforeDue' } : null;
+  return isLongBeforeDue(task, new Date(takenAt)) ? { type: 'longBeforeDue' } : null;
 }
 
 /** Counts over 24 hours rather than a calendar day, so that midnight does not reset the maximum. */

@@ -1,0 +1,68 @@
+import {
+  addDays,
+  findDrug,
+  getPatternLengthDays,
+  type Drug,
+  type Medication,
+  type StopRule,
+  type Task,
+} from '@senda/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useToday } from '../../shared/services';
+import { queryDrugCatalog } from '../medications/queryDrugCatalog';
+import { queryActiveStopRules } from '../symptoms/stopRules';
+import { usePatient, useRecordQuery } from '../sync/hooks';
+import type { RecordStore } from '../sync/recordStore';
+import { queryDoseTasks } from './queries';
+
+const MIN_LOOKBACK_DAYS = 30;
+
+/** Read in one query, so that a sheet never offers "Taken" before its warnings are known. */
+export interface IntakeDetails {
+  medication: Medication;
+  drug: Drug | null;
+  stopRule: StopRule | null;
+  /** The medication's recent and future tasks. */
+  medicationTasks: Task[];
+}
+
+export interface DoseDetails extends IntakeDetails {
+  task: Task;
+}
+
+async function queryIntakeDetails(
+  store: RecordStore,
+  medicationId: string,
+  localDate: string,
+): Promise<IntakeDetails | null> {
+  const medication = await store.getRecord('medication', medicationId);
+  if (!medication) {
+    return null;
+  }
+  const drug = findDrug(await queryDrugCatalog(store), medication);
+  const stopRules = await queryActiveStopRules(store);
+  const lookbackDays = Math.max(MIN_LOOKBACK_DAYS, getPatternLengthDays(medication.regimen));
+  return {
+    medication,
+    drug,
+    stopRule: stopRules.find(rule => rule.drugId === (medication.drugId ?? drug?.id)) ?? null,
+    medicationTasks: await queryDoseTasks(store, medicationId, addDays(localDate, -lookbackDays)),
+  };
+}
+
+export function useIntakeDetails(medicationId: string): UseQueryResult<IntakeDetails | null> {
+  const today = useToday(usePatient().timeZone);
+  return useRecordQuery(
+    ['intakeDetails', medicationId, today],
+    store => queryIntakeDetails(store, medicationId, today),
+    { keepPreviousData: true },
+  );
+}
+
+export function useDoseDetails(taskId: string): UseQueryResult<DoseDetails | null> {
+  return useRecordQuery(['doseDetails', taskId], async store => {
+    const task = await store.getRecord('task', taskId);
+    const details = task?.refId && (await queryIntakeDetails(store, task.refId, task.localDate));
+    return task && details ? { ...details, task } : null;
+  });
+}

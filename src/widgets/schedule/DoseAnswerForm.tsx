@@ -1,0 +1,132 @@
+import {
+  createDoseConfirmation,
+  findEarlyIntakeWarning,
+  getDoseSuspension,
+  getTaskStatus,
+  HOUR_MS,
+  isTaskOpen,
+  type EarlyIntakeWarning,
+} from '@senda/domain';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DoseDetails } from '../../features/schedule/doseDetails';
+import { useIntakeTime } from '../../features/schedule/useIntakeTime';
+import { useEnqueueOperation, usePatient } from '../../features/sync/hooks';
+import { useFormatter } from '../../shared/localisation';
+import { useNow } from '../../shared/services';
+import { Banner, Button, ButtonRow } from '../../shared/ui';
+import { StopRuleBanner } from '../symptoms/StopRuleBanner';
+import { IntakeAdvice } from './IntakeAdvice';
+import { IntakeTimeFields } from './IntakeTimeFields';
+import { LastIntakeText } from './LastIntakeText';
+import { MedicationChangeCards } from './MedicationChangeCards';
+import { SuspensionBanner } from './SuspensionBanner';
+import { TakenButton } from './TakenButton';
+import { useAnswerFeedback } from './useAnswerFeedback';
+import { useInstantPhrase } from './useInstantPhrase';
+
+/** A dose recorded later than this was most likely taken on time, so its time starts at `dueAt`. */
+const RETROSPECTIVE_ENTRY_AFTER_MS = 12 * HOUR_MS;
+
+interface DoseAnswerFormProps {
+  details: DoseDetails;
+  onPostpone: () => void;
+  onSkip: () => void;
+}
+
+function EarlyIntakeBanner({ warning }: { warning: EarlyIntakeWarning }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const formatInstant = useInstantPhrase();
+  if (warning.type === 'longBeforeDue') {
+    return (
+      <Banner
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('early.notDueTitle')}
+        message={t('early.notDueMessage')}
+      />
+    );
+  }
+  const message = t('early.tooCloseMessage', { when: formatInstant(warning.otherTakenAt) });
+  return (
+    <Banner tone="danger" icon={TriangleAlert} title={t('early.tooCloseTitle')} message={message} />
+  );
+}
+
+export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormProps): ReactElement {
+  const { task, medication, medicationTasks, drug, stopRule } = details;
+  const { t } = useTranslation('schedule');
+  const { localizeText } = useFormatter();
+  const now = useNow();
+  const patient = usePatient();
+  const enqueueOperation = useEnqueueOperation();
+  const reportAnswer = useAnswerFeedback();
+  const isRetrospective = now.getTime() - Date.parse(task.dueAt) > RETROSPECTIVE_ENTRY_AFTER_MS;
+  const intakeTime = useIntakeTime(isRetrospective ? task.dueAt : null);
+
+  const isMissed = getTaskStatus(task, now) === 'missed';
+  const suspension =
+    getDoseSuspension(medication, patient) ?? (task.status === 'cancelled' ? 'removed' : null);
+  const earlyWarning = findEarlyIntakeWarning(
+    task,
+    intakeTime.takenAt,
+    medication,
+    medicationTasks,
+  );
+  // Advice on how or when to take the dose would contradict an instruction not to take it.
+  const isWithheld = suspension !== null || stopRule !== null;
+  const hasWarning = isWithheld || isMissed || earlyWarning !== null;
+
+  async function confirmIntake(): Promise<void> {
+    await enqueueOperation(
+      'dose.confirm',
+      createDoseConfirmation(task, intakeTime.resolveTakenAt()),
+    );
+    reportAnswer(t('dose.takenToast'), task.id);
+  }
+
+  return (
+    <>
+      {stopRule && <StopRuleBanner rule={stopRule} />}
+      {suspension ? (
+        <SuspensionBanner reason={suspension} />
+      ) : (
+        <MedicationChangeCards medicationId={medication.id} />
+      )}
+      {isMissed && !isWithheld && (
+        <Banner
+          tone="warning"
+          icon={ClockAlert}
+          title={t('dose.missedTitle')}
+          message={(drug && localizeText(drug.lateDoseAdvice)) || t('dose.missedMessage')}
+        />
+      )}
+      {earlyWarning && !suspension && <EarlyIntakeBanner warning={earlyWarning} />}
+      {!hasWarning && <IntakeAdvice medication={medication} drug={drug} />}
+      <IntakeTimeFields intakeTime={intakeTime} dueAt={task.dueAt} />
+      <TakenButton
+        hasWarning={hasWarning}
+        isDisabled={intakeTime.isInFuture}
+        onPress={confirmIntake}
+      />
+      {task.status !== 'cancelled' && (
+        <ButtonRow>
+          {isTaskOpen(task, now) && (
+            <Button
+              label={t('dose.postpone')}
+              icon={AlarmClock}
+              variant="secondary"
+              onPress={onPostpone}
+            />
+          )}
+          <Button label={t('dose.skipped')} icon={X} variant="secondary" onPress={onSkip} />
+        </ButtonRow>
+      )}
+      <LastIntakeText medicationTasks={medicationTasks} />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDose, isVisitTask, type Task } from '@senda/domain';
+import { spacing } from '@senda/theme';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useScheduleZones } from '../../features/schedule/useScheduleZones';
+import { useTaskSubject } from '../../features/schedule/useTaskSubject';
+import { createThemedStyles, Icon, PressableSurface, Text } from '../../shared/ui';
+import { TaskIcon } from './TaskIcon';
+import { useTaskStatusLabel } from './useTaskStatusLabel';
+
+export function TaskRow({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { isTravelling, local, home, homeCity } = useScheduleZones();
+  const subject = useTaskSubject(task);
+  const status = useTaskStatusLabel(task);
+  const time = local.formatTime(task.dueAt);
+  const homeTime =
+    isTravelling && t('timeZone.homeTime', { time: home.formatTime(task.dueAt), city: homeCity });
+  const details = task.dose
+    ? formatDose(task.dose, local.language)
+    : task.location || task.notes || t(`kinds.${task.kind}`);
+
+  function openTask(): void {
+    if (task.kind === 'dose') {
+      navigation.navigate('DoseConfirm', { taskId: task.id });
+    } else if (isVisitTask(task)) {
+      navigation.navigate('Appointment', { taskId: task.id });
+    } else if (subject.measurementType) {
+      navigation.navigate(task.status === 'done' ? 'MeasurementHistory' : 'MeasurementEntry', {
+        type: subject.measurementType,
+      });
+    } else if (task.refId && task.status !== 'done') {
+      navigation.navigate('Questionnaire', { questionnaireKey: task.refId });
+    } else {
+      navigation.navigate('Questionnaires');
+    }
+  }
+
+  return (
+    <PressableSurface
+      accessibilityLabel={[time, subject.title, details, homeTime, status.text]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={openTask}
+      style={styles.row}
+    >
+      <Text
+        variant="bodyMedium"
+        color="textMuted"
+        maxFontSizeMultiplier={1.2}
+        style={[styles.time, !local.uses24HourClock && styles.time12Hour]}
+      >
+        {time}
+      </Text>
+      <View style={styles.text}>
+        <View style={styles.status}>
+          {task.status === 'done' && <Icon icon={Check} color="success" size={14} />}
+          <Text variant="captionStrong" color={status.color} style={styles.statusText}>
+            {status.text}
+          </Text>
+        </View>
+        <Text variant="bodyStrong" style={task.status === 'cancelled' && styles.cancelledTitle}>
+          {subject.title}
+        </Text>
+        <Text variant="secondary" color="textMuted" numberOfLines={task.dose ? undefined : 2}>
+          {details}
+        </Text>
+        {homeTime && (
+          <Text variant="caption" color="textMuted">
+            {homeTime}
+          </Text>
+        )}
+      </View>
+      <TaskIcon kind={task.kind} subject={subject} size={44} />
+    </PressableSurface>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  time: { minWidth: 48, fontVariant: ['tabular-nums'] },
+  time12Hour: { minWidth: 74 },
+  text: { flex: 1, paddingLeft: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.border },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusText: { flexShrink: 1 },
+  cancelledTitle: { color: colors.textMuted, textDecorationLine: 'line-through' },
+}));

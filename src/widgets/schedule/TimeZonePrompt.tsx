@@ -1,0 +1,117 @@
+import {
+  getReconciliationRange,
+  getTimeZoneCity,
+  MINUTE_MS,
+  moveTasksToTimeZone,
+} from '@senda/domain';
+import Globe from 'lucide-react-native/icons/globe';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useTasks } from '../../features/schedule/hooks';
+import { useScheduleZones } from '../../features/schedule/useScheduleZones';
+import { useEnqueueOperation, useStoredValue } from '../../features/sync/hooks';
+import { useNow } from '../../shared/services';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  ConfirmSheet,
+  ListCard,
+  ListRow,
+  QueryState,
+  Skeleton,
+} from '../../shared/ui';
+
+const declinedMoveSchema = z.string();
+
+function ShortenedGapWarnings(): ReactElement {
+  const { t } = useTranslation('schedule');
+  const now = useNow();
+  const { local, home } = useScheduleZones();
+  const tasksQuery = useTasks(getReconciliationRange(home.timeZone, now));
+  return (
+    <QueryState query={tasksQuery} skeleton={<Skeleton />}>
+      {tasks =>
+        moveTasksToTimeZone(tasks, local.timeZone, now).shortenedGaps.map(gap => (
+          <Banner
+            key={gap.medicationId}
+            tone="warning"
+            icon={TriangleAlert}
+            title={t('timeZone.gapTitle', { name: gap.medicationName })}
+            message={t('timeZone.gapMessage', {
+              gap: local.formatDuration(gap.gapMinutes * MINUTE_MS),
+              previousGap: local.formatDuration(gap.previousGapMinutes * MINUTE_MS),
+            })}
+          />
+        ))
+      }
+    </QueryState>
+  );
+}
+
+/** Asks once for a pair of zones whether to move the schedule, then stays as a row that reopens the choice. */
+export function TimeZonePrompt(): ReactElement | null {
+  const { t } = useTranslation('schedule');
+  const { isTravelling, local, home, homeCity } = useScheduleZones();
+  const enqueueOperation = useEnqueueOperation();
+  const declinedMove = useStoredValue('user', 'declinedTimeZoneMove', declinedMoveSchema, '');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!isTravelling || declinedMove.isLoading) {
+    return null;
+  }
+  const moveKey = `${home.timeZone} ${local.timeZone}`;
+  const cities = { homeCity, localCity: getTimeZoneCity(local.timeZone) };
+
+  async function moveSchedule(): Promise<void> {
+    await enqueueOperation('patient.setTimeZone', { timeZone: local.timeZone });
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      {declinedMove.value === moveKey ? (
+        <ListCard>
+          <ListRow
+            icon={Globe}
+            title={t('timeZone.keptTitle', cities)}
+            subtitle={t('timeZone.keptMessage', cities)}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </ListCard>
+      ) : (
+        <Banner
+          icon={Globe}
+          title={t('timeZone.title', cities)}
+          message={t('timeZone.message', cities)}
+        >
+          <ButtonRow>
+            <Button
+              label={t('timeZone.keep', cities)}
+              variant="surface"
+              size="compact"
+              onPress={() => declinedMove.setValue(moveKey)}
+            />
+            <Button
+              label={t('timeZone.move', cities)}
+              variant="surface"
+              size="compact"
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </ButtonRow>
+        </Banner>
+      )}
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={t('timeZone.confirmTitle', cities)}
+        message={t('timeZone.confirmMessage', cities)}
+        confirmLabel={t('timeZone.confirm')}
+        onConfirm={moveSchedule}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <ShortenedGapWarnings />
+      </ConfirmSheet>
+    </>
+  );
+}
