@@ -77,8 +77,8 @@ CREATE TABLE patients (
   last_sync_at timestamptz(3),
   created_at timestamptz(3) NOT NULL
 ) WITH (fillfactor = 70);
-CREATE INDEX ON patients (centre_id, search_text);
-CREATE INDEX ON patients (centre_id, record_number);
+CREATE INDEX ON patients (centre_id, search_text, id);
+CREATE INDEX ON patients (centre_id, lower(record_number));
 
 CREATE TABLE care_links (
   patient_id uuid NOT NULL REFERENCES patients ON DELETE CASCADE,

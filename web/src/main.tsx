@@ -10,7 +10,7 @@ import { RouterProvider } from 'react-router/dom';
 import { AppProviders } from './app/AppProviders';
 import { initializeI18n } from './app/localisation/initializeI18n';
 import { routes } from './app/routes';
-import { detectLanguage } from './shared/format/language';
+import { detectLanguage, watchStoredLanguage } from './shared/format/language';
 import { restoreSession } from './shared/session';
 import './shared/theme/global.css';
 
@@ -21,6 +21,7 @@ if (!container) {
 
 const router = createBrowserRouter(routes, { basename: import.meta.env.BASE_URL });
 
+watchStoredLanguage();
 void restoreSession();
 void initializeI18n(detectLanguage()).then(() =>
   createRoot(container).render(

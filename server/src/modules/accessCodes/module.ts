@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { accessCodeRoutes } from './routes';
 
-export const accessCodesModule: ServerModule = {};
+export const accessCodesModule: ServerModule = { routes: accessCodeRoutes };

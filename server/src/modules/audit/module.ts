@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { auditRoutes } from './routes';
 
-export const auditModule: ServerModule = {};
+export const auditModule: ServerModule = { routes: auditRoutes };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { centreRoutes } from './routes';
 
-export const centresModule: ServerModule = {};
+export const centresModule: ServerModule = { routes: centreRoutes };

@@ -1,3 +1,5 @@
 import type { ServerModule } from '../serverModule';
+import { careTeamRoutes } from './careTeamRoutes';
+import { patientRoutes } from './routes';
 
-export const patientsModule: ServerModule = {};
+export const patientsModule: ServerModule = { routes: [...patientRoutes, ...careTeamRoutes] };

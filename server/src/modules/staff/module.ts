@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { staffRoutes } from './routes';
 
-export const staffModule: ServerModule = {};
+export const staffModule: ServerModule = { routes: staffRoutes };

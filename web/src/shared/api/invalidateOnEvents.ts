@@ -37,6 +37,7 @@ export function invalidateOnEvents(
   const subscriptions = [
     realtime.subscribe('patient:changed', invalidatePatient),
     realtime.subscribe('content:changed', () => void invalidateInTurn(queryKeys.content())),
+    realtime.subscribe('access:changed', () => void invalidateInTurn([])),
     realtime.subscribeToConnection(isConnected => {
       if (isConnected) {
         void invalidateInTurn([]);

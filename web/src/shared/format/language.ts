@@ -26,3 +26,12 @@ export async function setLanguage(language: Language): Promise<void> {
   localStorage.setItem(STORAGE_KEY, language);
   await i18next.changeLanguage(language);
 }
+
+/** Applies a language that the user chooses in another tab. */
+export function watchStoredLanguage(): void {
+  window.addEventListener('storage', event => {
+    if (event.key === STORAGE_KEY) {
+      void i18next.changeLanguage(detectLanguage());
+    }
+  });
+}

@@ -47,6 +47,8 @@ function subscribeToLock(listener: () => void): () => void {
 export const idleLock = {
   isLocked,
   subscribe: subscribeToLock,
+  /** Starts the idle period in a browser that has stored no activity. */
+  start: (): void => storeActivityTime(Number(localStorage.getItem(STORAGE_KEY) ?? Date.now())),
   lock: (): void => storeActivityTime(0),
   unlock: (): void => storeActivityTime(Date.now()),
 };

@@ -19,6 +19,7 @@ export async function startSession(result: Schemas['SessionResult']): Promise<vo
 
 /** Resumes the refresh cookie's session. It leaves the idle lock as it is: a reload proves nothing. */
 export async function restoreSession(): Promise<void> {
+  idleLock.start();
   sessionStore.setState({ status: 'restoring' });
   try {
     await openSession(await api.post('/auth/refresh', { body: {}, isAnonymous: true }));

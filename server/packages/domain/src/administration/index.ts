@@ -1,1 +1,2 @@
-export {};
+export * from './centreSettings';
+export * from './staff';

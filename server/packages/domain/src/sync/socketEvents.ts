@@ -5,6 +5,8 @@ import type { MessageClientEvents, MessageServerEvents } from '../messages/socke
 export type ServerEvents = MessageServerEvents & {
   'patient:changed': (event: { patientId: string }) => void;
   'content:changed': () => void;
+  /** Sent to a professional whose role or set of patients changed. */
+  'access:changed': () => void;
   'alert:new': (event: { alertId: string; patientId: string; level: AlertLevel }) => void;
 };
 

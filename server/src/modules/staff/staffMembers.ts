@@ -1,0 +1,186 @@
+import type { Handover, StaffInput } from '@senda/domain';
+import type { Database } from '../../database/client';
+import type { Professional } from '../../generated/prisma/client';
+import { ApiError, createNotFoundError } from '../../http/ApiError';
+import type { Services } from '../../services';
+import { requireCodeKind } from '../accessCodes/codeKinds';
+import { issueCode, revokeCodes, type IssuedCode } from '../auth/codes';
+import { revokeSessions } from '../auth/sessions';
+import {
+  deleteCareLinks,
+  lockStaffing,
+  requireActiveProfessionals,
+  requireAdministrator,
+  requireCareTeams,
+} from './staffing';
+
+/** A professional, looked up within the acting administrator's centre. */
+export interface StaffTarget {
+  centreId: string;
+  professionalId: string;
+}
+
+function writeStaffMember<Result>(
+  services: Services,
+  { centreId, professionalId }: StaffTarget,
+  action: (transaction: Database, member: Professional) => Promise<Result>,
+): Promise<Result> {
+  return services.prisma.$transaction(async transaction => {
+    await lockStaffing(transaction, centreId);
+    const member = await transaction.professional.findUnique({
+      where: { id: professionalId, centreId },
+    });
+    if (!member) {
+      throw createNotFoundError('professionalId');
+    }
+    return action(transaction, member);
+  });
+}
+
+/** Prompts the professionals' open consoles to fetch their account and their patients again. */
+export async function notifyAccessChange(
+  services: Services,
+  professionalIds: string[],
+): Promise<void> {
+  const users = await services.prisma.user.findMany({
+    where: { professional: { id: { in: professionalIds } } },
+    select: { id: true },
+  });
+  services.realtime.toUsers(users.map(user => user.id)).emit('access:changed');
+}
+
+export async function insertInvitedProfessional(
+  services: Services,
+  transaction: Database,
+  centreId: string,
+  input: StaffInput,
+): Promise<{ professionalId: string; invitation: IssuedCode }> {
+  const { id: professionalId } = await transaction.professional.create({
+    data: { ...input, centreId, createdAt: services.clock.now() },
+  });
+  return {
+    professionalId,
+    invitation: await issueCode(services, transaction, 'invitation', { professionalId }),
+  };
+}
+
+export function inviteStaffMember(
+  services: Services,
+  centreId: string,
+  input: StaffInput,
+): ReturnType<typeof insertInvitedProfessional> {
+  return services.prisma.$transaction(transaction =>
+    insertInvitedProfessional(services, transaction, centreId, input),
+  );
+}
+
+export async function updateStaffMember(
+  services: Services,
+  target: StaffTarget,
+  input: StaffInput,
+): Promise<void> {
+  await writeStaffMember(services, target, async (transaction, { id, centreId }) => {
+    await transaction.professional.update({ where: { id }, data: input });
+    await requireAdministrator(transaction, centreId);
+  });
+  await notifyAccessChange(services, [target.professionalId]);
+}
+
+/** Issues an invitation to a member who has no account yet, or a recovery code to one who has. */
+export function issueStaffCode(
+  services: Services,
+  target: StaffTarget,
+  kind: 'invitation' | 'recovery',
+): Promise<IssuedCode> {
+  return writeStaffMember(services, target, (transaction, member) => {
+    if (member.deactivatedAt) {
+      throw new ApiError(
+        422,
+        'professional_unavailable',
+        'professionalId is deactivated',
+        'professionalId',
+      );
+    }
+    requireCodeKind(kind, member.userId);
+    return issueCode(services, transaction, kind, { professionalId: member.id });
+  });
+}
+
+/** Adds the successor to each of the member's care teams and gives them the member's open alerts. */
+async function addSuccessor(
+  transaction: Database,
+  member: Professional,
+  successorId: string,
+  now: Date,
+): Promise<void> {
+  if (successorId === member.id) {
+    throw new ApiError(
+      422,
+      'professional_unavailable',
+      'successorId must differ from professionalId',
+      'successorId',
+    );
+  }
+  await requireActiveProfessionals(transaction, member.centreId, [successorId], 'successorId');
+  await transaction.$executeRaw`
+    INSERT INTO care_links (patient_id, professional_id, granted_at)
+    SELECT patient_id, ${successorId}::uuid, ${now} FROM care_links WHERE professional_id = ${member.id}::uuid
+    ON CONFLICT DO NOTHING`;
+  await transaction.alert.updateMany({
+    where: { assigneeId: member.id, status: 'open' },
+    data: { assigneeId: successorId },
+  });
+}
+
+export async function handOverPatients(
+  services: Services,
+  target: StaffTarget,
+  { successorId, keepsAccess }: Handover,
+): Promise<void> {
+  await writeStaffMember(services, target, async (transaction, member) => {
+    await addSuccessor(transaction, member, successorId, services.clock.now());
+    if (!keepsAccess) {
+      await deleteCareLinks(transaction, { professionalId: member.id });
+    }
+  });
+  await notifyAccessChange(services, [target.professionalId, successorId]);
+}
+
+/** Ends the member's sessions, codes and CareLinks, so that a later reactivation restores no access. */
+export async function deactivateStaffMember(
+  services: Services,
+  target: StaffTarget,
+  successorId: string | null,
+): Promise<void> {
+  const now = services.clock.now();
+  const { professionalId, centreId } = target;
+  const userId = await writeStaffMember(services, target, async (transaction, member) => {
+    await transaction.professional.update({
+      where: { id: professionalId },
+      data: { deactivatedAt: now },
+    });
+    await requireAdministrator(transaction, centreId);
+    if (successorId) {
+      await addSuccessor(transaction, member, successorId, now);
+    }
+    await requireCareTeams(transaction, { careLinks: { some: { professionalId } } });
+    await deleteCareLinks(transaction, { professionalId });
+    await revokeCodes(transaction, { professionalId }, now);
+    return member.userId;
+  });
+  if (userId) {
+    await revokeSessions(services, { userId });
+  }
+  if (successorId) {
+    await notifyAccessChange(services, [successorId]);
+  }
+}
+
+export async function reactivateStaffMember(
+  services: Services,
+  target: StaffTarget,
+): Promise<void> {
+  await writeStaffMember(services, target, (transaction, { id }) =>
+    transaction.professional.update({ where: { id }, data: { deactivatedAt: null } }),
+  );
+}
