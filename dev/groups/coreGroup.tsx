@@ -43,7 +43,8 @@ export async function createCoreGroup(
   const permissionStatuses = createStoredSetting('permissions', GRANTED_PERMISSIONS);
   const permissions = new FakePermissions(permissionStatuses);
   const dialedNumbers = createSetting<string[]>([]);
-  const clock = await createPreviewClock(serverUrl);
+  // On a phone, a permission changes in the system settings, from which the user then returns.
+  const clock = await createPreviewClock(serverUrl, permissionStatuses.subscribe);
   enforceFlightMode(flightMode, serverUrl);
 
   function CoreControls(): ReactElement {

@@ -2,10 +2,12 @@ import type { Language } from '@senda/domain';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
+import { registerBackgroundHandlers } from '../../src/features/reminders/backgroundHandlers';
 import { getRuntime } from '../../src/features/runtime/runtime';
 import type { Preview } from './createPreview';
 
 export function mountPreview({ services, commands, controls }: Preview): void {
+  registerBackgroundHandlers(services);
   registerRootComponent(() => <App services={services} />);
 
   /** Changes the language setting without leaving the current screen. */

@@ -23,7 +23,11 @@ export interface PreviewClock extends Clock {
 const REFRESH_INTERVAL_MS = 15_000;
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export async function createPreviewClock(serverUrl: string): Promise<PreviewClock> {
+/** `subscribeToForeground` reports what would be a return to the foreground on a phone. */
+export async function createPreviewClock(
+  serverUrl: string,
+  subscribeToForeground: (listener: () => void) => unknown,
+): Promise<PreviewClock> {
   const clockUrl = `${serverUrl}/dev/clock`;
   const adjustment = createStoredSetting<ClockAdjustment>('clock', { offsetMs: 0, frozenAt: null });
 
@@ -59,5 +63,9 @@ export async function createPreviewClock(serverUrl: string): Promise<PreviewCloc
 
   await refreshClock();
   setInterval(() => void refreshClock(), REFRESH_INTERVAL_MS);
-  return { ...createTickingClock(getNow, adjustment.subscribe), refreshClock, setClock };
+  const clock = createTickingClock(getNow, listener => {
+    adjustment.subscribe(listener);
+    subscribeToForeground(listener);
+  });
+  return { ...clock, refreshClock, setClock };
 }

@@ -6,12 +6,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreadMessageCount } from '../features/messages/patientThread';
 import type { PatientTabParamList } from '../features/navigation';
+import { useReminderNavigation } from '../features/reminders/hooks';
 import { MeasurementsScreen } from '../screens/measurements/MeasurementsScreen';
 import { MedicationsScreen } from '../screens/medications/MedicationsScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { SymptomsScreen } from '../screens/symptoms/SymptomsScreen';
+import { RejectionSheet } from '../widgets/sync/RejectionSheet';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 import { createTabOptions, renderTabBar } from './TabBar';
 
@@ -19,37 +22,42 @@ const Tabs = createBottomTabNavigator<PatientTabParamList>();
 
 export function PatientTabs(): ReactElement {
   const { t } = useTranslation();
+  const unreadCount = useUnreadMessageCount();
+  useReminderNavigation();
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen
-        name="Schedule"
-        component={ScheduleScreen}
-        options={createTabOptions(t('tabs.schedule'), CalendarDays)}
-      />
-      <Tabs.Screen
-        name="Medications"
-        component={MedicationsScreen}
-        options={createTabOptions(t('tabs.medications'), Pill)}
-      />
-      <Tabs.Screen
-        name="Measurements"
-        component={MeasurementsScreen}
-        options={createTabOptions(t('tabs.measurements'), HeartPulse)}
-      />
-      <Tabs.Screen
-        name="Symptoms"
-        component={SymptomsScreen}
-        options={createTabOptions(t('tabs.symptoms'), ClipboardPlus)}
-      />
-      <Tabs.Screen
-        name="Messages"
-        component={MessagesScreen}
-        options={createTabOptions(t('tabs.messages'), MessageCircle)}
-      />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen
+          name="Schedule"
+          component={ScheduleScreen}
+          options={createTabOptions(t('tabs.schedule'), CalendarDays)}
+        />
+        <Tabs.Screen
+          name="Medications"
+          component={MedicationsScreen}
+          options={createTabOptions(t('tabs.medications'), Pill)}
+        />
+        <Tabs.Screen
+          name="Measurements"
+          component={MeasurementsScreen}
+          options={createTabOptions(t('tabs.measurements'), HeartPulse)}
+        />
+        <Tabs.Screen
+          name="Symptoms"
+          component={SymptomsScreen}
+          options={createTabOptions(t('tabs.symptoms'), ClipboardPlus)}
+        />
+        <Tabs.Screen
+          name="Messages"
+          component={MessagesScreen}
+          options={createTabOptions(t('tabs.messages'), MessageCircle, unreadCount)}
+        />
+      </Tabs.Navigator>
+      <RejectionSheet />
+    </>
   );
 }
