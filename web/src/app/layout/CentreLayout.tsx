@@ -18,7 +18,7 @@ export function CentreLayout(): ReactNode {
           <TabLinks
             label={t('navigation.centre')}
             tabs={[
-              { to: '.', end: true, label: t('centreTabs.settings') },
+              { to: 'settings', label: t('centreTabs.settings') },
               { to: 'staff', label: t('centreTabs.staff') },
               { to: 'care-teams', label: t('centreTabs.careTeams') },
               {

@@ -1,9 +1,7 @@
 import {
-  Button,
   Center,
   Checkbox,
   Code,
-  CopyButton,
   QRCode,
   SimpleGrid,
   Skeleton,
@@ -14,12 +12,11 @@ import {
 import { isNotEmpty, useForm } from '@mantine/form';
 import { formatCode } from '@senda/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Check, Copy } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../shared/api';
 import { reloadAccount } from '../../shared/session';
-import { QueryState } from '../../shared/ui';
+import { CopyTextButton, QueryState } from '../../shared/ui';
 import { AuthForm } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
 import { SignOutButton } from './SignOutButton';
@@ -127,17 +124,7 @@ function BackupCodesStep({
           </Center>
         ))}
       </SimpleGrid>
-      <CopyButton value={codes.join('\n')}>
-        {({ copied, copy }) => (
-          <Button
-            variant="default"
-            leftSection={copied ? <Check size={18} /> : <Copy size={18} />}
-            onClick={copy}
-          >
-            {t(copied ? 'common:actions.copied' : 'common:actions.copy')}
-          </Button>
-        )}
-      </CopyButton>
+      <CopyTextButton text={codes.join('\n')} />
       <AuthForm
         submitLabel={t('common:actions.continue')}
         error={completion.error}

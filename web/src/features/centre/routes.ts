@@ -1,3 +1,18 @@
+import { replace } from 'react-router';
 import type { AreaRoutes } from '../../shared/routing';
 
-export const centreRoutes: AreaRoutes = {};
+export const centreRoutes: AreaRoutes = {
+  pages: [
+    {
+      path: 'setup/:section?',
+      lazy: { Component: async () => (await import('./SetupPage')).SetupPage },
+    },
+  ],
+  centreTabs: [
+    { index: true, element: null, loader: () => replace('/centre/settings/contact') },
+    {
+      path: 'settings/:section?',
+      lazy: { Component: async () => (await import('./SettingsPage')).SettingsPage },
+    },
+  ],
+};

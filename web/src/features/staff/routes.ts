@@ -1,3 +1,7 @@
 import type { AreaRoutes } from '../../shared/routing';
 
-export const staffRoutes: AreaRoutes = {};
+export const staffRoutes: AreaRoutes = {
+  centreTabs: [
+    { path: 'staff', lazy: { Component: async () => (await import('./StaffPage')).StaffPage } },
+  ],
+};

@@ -1,20 +1,19 @@
 import { Anchor, Box, Button, Group, SegmentedControl, Table, Text } from '@mantine/core';
 import type { ContentBodyOf, ContentKind } from '@senda/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { Plus, SearchX } from 'lucide-react';
+import { Plus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { queryKeys } from '../api';
 import { useFormat } from '../format';
 import { useUrlState } from '../routing';
-import { DataTable, EmptyState, LinkRow, Pager, QueryState, SearchInput, SectionCard } from '../ui';
+import { DataTable, LinkRow, NoResults, Pager, QueryState, SearchInput, SectionCard } from '../ui';
 import { fetchEntries, getLatestBody } from './contentApi';
 import { ContentStatus } from './ContentStatus';
 import { NewContentModal } from './NewContentModal';
 import { useCanEditContent } from './useCanEditContent';
 
-const PAGE_SIZE = 25;
 const STATUSES = ['all', 'draft'] as const;
 
 interface ContentListProps<Kind extends ContentKind> {
@@ -44,8 +43,7 @@ export function ContentList<Kind extends ContentKind>({
   const filter = {
     q: url.getText('q'),
     status: url.getOption('status', STATUSES),
-    limit: PAGE_SIZE,
-    offset: (url.page - 1) * PAGE_SIZE,
+    ...url.pageRange,
   };
   const entriesQuery = useQuery({
     queryKey: queryKeys.content('entries', kind, filter),
@@ -78,13 +76,7 @@ export function ContentList<Kind extends ContentKind>({
       <QueryState
         query={entriesQuery}
         isEmpty={({ totalCount }) => totalCount === 0}
-        empty={
-          <EmptyState
-            icon={SearchX}
-            title={t('states.noResults')}
-            description={t('states.noResultsDetail')}
-          />
-        }
+        empty={<NoResults />}
       >
         {({ items, totalCount }) => (
           <>
@@ -120,7 +112,7 @@ export function ContentList<Kind extends ContentKind>({
             </DataTable>
             <Pager
               page={url.page}
-              hasNextPage={url.page * PAGE_SIZE < totalCount}
+              hasNextPage={filter.offset + filter.limit < totalCount}
               onChange={url.setPage}
             />
           </>

@@ -1,4 +1,5 @@
-export type { Formatter } from './createFormatter';
+export { createFormatter, type Formatter } from './createFormatter';
+export { formatTimeZone } from './formatTimeZone';
 export { getLanguage, LANGUAGE_NAMES, setLanguage, SUPPORTED_LANGUAGES } from './language';
 export { serverClock } from './serverClock';
 export { useFormat } from './useFormat';

@@ -3,6 +3,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+const LANGUAGE_SUFFIX = /\.(en|es)$/;
+
 type Issue = z.core.$ZodIssue;
 
 /** Messages by dotted field path, as `@mantine/form` takes them. */
@@ -41,7 +43,8 @@ export function useSchemaValidator(
     values => {
       const errors: FieldErrors = {};
       for (const issue of schema.safeParse(values, { reportInput: true }).error?.issues ?? []) {
-        const path = issue.path.join('.');
+        // A LocalizedText is one field, so an issue in either language belongs to it.
+        const path = issue.path.join('.').replace(LANGUAGE_SUFFIX, '');
         errors[path] ??= isBlank(issue.input)
           ? t('validation.required')
           : (messages?.[path] ?? describeIssue(issue, t));

@@ -1,8 +1,11 @@
 import { useSearchParams } from 'react-router';
 
+const PAGE_SIZE = 25;
+
 interface UrlState {
   /** The 1-based `page` parameter. */
   page: number;
+  pageRange: { limit: number; offset: number };
   getText: (name: string) => string;
   /** Returns the parameter when it is one of `options`, and otherwise the first option. */
   getOption: <Option extends string>(
@@ -17,7 +20,8 @@ interface UrlState {
 /** Keeps a list's search, filters and page in the URL, so that Back and bookmarks restore them. */
 export function useUrlState(): UrlState {
   const [searchParams, setSearchParams] = useSearchParams();
-  const page = Number(searchParams.get('page'));
+  const pageParam = Number(searchParams.get('page'));
+  const page = Number.isInteger(pageParam) && pageParam > 0 ? pageParam : 1;
 
   function updateParams(changes: Record<string, string>): void {
     const entries = Object.entries({ ...Object.fromEntries(searchParams), page: '', ...changes });
@@ -28,7 +32,8 @@ export function useUrlState(): UrlState {
   }
 
   return {
-    page: Number.isInteger(page) && page > 0 ? page : 1,
+    page,
+    pageRange: { limit: PAGE_SIZE, offset: (page - 1) * PAGE_SIZE },
     getText: name => searchParams.get(name) ?? '',
     getOption: (name, options) =>
       options.find(option => option === searchParams.get(name)) ?? options[0],

@@ -40,6 +40,11 @@
   white-space: normal;
 }
 
+.chip {
+  height: 2.25rem;
+  font-weight: 500;
+}
+
 .choice:not(:checked, [data-error], [data-indeterminate]) {
   border-color: var(--senda-outline);
 }

@@ -99,6 +99,7 @@ export const mantineTheme = createTheme({
     Button: { defaultProps: { radius: 'xl' }, classNames: getButtonClassNames },
     Card: { defaultProps: { radius: 'lg', padding: 'lg', bg: 'var(--senda-surface)' } },
     Checkbox: { defaultProps: { radius: 'xs' }, classNames: { input: classes.choice } },
+    Chip: { defaultProps: { variant: 'light' }, classNames: { label: classes.chip } },
     CloseButton: { defaultProps: { radius: 'xl', size: 'lg' } },
     Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
     InputWrapper: {

@@ -1,0 +1,46 @@
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(4, minmax(0, 1fr));
+  gap: var(--mantine-spacing-md);
+}
+
+.tile {
+  display: flex;
+  align-items: center;
+  gap: var(--mantine-spacing-sm);
+  min-height: 5.25rem;
+  padding: 8px 12px 8px 20px;
+  border-radius: var(--mantine-radius-lg);
+  background: var(--senda-surface);
+}
+
+.tile:hover {
+  box-shadow: inset 0 0 0 2px var(--senda-border);
+}
+
+.tile[aria-pressed='true'] {
+  box-shadow: inset 0 0 0 2px var(--senda-primary);
+}
+
+.unbroken {
+  white-space: nowrap;
+}
+
+.select {
+  border-color: transparent;
+  color: var(--senda-textMuted);
+  field-sizing: content;
+}
+
+.select[data-active='true'] {
+  background: var(--senda-primaryTint);
+  color: var(--senda-primary);
+  font-weight: 600;
+}
+
+@media (max-width: 56em) {
+  .tiles {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: var(--mantine-spacing-sm);
+  }
+}
