@@ -1,0 +1,14 @@
+import type { AlertLevel, MeasurementType } from '@senda/domain';
+import { Gauge, Heart, Smile, Thermometer, Weight, Zap, type LucideIcon } from 'lucide-react';
+import type { Tone } from '../../shared/ui';
+
+export const MEASUREMENT_ICONS: Record<MeasurementType, LucideIcon> = {
+  temperature: Thermometer,
+  weight: Weight,
+  systolic_diastolic: Gauge,
+  heart_rate: Heart,
+  pain: Zap,
+  general_condition: Smile,
+};
+
+export const TONES_BY_LEVEL: Record<AlertLevel, Tone> = { red: 'danger', amber: 'warning' };
