@@ -37,8 +37,9 @@ CREATE TABLE alert_occurrences (
   raised_at timestamptz(3) NOT NULL,
   seen_at timestamptz(3),
   closed_at timestamptz(3),
-  retracted_at timestamptz(3),
-  UNIQUE (patient_id, source_id, cause, level)
+  retracted_at timestamptz(3)
 );
+CREATE UNIQUE INDEX ON alert_occurrences (patient_id, source_id, cause, level)
+  WHERE retracted_at IS NULL;
 CREATE INDEX ON alert_occurrences (alert_id);
 CREATE INDEX ON alert_occurrences (patient_id, version);

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { traceQuestionPath, type SymptomAnswer, type SymptomReportPayload } from '@senda/domain';
+import {
+  traceQuestionPath,
+  type MedicationInput,
+  type SymptomAnswer,
+  type SymptomReportPayload,
+} from '@senda/domain';
 import { STARTER_SYMPTOM_PROTOCOLS } from '../data/symptomProtocols';
 
 /** Paths through the starter protocols: a category, then the id of each chosen option. */
@@ -40,3 +45,18 @@ export function createSymptomPayload(
     ...overrides,
   };
 }
+
+export const CAPECITABINE_PRESCRIPTION: MedicationInput = {
+  drugId: 'capecitabine',
+  name: 'Capecitabine',
+  strength: '500 mg',
+  form: 'tablet',
+  regimen: { type: 'onOff', daysOn: 14, daysOff: 7 },
+  doseTimes: [
+    { time: '09:00', quantity: 4 },
+    { time: '21:00', quantity: 3 },
+  ],
+  startDate: '2027-01-12',
+  endDate: null,
+  notes: '',
+};

@@ -64,11 +64,11 @@ function getWizardStep({ protocol, answers, stepIndex }: WizardState): WizardSte
   };
 }
 
-export function useWizardSteps(): WizardSteps {
+export function useWizardSteps(initialProtocol: Protocol | null): WizardSteps {
   const [state, setState] = useState<WizardState>({
-    protocol: null,
+    protocol: initialProtocol,
     answers: [],
-    stepIndex: CATEGORY_STEP_INDEX,
+    stepIndex: 0,
   });
   const { answers, stepIndex } = state;
   const step = getWizardStep(state);

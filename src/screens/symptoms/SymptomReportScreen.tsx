@@ -7,6 +7,7 @@ import { Screen, StackHeader } from '../../shared/ui';
 import { CallTeamButton } from '../../widgets/symptoms/CallTeamButton';
 import { ReportDetails } from '../../widgets/symptoms/ReportDetails';
 import { ReportFallback } from '../../widgets/symptoms/ReportFallback';
+import { RetractReportButton } from '../../widgets/symptoms/RetractReportButton';
 
 export function SymptomReportScreen({ route }: ScreenProps<'SymptomReport'>): ReactElement {
   const { localizeText, formatDateTime } = useFormatter();
@@ -32,6 +33,7 @@ export function SymptomReportScreen({ route }: ScreenProps<'SymptomReport'>): Re
       }
     >
       <ReportDetails report={report} />
+      <RetractReportButton report={report} />
     </Screen>
   );
 }

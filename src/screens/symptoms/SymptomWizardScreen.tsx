@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../features/navigation';
 import { useWizardData } from '../../features/symptoms/hooks';
 import { ErrorState, Screen, SkeletonList, StackHeader } from '../../shared/ui';
 import { GetHelpButton } from '../../widgets/symptoms/GetHelpButton';
 import { SymptomWizard } from '../../widgets/symptoms/SymptomWizard';
 
-export function SymptomWizardScreen(): ReactElement {
+export function SymptomWizardScreen({ route }: ScreenProps<'SymptomWizard'>): ReactElement {
   const { t } = useTranslation('symptoms');
   const { data, error, refetch } = useWizardData();
   if (data) {
-    return <SymptomWizard {...data} />;
+    return <SymptomWizard {...data} initialCategory={route.params?.category} />;
   }
   return (
     <Screen header={<StackHeader title={t('list.report')} />} footer={<GetHelpButton />}>

@@ -12,9 +12,18 @@ import { QuestionPage } from './QuestionPage';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-export function SymptomWizard({ protocols, triageContext }: WizardData): ReactElement {
+interface SymptomWizardProps extends WizardData {
+  initialCategory: string | undefined;
+}
+
+export function SymptomWizard({
+  protocols,
+  triageContext,
+  initialCategory,
+}: SymptomWizardProps): ReactElement {
   const navigation = useNavigation();
-  const { step, answers, ...steps } = useWizardSteps();
+  const initialProtocol = protocols.find(protocol => protocol.key === initialCategory) ?? null;
+  const { step, answers, ...steps } = useWizardSteps(initialProtocol);
   const [note, setNote] = useState('');
   const attachments = useAttachmentDraft('symptomReport');
   const { previewReport, submitReport } = useSymptomSubmission(triageContext, attachments);

@@ -5,6 +5,7 @@ import {
   type LocalizedText,
   type SymptomReport,
 } from '@senda/domain';
+import type { ProfessionalActor } from '../../access/actor';
 import type { Database } from '../../database/client';
 import { toLocalDate, toNullableInstant } from '../../database/conversions';
 import type { Prisma } from '../../generated/prisma/client';
@@ -111,12 +112,16 @@ export async function listAlerts(
   return { items: rows.map(row => toAlert(row, reports)), totalCount };
 }
 
+function createOverdueFilter(centreId: string, now: Date): Prisma.AlertWhereInput {
+  return { status: 'open', dueAt: { lt: now }, patient: { centreId, deletionRequestedAt: null } };
+}
+
 export async function countOpenAlerts(
   database: Database,
-  professionalId: string,
+  { professionalId, centreId, isAdministrator }: ProfessionalActor,
   now: Date,
 ): Promise<AlertCounts> {
-  const [counts] = await database.$queryRaw<[AlertCounts]>`
+  const [counts] = await database.$queryRaw<[Omit<AlertCounts, 'centreOverdueCount'>]>`
     SELECT count(*) FILTER (WHERE a.level = 'red')::int AS "redCount",
       count(*) FILTER (WHERE a.level = 'amber')::int AS "amberCount",
       count(*) FILTER (WHERE a.due_at < ${now})::int AS "overdueCount",
@@ -126,7 +131,10 @@ export async function countOpenAlerts(
     JOIN care_links l ON l.patient_id = a.patient_id AND l.professional_id = ${professionalId}::uuid
     JOIN patients p ON p.id = a.patient_id AND p.deletion_requested_at IS NULL
     WHERE a.status = 'open'`;
-  return counts;
+  const centreOverdueCount = isAdministrator
+    ? await database.alert.count({ where: createOverdueFilter(centreId, now) })
+    : 0;
+  return { ...counts, centreOverdueCount };
 }
 
 export async function listOverdueAlerts(
@@ -135,11 +143,7 @@ export async function listOverdueAlerts(
   now: Date,
   page: Page,
 ): Promise<{ items: OverdueAlert[]; totalCount: number }> {
-  const where: Prisma.AlertWhereInput = {
-    status: 'open',
-    dueAt: { lt: now },
-    patient: { centreId, deletionRequestedAt: null },
-  };
+  const where = createOverdueFilter(centreId, now);
   const careLinks = {
     where: { professional: { deactivatedAt: null } },
     select: { professional: ownerSelection },

@@ -30,14 +30,18 @@ async function createAlert(write: PatientWrite, request: AlertRequest): Promise<
 }
 
 /**
- * Raises an alert, at most once for a source, cause and level. Every red is an alert of its own.
+ * Raises an alert, once for a source, cause and level, unless the source was retracted since.
+ * Every red is an alert of its own.
  * An amber joins the open amber of its cause, and notifies the team again only when it is worse.
  */
 export async function raiseAlert(write: PatientWrite, request: AlertRequest): Promise<void> {
   const { transaction, patient, version, now } = write;
   const { sourceId, level, cause, severity = 0, title, detail } = request;
   const occurrenceKey = { patientId: patient.id, sourceId, cause, level };
-  if ((await transaction.alertOccurrence.count({ where: occurrenceKey })) > 0) {
+  const occurrenceCount = await transaction.alertOccurrence.count({
+    where: { ...occurrenceKey, retractedAt: null },
+  });
+  if (occurrenceCount > 0) {
     return;
   }
 

@@ -43,8 +43,7 @@ export const alertRoutes: Route[] = [
     access: 'professional',
     skipAudit: true,
     response: alertCountsSchema,
-    handle: ({ services, actor }) =>
-      countOpenAlerts(services.prisma, actor.professionalId, services.clock.now()),
+    handle: ({ services, actor }) => countOpenAlerts(services.prisma, actor, services.clock.now()),
   }),
   defineRoute({
     method: 'get',

@@ -14,7 +14,8 @@ export type UrgentResult = AlertSource & {
 export type SymptomsParamList = {
   /** Without parameters it is plain emergency help. */
   Urgent: UrgentResult | undefined;
-  SymptomWizard: undefined;
+  /** `category` skips the list of symptoms. An unknown one is ignored. */
+  SymptomWizard: { category?: string } | undefined;
   SymptomResult: { reportId: string };
   SymptomReport: { reportId: string };
 };

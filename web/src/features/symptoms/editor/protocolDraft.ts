@@ -1,0 +1,62 @@
+import {
+  createLocalizedText,
+  type SymptomDrugRule,
+  type SymptomOption,
+  type SymptomProtocol,
+  type SymptomQuestion,
+} from '@senda/domain';
+
+const EMPTY_TEXT = createLocalizedText(() => '');
+/** After the starter symptoms, and before "Something else". */
+const NEW_PROTOCOL_SORT_ORDER = 155;
+
+/** Random, so that a new question never inherits the links to a removed one. */
+function createItemId(): string {
+  return crypto.randomUUID().slice(0, 8);
+}
+
+export function createEmptyOption(): SymptomOption {
+  return {
+    id: createItemId(),
+    label: EMPTY_TEXT,
+    hint: EMPTY_TEXT,
+    grade: 1,
+    action: 'selfcare',
+    redFlag: null,
+    drugRules: [],
+    nextQuestionId: null,
+  };
+}
+
+export function createEmptyQuestion(): SymptomQuestion {
+  return {
+    id: createItemId(),
+    text: EMPTY_TEXT,
+    hint: EMPTY_TEXT,
+    options: [createEmptyOption(), createEmptyOption()],
+  };
+}
+
+export function createEmptyDrugRule(option: SymptomOption): SymptomDrugRule {
+  return {
+    drugIds: [],
+    matchesEveryAnticancerDrug: false,
+    action: option.action === 'urgent' ? 'urgent' : 'contact24h',
+    isStopRule: false,
+  };
+}
+
+export function createEmptyProtocol(name: string): SymptomProtocol {
+  return {
+    title: createLocalizedText(() => name),
+    icon: 'clipboard',
+    sortOrder: NEW_PROTOCOL_SORT_ORDER,
+    gradingSource: '',
+    isNoteRequired: false,
+    questions: [createEmptyQuestion()],
+    advice: { selfcare: EMPTY_TEXT, contact24h: EMPTY_TEXT, urgent: EMPTY_TEXT },
+    selfCareSteps: EMPTY_TEXT,
+    stopRuleText: EMPTY_TEXT,
+    concurrentSymptomAdvice: EMPTY_TEXT,
+  };
+}
