@@ -1,0 +1,57 @@
+import { Modal } from '@mantine/core';
+import { getReconciliationRange, type Medication } from '@senda/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../../shared/format';
+import { QueryState } from '../../../shared/ui';
+import { useDrugCatalogQuery } from '../../drugs/useDrugCatalog';
+import { usePatientRecord } from '../../patientRecord/usePatientRecord';
+import { useTasks } from '../queries';
+import { PrescriptionModal } from './PrescriptionModal';
+
+interface PrescriptionDialogProps {
+  /** Null for a new prescription. */
+  medication: Medication | null;
+  medications: Medication[];
+  onClose: () => void;
+}
+
+/** Opens the form only once the data for its interaction check and its preview has loaded. */
+export function PrescriptionDialog({
+  medication,
+  medications,
+  onClose,
+}: PrescriptionDialogProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  const { patient } = usePatientRecord();
+  // A range that moved at midnight would reload the tasks and discard the form.
+  const [range] = useState(getReconciliationRange(patient.timeZone, useNow()));
+  const catalogQuery = useDrugCatalogQuery();
+  const tasksQuery = useTasks(patient.id, { ...range, kind: 'dose' });
+
+  if (!catalogQuery.data || !tasksQuery.data) {
+    return (
+      <Modal
+        opened
+        onClose={onClose}
+        size={1040}
+        title={t(medication ? 'form.change.title' : 'form.prescribe.title', {
+          patientName: patient.name,
+        })}
+      >
+        <QueryState<unknown> query={catalogQuery.data ? tasksQuery : catalogQuery}>
+          {() => null}
+        </QueryState>
+      </Modal>
+    );
+  }
+  const tasks = tasksQuery.data.filter(task => task.refId === medication?.id);
+  return (
+    <PrescriptionModal
+      stored={medication && { medication, tasks }}
+      medications={medications}
+      catalog={catalogQuery.data}
+      onClose={onClose}
+    />
+  );
+}
