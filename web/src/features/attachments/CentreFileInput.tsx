@@ -1,4 +1,4 @@
-import { Button, FileButton, Group, Input } from '@mantine/core';
+import { Button, FileButton, Group, Input, Text } from '@mantine/core';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { Upload } from 'lucide-react';
 import { useRef, useState, type ReactNode } from 'react';
@@ -12,11 +12,18 @@ interface CentreFileInputProps {
   kind: 'image' | 'pdf';
   label: string;
   value: string | null;
+  disabled?: boolean;
   onChange: (fileId: string | null) => void;
 }
 
 /** Uploads a drug photograph or a leaflet as soon as it is chosen, and reports its id. */
-export function CentreFileInput({ kind, label, value, onChange }: CentreFileInputProps): ReactNode {
+export function CentreFileInput({
+  kind,
+  label,
+  value,
+  disabled = false,
+  onChange,
+}: CentreFileInputProps): ReactNode {
   const { t } = useTranslation('attachments');
   const getErrorMessage = useErrorMessage();
   const resetRef = useRef<() => void>(null);
@@ -61,23 +68,26 @@ export function CentreFileInput({ kind, label, value, onChange }: CentreFileInpu
             onOpen={() => setOpenId(storedFile.id)}
           />
         )}
-        <FileButton
-          accept={getAcceptedTypes([kind])}
-          resetRef={resetRef}
-          onChange={uploadChosenFile}
-        >
-          {buttonProps => (
-            <Button
-              {...buttonProps}
-              variant="default"
-              leftSection={<Upload size={18} />}
-              loading={upload.isPending}
-            >
-              {value ? t('input.replace') : t(`input.${kind}`)}
-            </Button>
-          )}
-        </FileButton>
-        {value && (
+        {!disabled && (
+          <FileButton
+            accept={getAcceptedTypes([kind])}
+            resetRef={resetRef}
+            onChange={uploadChosenFile}
+          >
+            {buttonProps => (
+              <Button
+                {...buttonProps}
+                variant="default"
+                leftSection={<Upload size={18} />}
+                loading={upload.isPending}
+              >
+                {value ? t('input.replace') : t(`input.${kind}`)}
+              </Button>
+            )}
+          </FileButton>
+        )}
+        {disabled && !value && <Text c="dimmed">{t('input.none')}</Text>}
+        {value && !disabled && (
           <Button variant="subtle" color="danger" onClick={() => onChange(null)}>
             {t('input.remove')}
           </Button>

@@ -10,6 +10,7 @@ import { useFormat } from '../../shared/format';
 import { useUrlState } from '../../shared/routing';
 import { useIsPatientViewer, usePatientId } from '../../shared/session';
 import { PageHeader, QueryState } from '../../shared/ui';
+import { PatientAlertBanners } from '../alerts/PatientAlertBanners';
 import { LockedRecord } from '../deletion/LockedRecord';
 import { getPeriodDates, PERIOD_NAMES } from './periods';
 import { RecordHeader } from './RecordHeader';
@@ -42,6 +43,7 @@ function RecordContent({ patient }: { patient: RecordPatient }): ReactNode {
   return (
     <PatientRecordContext value={record}>
       <RecordHeader />
+      {!isReadOnly && <PatientAlertBanners patientId={patient.id} />}
       <RecordTabs />
       <Outlet />
     </PatientRecordContext>

@@ -44,14 +44,14 @@ const ICONS: Record<TimelineIcon, LucideIcon> = {
   general_condition: Smile,
 };
 
-function getTabPath({ category, recordId }: TimelineEntry): string {
+function getTabPath({ category, recordId, refId }: TimelineEntry): string {
   return {
     dose: 'treatment',
     treatment: 'treatment',
     appointment: 'treatment',
-    measurement: 'measurements',
+    measurement: `measurements?type=${refId}`,
     symptom: `symptoms?reportId=${recordId}`,
-    questionnaire: 'questionnaires',
+    questionnaire: `questionnaires?responseId=${recordId}`,
     message: 'messages',
   }[category];
 }
