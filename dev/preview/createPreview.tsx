@@ -16,7 +16,7 @@ export async function createPreview(serverUrl: string): Promise<Preview> {
   const core = await createCoreGroup(serverUrl);
   const data = await createDataGroup(core.environment);
   const reminders = await createReminderGroup(core.environment);
-  const bluetooth = await createBluetoothGroup(core.environment);
+  const bluetooth = createBluetoothGroup(core.environment);
   const files = createFileGroup();
   const groups = [core, reminders, bluetooth, data, files];
   return {

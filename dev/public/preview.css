@@ -18,6 +18,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+#root textarea {
+  field-sizing: content;
+}
+
 /* react-native-safe-area-context measures this element: give it a status bar and a home bar. */
 div[style*='safe-area-inset-top'] {
   padding-top: 40px !important;

@@ -9,9 +9,13 @@ import { attachmentsRoutes } from './routes/attachmentsRoutes';
 import { authRoutes, storageErrorRoute } from './routes/authRoutes';
 import { measurementsRoutes } from './routes/measurementsRoutes';
 import { medicationsRoutes } from './routes/medicationsRoutes';
-import { messagesRoutes } from './routes/messagesRoutes';
+import {patientRecordRoutes}
+    {settingsRoutes} from './routes/messagesRoutes';
+import { deletionRoute, patientRecordRoutes } from './routes/patientRecordRoutes';
+import { professionalRoutes } from './routes/professionalRoutes';
 import { questionnairesRoutes } from './routes/questionnairesRoutes';
 import { scheduleRoutes } from './routes/scheduleRoutes';
+import { settingsRoutes } from './routes/settingsRoutes';
 import { emergencyRoutes, symptomsRoutes } from './routes/symptomsRoutes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 import { Stack } from './stack';
@@ -34,8 +38,16 @@ function getRoutes(stage: SessionStage, hasPatientData: boolean): ReactElement {
       return storageErrorRoute;
     case 'loading':
     case 'signedOut':
+    return authRoutes;
     case 'professional':
-      return authRoutes;
+      return (
+        <>
+          {professionalRoutes}
+          {messagesRoutes}
+          {attachmentsRoutes}
+          {settingsRoutes}
+        </>
+      );
     case 'consent':
     case 'firstSync':
     case 'locked':
@@ -44,6 +56,7 @@ function getRoutes(stage: SessionStage, hasPatientData: boolean): ReactElement {
         <>
           <Stack.Screen name="Tabs" component={PatientHome} />
           {emergencyRoutes}
+          {stage !== 'locked' && deletionRoute}
           {hasPatientData && patientDataRoutes}
         </>
       );

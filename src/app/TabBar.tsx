@@ -36,7 +36,7 @@ interface TabProps {
 }
 
 function Tab({
-  options: { title, tabBarBadge, tabBarIcon },
+  options: { title, tabBarBadge, tabBarBadgeStyle, tabBarIcon },
   isSelected,
   onPress,
 }: TabProps): ReactElement {
@@ -55,20 +55,18 @@ function Tab({
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
+      <View style={styles.icon}>
         {tabBarIcon?.({ focused: isSelected, color: colors[color], size: ICON_SIZE })}
         {Boolean(tabBarBadge) && (
-          <View style={styles.badge}>
-            <Text
-              variant="captionStrong"
-              color="onFill"
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={styles.label}
-            >
-              {tabBarBadge}
-            </Text>
-          </View>
+          <Text
+            variant="captionStrong"
+            color="onFill"
+            align="center"
+            allowFontScaling={false}
+            style={[styles.label, styles.badge, tabBarBadgeStyle]}
+          >
+            {tabBarBadge}
+          </Text>
         )}
       </View>
       <Text
@@ -126,14 +124,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingBottom: 6,
   },
+  icon: { width: sizes.minTarget, alignItems: 'center' },
   label: { fontSize: 12 },
   narrowLabel: { fontSize: 11, letterSpacing: -0.3 },
   badge: {
     position: 'absolute',
     top: -5,
-    right: -12,
+    right: -1,
     minWidth: 21,
-    alignItems: 'center',
+    overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.round,
     borderWidth: 2,

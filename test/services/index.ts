@@ -20,7 +20,7 @@ export async function createTestServices({
     ...core,
     ...(await createTestDataServices(core)),
     ...(await createTestReminderServices(core)),
-    ...(await createTestBluetoothServices(core)),
+    ...createTestBluetoothServices(),
     ...createTestFileServices(),
   };
 }

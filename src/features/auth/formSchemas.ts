@@ -18,10 +18,9 @@ function joinDateParts({ day, month, year }: DateParts): string {
   return [year, month, day].map(part => part.trim().padStart(2, '0')).join('-');
 }
 
-export const activationFormSchema = z.object({
-  code: codeInputSchema,
-  birthDate: datePartsSchema.transform(joinDateParts).pipe(localDateSchema),
-});
+export const typedDateSchema = datePartsSchema.transform(joinDateParts).pipe(localDateSchema);
+
+export const activationFormSchema = z.object({ code: codeInputSchema, birthDate: typedDateSchema });
 
 export const registrationFormSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 

@@ -1,10 +1,10 @@
-import { isApiError } from '@senda/api-client';
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession, useSessionActions } from '../../features/session/hooks';
 import { useOptionalCentre } from '../../features/sync/hooks';
-import { Button, Checkbox, ErrorBanner, ErrorState, Screen, TabHeader } from '../../shared/ui';
+import { Button, ErrorState, Screen, TabHeader } from '../../shared/ui';
+import { ConsentForm } from '../../widgets/auth/ConsentForm';
 import { ConsentTermsCard } from '../../widgets/auth/ConsentTermsCard';
 import { FormIntro } from '../../widgets/auth/FormIntro';
 import { OnboardingProgress } from '../../widgets/auth/OnboardingProgress';
@@ -13,39 +13,15 @@ import { EmergencyButton } from '../../widgets/symptoms/EmergencyButton';
 
 export function ConsentScreen(): ReactElement {
   const { t } = useTranslation('auth');
+  const navigation = useNavigation();
   const { account } = useSession();
-  const { acceptConsent, postponeConsent, refreshAccount } = useSessionActions();
+  const { postponeConsent, refreshAccount } = useSessionActions();
   const centre = useOptionalCentre();
   const isRenewal = account?.kind === 'patient' && account.consentStatus === 'outdated';
-  // The tick belongs to one version, so terms that change on screen have to be ticked again.
-  const [checkedVersion, setCheckedVersion] = useState<number | null>(null);
-  const isChecked = checkedVersion === centre?.consentVersion;
-  const acceptance = useMutation({
-    mutationFn: acceptConsent,
-    onError: error => (isApiError(error, 'consent_outdated') ? refreshAccount() : undefined),
-  });
-
-  const footer = centre && (
-    <>
-      <ErrorBanner error={acceptance.error} />
-      <Checkbox
-        label={t('consent.checkbox')}
-        isChecked={isChecked}
-        onChange={() => setCheckedVersion(isChecked ? null : centre.consentVersion)}
-      />
-      <Button
-        label={t('consent.action')}
-        isDisabled={!isChecked}
-        isLoading={acceptance.isPending}
-        onPress={() => acceptance.mutate({ consentVersion: centre.consentVersion })}
-      />
-    </>
-  );
-
   return (
     <Screen
       header={<TabHeader title={t('consent.header')} actions={<EmergencyButton />} />}
-      footer={footer}
+      footer={centre && <ConsentForm consentVersion={centre.consentVersion} />}
     >
       {isRenewal ? (
         <>
@@ -63,7 +39,12 @@ export function ConsentScreen(): ReactElement {
       ) : (
         <ErrorState error="network_error" onRetry={refreshAccount} />
       )}
-      <SignOutButton variant="plain" />
+      <Button
+        label={t('consent.decline')}
+        variant="plain"
+        onPress={() => navigation.navigate('DeletionRequest')}
+      />
+      <SignOutButton />
     </Screen>
   );
 }

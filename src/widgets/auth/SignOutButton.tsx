@@ -4,13 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionActions } from '../../features/session/hooks';
 import { useOptionalPatient } from '../../features/sync/hooks';
-import { Banner, Button, ConfirmSheet, type ButtonVariant } from '../../shared/ui';
+import { Banner, Button, ConfirmSheet } from '../../shared/ui';
 
-export function SignOutButton({
-  variant = 'secondary',
-}: {
-  variant?: ButtonVariant;
-}): ReactElement {
+export function SignOutButton(): ReactElement {
   const { t } = useTranslation('auth');
   const { countUnsent, signOut } = useSessionActions();
   const hasPatientData = useOptionalPatient() !== null;
@@ -24,7 +20,7 @@ export function SignOutButton({
 
   return (
     <>
-      <Button label={t('signOut.action')} icon={LogOut} variant={variant} onPress={openPrompt} />
+      <Button label={t('signOut.action')} icon={LogOut} variant="secondary" onPress={openPrompt} />
       <ConfirmSheet
         isOpen={isPromptOpen}
         title={t('signOut.title')}

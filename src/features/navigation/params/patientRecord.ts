@@ -1,7 +1,6 @@
 export type PatientRecordParamList = {
   PatientRecord: undefined;
   Timeline: undefined;
-  Trends: undefined;
   CareTeam: undefined;
   DeletionRequest: undefined;
 };

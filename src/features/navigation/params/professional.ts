@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Schemas } from '@senda/api-client';
 
 export type ProfessionalTabParamList = {
   PatientList: undefined;
@@ -9,6 +10,10 @@ export type ProfessionalTabParamList = {
 
 export type ProfessionalParamList = {
   ProfessionalTabs: NavigatorScreenParams<ProfessionalTabParamList> | undefined;
-  ProfessionalPatient: { patientId: string };
+  TeamPatient: { patientId: string };
+  TeamTimeline: { patientId: string };
+  TeamSymptomReport: { patientId: string; reportId: string };
+  Alert: { patientId: string; alertId: string };
   NewPatient: undefined;
+  IssuedCode: Schemas['IssuedCode'] & { kind: Schemas['PatientCodeKind']; patientName: string };
 };

@@ -11,6 +11,7 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isLoading?: boolean;
   /** The owner closes the sheet once the action has succeeded. */
   onConfirm: () => unknown;
   onClose: () => void;
@@ -24,6 +25,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isLoading,
   onConfirm,
   onClose,
   children,
@@ -36,6 +38,7 @@ export function ConfirmSheet({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
         onPress={onConfirm}
       />
       <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={onClose} />

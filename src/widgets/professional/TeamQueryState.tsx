@@ -1,0 +1,27 @@
+import { isApiError } from '@senda/api-client';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryState, type QueryResult } from '../../shared/ui';
+
+interface TeamQueryStateProps<Data> {
+  query: QueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** A `QueryState` that explains why professional mode has nothing to show offline. */
+export function TeamQueryState<Data>({ query, children }: TeamQueryStateProps<Data>): ReactElement {
+  const { t } = useTranslation(['professional', 'common']);
+  if (query.data === undefined && isApiError(query.error, 'network_error')) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="warning"
+        title={t('common:errorState.offlineTitle')}
+        message={t('offlineMessage')}
+        action={{ label: t('common:actions.retry'), onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return <QueryState query={query}>{children}</QueryState>;
+}
