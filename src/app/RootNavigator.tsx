@@ -9,8 +9,7 @@ import { attachmentsRoutes } from './routes/attachmentsRoutes';
 import { authRoutes, storageErrorRoute } from './routes/authRoutes';
 import { measurementsRoutes } from './routes/measurementsRoutes';
 import { medicationsRoutes } from './routes/medicationsRoutes';
-import {patientRecordRoutes}
-    {settingsRoutes} from './routes/messagesRoutes';
+import { messagesRoutes } from './routes/messagesRoutes';
 import { deletionRoute, patientRecordRoutes } from './routes/patientRecordRoutes';
 import { professionalRoutes } from './routes/professionalRoutes';
 import { questionnairesRoutes } from './routes/questionnairesRoutes';
@@ -27,7 +26,8 @@ const patientDataRoutes = (
     {measurementsRoutes}
     {questionnairesRoutes}
     {symptomsRoutes}
-    {messagesRoutes}
+    {patientRecordRoutes}
+    {settingsRoutes}
     {attachmentsRoutes}
   </>
 );
@@ -38,7 +38,7 @@ function getRoutes(stage: SessionStage, hasPatientData: boolean): ReactElement {
       return storageErrorRoute;
     case 'loading':
     case 'signedOut':
-    return authRoutes;
+      return authRoutes;
     case 'professional':
       return (
         <>

@@ -19,7 +19,7 @@ export async function createTestServices({
   return {
     ...core,
     ...(await createTestDataServices(core)),
-    ...(await createTestReminderServices(core)),
+    ...createTestReminderServices(core),
     ...createTestBluetoothServices(),
     ...createTestFileServices(),
   };
