@@ -1,13 +1,8 @@
-import {
-  findDrug,
-  findDrugPresentation,
-  getDrugIllustration,
-  getDrugInitials,
-  type DrugProduct,
-} from '@senda/domain';
+import { getDrugInitials, type DrugProduct } from '@senda/domain';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useDrugCatalog } from '../../features/medications/useDrugCatalog';
+import { StyleSheet, View } from 'react-native';
+import { useDrugPicture } from '../../features/medications/useDrugPicture';
 import { createThemedStyles, Text } from '../../shared/ui';
 import { DrugDrawing } from './DrugDrawing';
 
@@ -19,9 +14,7 @@ interface DrugImageProps {
 /** The centre's photograph, else an illustration, else initials. The name beside it is its label. */
 export function DrugImage({ medication, size = 48 }: DrugImageProps): ReactElement {
   const styles = useStyles();
-  const drug = findDrug(useDrugCatalog(), medication);
-  const presentation = findDrugPresentation(drug, medication.strength, medication.form);
-  const illustration = getDrugIllustration(medication.form, presentation?.appearance ?? null);
+  const { photoUri, illustration } = useDrugPicture(medication);
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, borderRadius: size / 3 }]}>
       {illustration ? (
@@ -35,6 +28,15 @@ export function DrugImage({ medication, size = 48 }: DrugImageProps): ReactEleme
         >
           {getDrugInitials(medication.name)}
         </Text>
+      )}
+      {photoUri !== null && (
+        <Image
+          source={{ uri: photoUri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

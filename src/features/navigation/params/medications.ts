@@ -1,1 +1,5 @@
-export type MedicationsParamList = {};
+export type MedicationsParamList = {
+  DrugDetail: { medicationId: string };
+  /** Without parameters the form adds a drug. */
+  DrugForm: { medicationId: string } | undefined;
+};

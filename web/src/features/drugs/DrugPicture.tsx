@@ -1,4 +1,4 @@
-import { Center, useComputedColorScheme } from '@mantine/core';
+import { Center, Image, useComputedColorScheme } from '@mantine/core';
 import {
   DRUG_ILLUSTRATION_SIZE,
   getDrugIllustration,
@@ -9,6 +9,7 @@ import {
 } from '@senda/domain';
 import { drugColors } from '@senda/theme';
 import type { ReactNode } from 'react';
+import { useCentreFileUrl } from '../attachments/useCentreFileUrl';
 
 function DrugDrawing({ background, layers, imprint }: DrugIllustration): ReactNode {
   const scheme = useComputedColorScheme('light', { getInitialValueInEffect: false });
@@ -48,6 +49,7 @@ interface DrugPictureProps {
 export function DrugPicture({ name, presentation, size }: DrugPictureProps): ReactNode {
   const illustration =
     presentation && getDrugIllustration(presentation.form, presentation.appearance);
+  const photoUrl = useCentreFileUrl(presentation?.photoFileId ?? null);
   const fallback = illustration ? <DrugDrawing {...illustration} /> : getDrugInitials(name);
 
   return (
@@ -63,7 +65,7 @@ export function DrugPicture({ name, presentation, size }: DrugPictureProps): Rea
       fw={600}
       style={{ overflow: 'hidden' }}
     >
-      {fallback}
+      {photoUrl ? <Image src={photoUrl} alt="" w={size} h={size} /> : fallback}
     </Center>
   );
 }

@@ -33,23 +33,21 @@ export function createEmptyDrugBody(): DrugBody {
 }
 
 function findTranslationIssues(text: LocalizedText, path: string): ContentIssue[] {
-  return findMissingLanguages(text).map(language => ({
-    code: 'missing_text',
-    path: `${path}.${language}`,
-  }));
+  return findMissingLanguages(text).length > 0 ? [{ code: 'missing_text', path }] : [];
 }
 
 function findTextIssues(body: DrugBody): ContentIssue[] {
   const startedOptionalTexts = OPTIONAL_TEXTS.filter(
     field => findMissingLanguages(body[field]).length < LANGUAGES.length,
   );
+  const lacksLeaflet = findMissingLanguages(body.leaflet).some(
+    language => body.leafletFileIds[language] === null,
+  );
   return [
     ...[...REQUIRED_TEXTS, ...startedOptionalTexts].flatMap(field =>
       findTranslationIssues(body[field], field),
     ),
-    ...findMissingLanguages(body.leaflet)
-      .filter(language => body.leafletFileIds[language] === null)
-      .map(language => ({ code: 'missing_leaflet', path: `leaflet.${language}` })),
+    ...(lacksLeaflet ? [{ code: 'missing_leaflet', path: 'leaflet' }] : []),
   ];
 }
 

@@ -12,11 +12,15 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/([a-z]{5})[aeo]\b/g, '$1'],
 ];
 
-/** Lower-case words without accents or punctuation: `St. John’s Wort` gives `st johns wort`. */
+/**
+ * Lower-case words without accents or punctuation: `St. John’s Wort` gives `st johns wort`.
+ * A strength is split from its name (`xeloda500mg`), but `b12` stays one word.
+ */
 export function normalizeDrugName(text: string): string {
   return normalizeSearchText(text)
     .replace(/['’`´]/g, '')
-    .replace(/\d+/g, ' $& ')
+    .replace(/([a-z]{2})(\d)/g, '$1 $2')
+    .replace(/(\d)([a-z])/g, '$1 $2')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 }

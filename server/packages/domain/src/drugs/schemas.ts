@@ -14,6 +14,7 @@ export const MAX_DRUG_IMPRINT_LENGTH = 8;
 export const MAX_DRUG_ALIAS_COUNT = 40;
 export const MAX_DRUG_PRESENTATION_COUNT = 30;
 export const MAX_LABEL_INTERACTION_TEXT_LENGTH = 100_000;
+export const MAX_WASHOUT_DAYS = 365;
 const MAX_NAMED_INGREDIENT_COUNT = 400;
 
 const nameSchema = createTextSchema(MAX_DRUG_NAME_LENGTH);
@@ -90,7 +91,7 @@ export type DrugPresentation = z.infer<typeof drugPresentationSchema>;
 export const drugContraindicationSchema = z
   .object({
     ingredient: createTextSchema(MAX_DRUG_NAME_LENGTH, 0),
-    washoutDays: z.int().min(0).max(365),
+    washoutDays: z.int().min(0).max(MAX_WASHOUT_DAYS),
     advice: localizedTextSchema,
   })
   .meta({ id: 'DrugContraindication' });

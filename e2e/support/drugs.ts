@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from './centre';
+import type { Phone } from './phone';
+
+export const CAPECITABINE = {
+  drugId: 'capecitabine',
+  name: 'Capecitabine',
+  strength: '500 mg',
+  regimen: { type: 'onOff', daysOn: 14, daysOff: 7 },
+  doseTimes: [
+    { time: '09:00', quantity: 4 },
+    { time: '21:00', quantity: 3 },
+  ],
+};
+
+const MEDICATION_DEFAULTS = {
+  drugId: null,
+  strength: '',
+  form: 'tablet',
+  regimen: { type: 'daily' },
+  doseTimes: [{ time: '18:00', quantity: 1 }],
+  startDate: '2027-01-12',
+  endDate: null,
+  notes: '',
+};
+
+export function prescribeDrug(professional: User, patient: User, medication: object) {
+  return professional.api.post(`/patients/${patient.id}/medications`, {
+    ...MEDICATION_DEFAULTS,
+    ...medication,
+  });
+}
+
+export function addOwnDrug(patient: User, medication: object) {
+  return patient.api.pushOperation('medication.add', {
+    medicationId: randomUUID(),
+    medication: { ...MEDICATION_DEFAULTS, ...medication },
+  });
+}
+
+export async function searchDrug({ page, openTab }: Phone, query: string) {
+  await openTab('Treatment');
+  await page.getByRole('button', { name: 'Add drug' }).click();
+  await page.getByLabel('Drug name').fill(query);
+}
+
+/** Accepts the defaults of the strength and schedule steps, and saves. */
+export async function finishDrugForm({ page }: Phone) {
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByText('When do you take it?').waitFor();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+}

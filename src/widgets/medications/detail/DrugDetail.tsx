@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TreatmentEntry } from '../../../features/medications/treatment';
+import type { RootNavigation } from '../../../features/navigation';
+import { useFormatter } from '../../../shared/localisation';
+import { Banner, Text } from '../../../shared/ui';
+import { MedicationChangeCards } from '../../schedule/MedicationChangeCards';
+import { MedicationAlerts } from '../MedicationAlerts';
+import { AdherenceCard } from './AdherenceCard';
+import { DetailCard } from './DetailCard';
+import { DrugHeaderCard } from './DrugHeaderCard';
+import { DrugInformation } from './DrugInformation';
+import { OwnDrugActions } from './OwnDrugActions';
+import { RegimenCard } from './RegimenCard';
+
+function PrescriptionNotice({ prescriberName }: { prescriberName: string | null }): ReactElement {
+  const { t } = useTranslation('medications');
+  const navigation = useNavigation<RootNavigation>();
+  return (
+    <Banner
+      icon={Lock}
+      title={prescriberName ? t('detail.prescribedBy', { prescriberName }) : undefined}
+      message={t('detail.locked')}
+      action={{
+        label: t('detail.messageTeam'),
+        icon: MessageCircle,
+        onPress: () => navigation.popTo('Tabs', { screen: 'Messages' }),
+      }}
+    />
+  );
+}
+
+export function DrugDetail({ entry }: { entry: TreatmentEntry }): ReactElement {
+  const { t } = useTranslation('medications');
+  const { localizeText } = useFormatter();
+  const { medication, drug, check, isCurrent } = entry;
+  return (
+    <>
+      <MedicationChangeCards medicationId={medication.id} />
+      <MedicationAlerts entry={entry} />
+      <DrugHeaderCard entry={entry} />
+      <RegimenCard entry={entry} />
+      {isCurrent && medication.origin === 'patient' && (
+        <OwnDrugActions medicationId={medication.id} name={localizeText(check.name)} />
+      )}
+      {medication.regimen.type !== 'asNeeded' && <AdherenceCard medicationId={medication.id} />}
+      {drug ? (
+        <DrugInformation drug={drug} check={isCurrent ? check : null} />
+      ) : (
+        <DetailCard title={t('detail.leaflet')} icon={BookOpen}>
+          <Text>{t('detail.noInformation')}</Text>
+        </DetailCard>
+      )}
+      {isCurrent && medication.origin === 'prescribed' && (
+        <PrescriptionNotice prescriberName={medication.prescriberName} />
+      )}
+    </>
+  );
+}
