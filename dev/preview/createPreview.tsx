@@ -15,7 +15,7 @@ export interface Preview {
 export async function createPreview(serverUrl: string): Promise<Preview> {
   const core = await createCoreGroup(serverUrl);
   const data = await createDataGroup(core.environment);
-  const reminders = createReminderGroup(core.environment);
+  const reminders = await createReminderGroup(core.environment);
   const bluetooth = createBluetoothGroup(core.environment);
   const files = createFileGroup();
   const groups = [core, reminders, bluetooth, data, files];

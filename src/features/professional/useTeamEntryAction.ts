@@ -11,7 +11,8 @@ export function useTeamEntryAction({
   return ({ category, recordId }) => {
     switch (category) {
       case 'symptom':
-        return () => navigation.navigate('TeamSymptomReport', { patientId, reportId: recordId });
+        return () =>
+          navigation.navigate('ProfessionalSymptomReport', { patientId, reportId: recordId });
       case 'message':
         return () => navigation.navigate('PatientThread', { patientId, patientName });
       default:

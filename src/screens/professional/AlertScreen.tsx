@@ -60,7 +60,7 @@ export function AlertScreen({ navigation, route }: ScreenProps<'Alert'>): ReactE
     <IconButton
       icon={FolderOpen}
       label={t('patient.title')}
-      onPress={() => navigation.navigate('TeamPatient', { patientId })}
+      onPress={() => navigation.navigate('ProfessionalPatient', { patientId })}
     />
   );
   return (

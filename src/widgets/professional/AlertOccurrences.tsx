@@ -26,7 +26,7 @@ export function AlertOccurrences({ alert }: { alert: Alert }): ReactElement {
             onPress={
               hasReports
                 ? () =>
-                    navigation.navigate('TeamSymptomReport', {
+                    navigation.navigate('ProfessionalSymptomReport', {
                       patientId: alert.patient.id,
                       reportId: sourceId,
                     })

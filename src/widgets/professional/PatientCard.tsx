@@ -54,7 +54,7 @@ export function PatientCard({ patient }: { patient: PatientListItem }): ReactEle
   const { percent } = patient.adherence;
   const treatmentNames = patient.treatments.map(treatment => treatment.name).join(', ');
   return (
-    <Card onPress={() => navigation.navigate('TeamPatient', { patientId: patient.id })}>
+    <Card onPress={() => navigation.navigate('ProfessionalPatient', { patientId: patient.id })}>
       <View style={styles.row}>
         <Avatar name={patient.name} />
         <View style={styles.text}>

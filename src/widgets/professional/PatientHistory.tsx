@@ -35,7 +35,7 @@ export function PatientHistory({ patient }: { patient: PatientDetails }): ReactE
         query={timelineQuery}
         timeZone={timeZone}
         getEntryAction={getEntryAction}
-        onOpenTimeline={() => navigation.navigate('TeamTimeline', { patientId })}
+        onOpenTimeline={() => navigation.navigate('ProfessionalTimeline', { patientId })}
       />
       <PeriodSelector selection={selection} />
       <AdherenceSection query={adherenceQuery} />

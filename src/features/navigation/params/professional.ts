@@ -10,9 +10,9 @@ export type ProfessionalTabParamList = {
 
 export type ProfessionalParamList = {
   ProfessionalTabs: NavigatorScreenParams<ProfessionalTabParamList> | undefined;
-  TeamPatient: { patientId: string };
-  TeamTimeline: { patientId: string };
-  TeamSymptomReport: { patientId: string; reportId: string };
+  ProfessionalPatient: { patientId: string };
+  ProfessionalTimeline: { patientId: string };
+  ProfessionalSymptomReport: { patientId: string; reportId: string };
   Alert: { patientId: string; alertId: string };
   NewPatient: undefined;
   IssuedCode: Schemas['IssuedCode'] & { kind: Schemas['PatientCodeKind']; patientName: string };

@@ -11,7 +11,9 @@ import { TeamQueryState } from '../../widgets/professional/TeamQueryState';
 import { AnswersCard } from '../../widgets/symptoms/AnswersCard';
 import { ReportBadges } from '../../widgets/symptoms/ReportBadges';
 
-export function TeamSymptomReportScreen({ route }: ScreenProps<'TeamSymptomReport'>): ReactElement {
+export function ProfessionalSymptomReportScreen({
+  route,
+}: ScreenProps<'ProfessionalSymptomReport'>): ReactElement {
   const { patientId, reportId } = route.params;
   const { t } = useTranslation('professional');
   const patient = usePatientDetails(patientId).data;

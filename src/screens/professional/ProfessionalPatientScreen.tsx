@@ -12,7 +12,9 @@ import { PatientSummary } from '../../widgets/professional/PatientSummary';
 import { TeamQueryState } from '../../widgets/professional/TeamQueryState';
 import { TreatmentSection } from '../../widgets/professional/TreatmentSection';
 
-export function TeamPatientScreen({ route }: ScreenProps<'TeamPatient'>): ReactElement {
+export function ProfessionalPatientScreen({
+  route,
+}: ScreenProps<'ProfessionalPatient'>): ReactElement {
   const { patientId } = route.params;
   const { t } = useTranslation('professional');
   const patientQuery = usePatientDetails(patientId);

@@ -34,7 +34,9 @@ function PatientTimeline({ patient, header }: PatientTimelineProps): ReactElemen
   );
 }
 
-export function TeamTimelineScreen({ route }: ScreenProps<'TeamTimeline'>): ReactElement {
+export function ProfessionalTimelineScreen({
+  route,
+}: ScreenProps<'ProfessionalTimeline'>): ReactElement {
   const { t } = useTranslation('patientRecord');
   const query = usePatientDetails(route.params.patientId);
   const header = <StackHeader title={t('timeline.title')} subtitle={query.data?.name} />;
