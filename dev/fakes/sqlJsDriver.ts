@@ -24,6 +24,9 @@ export class SqlJsDriver implements SqlDriver {
 
   /** A second call is an app restart: it rolls back and ends the earlier connection. */
   async openDatabase(): Promise<SqlExecutor> {
+    if (this.isInTransaction) {
+      this.database?.run('ROLLBACK');
+    }
     const bytes = this.database?.export() ?? (await this.file?.read());
     this.database?.close();
     const database = new this.sqlJs.Database(bytes);
@@ -49,7 +52,7 @@ export class SqlJsDriver implements SqlDriver {
     if (/^(BEGIN|COMMIT|ROLLBACK)/.test(sql)) {
       this.isInTransaction = sql.startsWith('BEGIN');
     }
-    // export() reopens the database, which would end an open transaction.
+    // export() throws inside a transaction.
     if (!this.isInTransaction) {
       await this.file?.write(database.export());
     }

@@ -108,7 +108,7 @@ export function ThreadList(): ReactNode {
               {items.map(thread => (
                 <ThreadLink key={thread.patientId} thread={thread} />
               ))}
-              <Pager page={page} hasMore={hasMore} onChange={setPage} />
+              <Pager page={page} hasNextPage={hasMore} onChange={setPage} />
             </>
           )}
         </QueryState>
