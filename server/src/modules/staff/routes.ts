@@ -1,5 +1,6 @@
 import { handoverSchema, staffInputSchema, uuidSchema } from '@senda/domain';
 import { z } from 'zod';
+import { recordAudit } from '../../access/audit';
 import { defineRoute, type Route } from '../../http/route';
 import { issuedCodeSchema } from '../accessCodes/schemas';
 import { listColleagues, listStaff } from './queries';
@@ -49,7 +50,16 @@ export const staffRoutes: Route[] = [
     body: staffInputSchema,
     response: z.object({ professionalId: uuidSchema, invitation: issuedCodeSchema }),
     status: 201,
-    handle: ({ services, actor, body }) => inviteStaffMember(services, actor.centreId, body),
+    handle: async ({ services, actor, body }) => {
+      const result = await inviteStaffMember(services, actor.centreId, body);
+      // The route's own entry precedes the professional, so it cannot name them.
+      await recordAudit(services, actor, {
+        action: 'issueStaffCode',
+        isWrite: true,
+        subject: result.professionalId,
+      });
+      return result;
+    },
   }),
   defineRoute({
     method: 'put',

@@ -1,9 +1,9 @@
 import { Menu, UnstyledButton } from '@mantine/core';
-import { LogOut, UserRound } from 'lucide-react';
+import { Lock, LogOut, UserRound } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useProfessional, useSignOut } from '../../shared/session';
+import { idleLock, useProfessional, useSignOut } from '../../shared/session';
 import { PersonSummary } from '../../shared/ui';
 import classes from './Sidebar.module.css';
 
@@ -27,6 +27,9 @@ export function AccountMenu({ onNavigate }: { onNavigate: () => void }): ReactNo
           onClick={onNavigate}
         >
           {t('navigation.account')}
+        </Menu.Item>
+        <Menu.Item leftSection={<Lock size={18} />} onClick={idleLock.lock}>
+          {t('navigation.lock')}
         </Menu.Item>
         <Menu.Item leftSection={<LogOut size={18} />} onClick={signOut}>
           {t('actions.signOut')}

@@ -62,6 +62,11 @@
   font-weight: 600;
 }
 
+.alertsShortcut {
+  composes: link;
+  margin-inline: auto 4px;
+}
+
 .linkLabel {
   flex: 1;
 }

@@ -1,4 +1,5 @@
 import { ActionIcon } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import {
   Bell,
   GitBranch,
@@ -44,6 +45,7 @@ export function Sidebar(): ReactNode {
   const { t } = useTranslation();
   const { isAdministrator } = useProfessional();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isNarrow = useMediaQuery('(max-width: 62em)');
   const links = isAdministrator ? [...LINKS, CENTRE_LINK] : LINKS;
 
   return (
@@ -51,6 +53,12 @@ export function Sidebar(): ReactNode {
       <div className={classes.panel}>
         <div className={classes.brand}>
           <Logo />
+          {isNarrow && !isExpanded && (
+            <NavLink to="/alerts" className={classes.alertsShortcut}>
+              <Bell size={20} strokeWidth={1.8} role="img" aria-label={t('navigation.alerts')} />
+              <AlertsBadge />
+            </NavLink>
+          )}
           <ActionIcon
             size={44}
             className={classes.menuButton}

@@ -53,6 +53,11 @@ input:not(:checked, :disabled) + .switchTrack {
   background: var(--senda-outline);
 }
 
+.initials {
+  font-size: calc(var(--avatar-size) * 0.35);
+  font-weight: 600;
+}
+
 .inputWrapper {
   --input-height-sm: 2.5rem;
   --input-height-md: 3rem;

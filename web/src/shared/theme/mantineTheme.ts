@@ -92,6 +92,7 @@ export const mantineTheme = createTheme({
   components: {
     ActionIcon: { defaultProps: { radius: 'xl', variant: 'subtle', color: 'neutral', size: 36 } },
     Anchor: { defaultProps: { size: 'sm' } },
+    Avatar: { classNames: { placeholder: classes.initials } },
     Badge: {
       defaultProps: { variant: 'light' },
       classNames: { root: classes.badge, label: classes.badgeLabel },
@@ -126,6 +127,9 @@ export const mantineTheme = createTheme({
         header: classes.modalHeader,
       },
     },
+    // Their <header> element would otherwise be announced as a second page banner.
+    ModalHeader: { defaultProps: { role: 'none' } },
+    DrawerHeader: { defaultProps: { role: 'none' } },
     Notification: {
       defaultProps: { radius: radius.tile },
       classNames: { description: classes.toastText },

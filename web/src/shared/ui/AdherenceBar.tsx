@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../format';
 
-const LOW_ADHERENCE_RATIO = 0.8;
+const LOW_ADHERENCE_RATIO = 0.9;
 
 interface AdherenceBarProps {
   /** Taken ÷ due, from 0 to 1; null when no dose was due. */

@@ -1,4 +1,5 @@
 import { NativeSelect, SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
+import { localDateSchema } from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SUPPORTED_LANGUAGES, useFormat } from '../../../shared/format';
@@ -23,8 +24,9 @@ export function PatientFormModal({
   children,
 }: PatientFormModalProps): ReactNode {
   const { t } = useTranslation(['patients', 'common']);
-  const { today } = useFormat();
+  const { today, formatDate } = useFormat();
   const { form, hasDuplicateWarning, isPending, onSubmit } = patientForm;
+  const birthDate = localDateSchema.safeParse(form.values.birthDate).data;
 
   return (
     <FormModal
@@ -55,6 +57,9 @@ export function PatientFormModal({
           required
           type="date"
           max={today}
+          // The field's day and month order follows the browser, not the interface language.
+          description={birthDate && formatDate(birthDate)}
+          inputWrapperOrder={['label', 'input', 'description', 'error']}
           {...form.getInputProps('birthDate')}
         />
         <TextInput

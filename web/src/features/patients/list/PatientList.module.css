@@ -22,6 +22,15 @@
   box-shadow: inset 0 0 0 2px var(--senda-primary);
 }
 
+.list th {
+  white-space: nowrap;
+}
+
+/* A long name wraps before an alert's title does. */
+.list th:first-child {
+  width: 22%;
+}
+
 .unbroken {
   white-space: nowrap;
 }
@@ -42,5 +51,20 @@
   .tiles {
     grid-template-columns: repeat(2, minmax(0, 1fr));
     gap: var(--mantine-spacing-sm);
+  }
+}
+
+/* On a tablet the table keeps every column, and drops only what repeats a text. */
+@media (max-width: 78em) {
+  .list :global(:is(.mantine-Avatar-root, .mantine-Progress-root)) {
+    display: none;
+  }
+
+  .list th {
+    white-space: normal;
+  }
+
+  .list th:first-child {
+    width: 19%;
   }
 }

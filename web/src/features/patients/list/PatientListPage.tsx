@@ -19,6 +19,7 @@ import { SetupNotice } from '../../centre/SetupNotice';
 import { NewPatientButton } from '../NewPatientButton';
 import { FILTERS, SORTS, type PatientFilter } from './listOptions';
 import { ListToolbar } from './ListToolbar';
+import classes from './PatientList.module.css';
 import { PatientRow } from './PatientRow';
 import { WorkloadTiles } from './WorkloadTiles';
 
@@ -73,7 +74,7 @@ export function PatientListPage(): ReactNode {
         activeFilter={query.filter}
         onSelect={filter => url.update({ filter })}
       />
-      <SectionCard flex={1} pt="md">
+      <SectionCard flex={1} pt="md" className={classes.list}>
         <ListToolbar
           counts={counts}
           filter={query.filter}
@@ -90,7 +91,7 @@ export function PatientListPage(): ReactNode {
             <DataTable
               label={t('title')}
               columns={COLUMNS.map(column => t(`columns.${column}`))}
-              minWidth={900}
+              minWidth={680}
             >
               {items.map(patient => (
                 <PatientRow key={patient.id} patient={patient} />
