@@ -1,11 +1,14 @@
+import type { RecordsByType } from '@senda/domain';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { App } from '../src/app/App';
 import { AppProviders } from '../src/app/AppProviders';
 import { navigationRef } from '../src/features/navigation';
+import type { Runtime } from '../src/features/runtime/runtime';
 import { useSession } from '../src/features/session/hooks';
 import { SheetHost } from '../src/shared/ui';
+import { signInPatient } from './server';
 import { createTestServices, type TestServices } from './services';
 
 interface RenderOptions {
@@ -45,6 +48,17 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderResu
   render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return { services };
+}
+
+/** Renders the whole app for a signed-in patient whose phone has synced `records`. */
+export async function renderPatientApp(
+  records: RecordsByType = {},
+): Promise<RenderResult & { runtime: Runtime }> {
+  const services = await createTestServices();
+  services.server.addRecords(records);
+  const runtime = await signInPatient(services);
+  await renderApp({ services });
+  return { services, runtime };
 }
 
 /** Opens a route of the rendered app without tapping through the screens that lead to it. */

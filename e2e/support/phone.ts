@@ -49,6 +49,7 @@ export async function createPhone(
     openApp,
     signIn,
     restartApp: openApp,
+    pressButton: (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click(),
     openTab: (name: string) => page.getByRole('tab', { name }).click(),
     setFlightMode: (isEnabled: boolean) => runCommand('setFlightMode', isEnabled),
   };

@@ -2,17 +2,18 @@ import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navig
 import { radius, sizes, spacing } from '@senda/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   createThemedStyles,
   PressableSurface,
   Text,
+  useIsNarrowScreen,
   useTheme,
   type IconComponent,
 } from '../shared/ui';
 
 const ICON_SIZE = 26;
-const NARROW_SCREEN_WIDTH = 360;
+
 const MAX_BADGE_COUNT = 99;
 
 export function createTabOptions(
@@ -43,7 +44,7 @@ function Tab({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const color = isSelected ? 'primary' : 'textMuted';
   return (
     <PressableSurface

@@ -29,6 +29,7 @@ export { Hero } from './layout/Hero';
 export { LightStatusBar } from './layout/LightStatusBar';
 export { ListScreen, Screen } from './layout/Screen';
 export { useBottomInset } from './layout/useBottomInset';
+export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { DiscardSheet, useDiscardGuard, type DiscardGuard } from './overlays/discardGuard';
 export { Sheet, SheetScreen } from './overlays/Sheet';

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface TabHeaderProps {
   title: string;
@@ -15,10 +16,11 @@ interface TabHeaderProps {
 
 /** The actions move to a second line when the title leaves them no room. */
 export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, styles.tabHeader, { paddingTop: top + spacing.sm }]}>
-      <Text variant="largeTitle" isHeading>
+      <Text variant={isNarrowScreen ? 'title' : 'largeTitle'} isHeading>
         {title}
       </Text>
       <View style={styles.actions}>{actions}</View>

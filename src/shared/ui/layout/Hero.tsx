@@ -30,15 +30,16 @@ export function Hero({ variant = 'hero', children }: HeroProps): ReactElement {
         style={styles.gradient}
       />
       <View style={[styles.content, { paddingTop: top + spacing.sm }]}>{children}</View>
-      <Svg
-        aria-hidden
-        width="100%"
-        height={CURVE_HEIGHT}
-        viewBox={`0 0 100 ${CURVE_HEIGHT}`}
-        preserveAspectRatio="none"
-      >
-        <Path d={CURVE_PATH} fill={colors.background} />
-      </Svg>
+      <View aria-hidden>
+        <Svg
+          width="100%"
+          height={CURVE_HEIGHT}
+          viewBox={`0 0 100 ${CURVE_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          <Path d={CURVE_PATH} fill={colors.background} />
+        </Svg>
+      </View>
     </View>
   );
 }
