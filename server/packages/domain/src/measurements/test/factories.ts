@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import type { AssignmentInput } from '../../schedule';
 import { createMeasurement } from '../operations';
 import { DEFAULT_THRESHOLDS } from '../protocol';
 import type { Measurement, RecordMeasurementPayload } from '../schemas';
@@ -23,5 +24,21 @@ export function buildMeasurement(overrides: Partial<Measurement> = {}): Measurem
   return {
     ...createMeasurement(payload, DEFAULT_THRESHOLDS, new Date(payload.takenAt)),
     ...overrides,
+  };
+}
+
+/** One task, at 09:00 on 12 January 2027. */
+export function buildSingleAssignment(
+  kind: AssignmentInput['kind'],
+  refId: string,
+): AssignmentInput {
+  return {
+    kind,
+    refId,
+    recurrence: { type: 'once' },
+    timesOfDay: ['09:00'],
+    startDate: '2027-01-12',
+    endDate: null,
+    notes: '',
   };
 }
