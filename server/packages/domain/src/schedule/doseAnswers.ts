@@ -61,15 +61,15 @@ function createUnplannedDoseTask(
 }
 
 /**
- * Records the dose that the patient was shown, whatever became of `storedTask`. A repeated
- * confirmation keeps the first intake and only adds to the history.
+ * Records the dose and due time that the patient was shown, whatever became of `storedTask`.
+ * A repeated confirmation keeps the first intake and only adds to the history.
  */
 export function confirmDose(
   storedTask: Task | null,
   confirmation: DoseConfirmation,
   context: DoseContext,
 ): Task {
-  const { dose, takenAt } = confirmation;
+  const { dose, dueAt, takenAt } = confirmation;
   const baseTask = storedTask ?? createUnplannedDoseTask(confirmation, context);
   const task = appendDoseEvent(baseTask, 'taken', context.now, takenAt);
   if (task.status === 'done') {
@@ -80,6 +80,7 @@ export function confirmDose(
     status: 'done',
     doneAt: takenAt,
     dose,
+    dueAt,
     skipReason: null,
     notes: '',
     remindAt: null,

@@ -14,7 +14,7 @@ import {
   type MedicationInput,
   type SchedulePatient,
   type Task,
-} from '..';
+} from '../..';
 
 export const MADRID = 'Europe/Madrid';
 export const MEDICATION_ID = '0b8f5c1e-3d52-4a67-8c19-7e4f2a6d9b30';
