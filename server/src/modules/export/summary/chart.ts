@@ -1,44 +1,24 @@
 import {
-  addDays,
-  countDaysBetween,
-  formatDecimal,
   getMeasurementAlertLevel,
   getPeriodInstants,
+  getValueAxis,
+  listDayTicks,
   MEASUREMENT_NAMES,
-  toInstant,
   type Measurement,
   type MeasurementType,
 } from '@senda/domain';
 import type { SummaryContext } from './context';
 import { html, type Html } from './html';
 
-const PLOT = { left: 28, right: 326, top: 8, bottom: 108 };
+const PLOT = { left: 28, right: 314, top: 8, bottom: 108 };
 const VIEW_BOX = '0 0 330 126';
-const TICK_STEPS = [0.5, 1, 2, 5, 10, 20, 50];
-const MAX_TICK_STEP = 100;
-const FIXED_TICKS: Partial<Record<MeasurementType, number[]>> = {
-  pain: [0, 5, 10],
-  general_condition: [1, 3, 5],
-};
+const MAX_DATE_LABELS = 5;
 
 export function getReadingTone(measurement: Measurement): string | null {
   if (getMeasurementAlertLevel(measurement) === 'red') {
     return 'danger';
   }
   return measurement.finding && 'warning';
-}
-
-/** Returns evenly spaced round numbers that enclose `values`. */
-export function createTicks(values: number[]): number[] {
-  const min = values.reduce((first, second) => Math.min(first, second));
-  const max = values.reduce((first, second) => Math.max(first, second));
-  const step = TICK_STEPS.find(candidate => (max - min) / candidate <= 4) ?? MAX_TICK_STEP;
-  const firstIndex = Math.ceil(min / step) - 1;
-  const lastIndex = Math.floor(max / step) + 1;
-  return Array.from(
-    { length: lastIndex - firstIndex + 1 },
-    (_, index) => (firstIndex + index) * step,
-  );
 }
 
 function interpolateValue(
@@ -57,24 +37,24 @@ export function renderChart(
 ): Html {
   const { period, language, patient } = context;
   const { from, to } = getPeriodInstants(period, patient.timeZone);
-  const ticks =
-    FIXED_TICKS[type] ??
-    createTicks(measurements.flatMap(({ value1, value2 }) => [value1, value2 ?? value1]));
-  const getX = (instant: string): number =>
-    interpolateValue(
-      Date.parse(instant),
-      [Date.parse(from), Date.parse(to)],
-      [PLOT.left, PLOT.right],
-    );
+  const { min, max, ticks } = getValueAxis(type, measurements);
+  const getX = (timeMs: number): number =>
+    interpolateValue(timeMs, [Date.parse(from), Date.parse(to)], [PLOT.left, PLOT.right]);
   const getY = (value: number): number =>
-    interpolateValue(value, [Math.min(...ticks), Math.max(...ticks)], [PLOT.bottom, PLOT.top]);
+    interpolateValue(value, [min, max], [PLOT.bottom, PLOT.top]);
 
   function renderSeries(field: 'value1' | 'value2'): Html {
     const points = measurements.flatMap(measurement => {
       const value = measurement[field];
       return value === null
         ? []
-        : [{ x: getX(measurement.takenAt), y: getY(value), tone: getReadingTone(measurement) }];
+        : [
+            {
+              x: getX(Date.parse(measurement.takenAt)),
+              y: getY(value),
+              tone: getReadingTone(measurement),
+            },
+          ];
     });
     const markers = points.map(({ x, y, tone }) =>
       tone
@@ -89,18 +69,16 @@ export function renderChart(
   const gridLines = ticks.map(
     tick =>
       html`<path class="grid-line" d="M${PLOT.left} ${getY(tick)}H${PLOT.right}" />
-        <text x="${PLOT.left - 4}" y="${getY(tick) + 3}" text-anchor="end"
-          >${formatDecimal(tick, language, Number.isInteger(tick) ? 0 : 1)}</text
-        >`,
+        <text x="${PLOT.left - 4}" y="${getY(tick) + 3}" text-anchor="end">${tick}</text>`,
   );
-  const dayCount = countDaysBetween(period.fromDate, period.toDate);
-  const dateLabels = [0.05, 0.35, 0.65, 0.95].map(fraction => {
-    const date = addDays(period.fromDate, Math.round(fraction * dayCount));
-    const x = getX(toInstant(date, '12:00', patient.timeZone));
-    return html`<text x="${x}" y="${PLOT.bottom + 14}" text-anchor="middle"
-      >${context.formatShortDate(date)}</text
-    >`;
-  });
+  const dateLabels = listDayTicks({ from, to }, patient.timeZone, MAX_DATE_LABELS).map(
+    ({ localDate, time }) => {
+      const label = context.formatShortDate(localDate);
+      return html`<text x="${getX(time)}" y="${PLOT.bottom + 14}" text-anchor="middle"
+        >${label}</text
+      >`;
+    },
+  );
 
   return html`<svg
     viewBox="${VIEW_BOX}"

@@ -119,7 +119,7 @@ const es: typeof en = {
   created: 'Creado con Senda el',
   timeZone: 'Horas locales de',
   provenance:
-    'El paciente introdujo estos datos o los importó de un dispositivo doméstico. Una dosis sin tomar es una dosis que no se confirmó. Se omiten los registros retirados por error. Este resumen no es un diagnóstico.',
+    'El paciente introdujo estos datos o los importó de un dispositivo doméstico. Una dosis sin tomar es una dosis que no se confirmó. Se omiten los registros anulados por erróneos. Este resumen no es un diagnóstico.',
 };
 
 export type SummaryTexts = typeof en;

@@ -16,6 +16,7 @@ import { EmptyState, QueryState, SectionCard } from '../../../shared/ui';
 import { MeasurementChart } from '../../measurements/MeasurementChart';
 import { useMeasurements } from '../../measurements/queries';
 import { TreatmentSummaryCard } from '../../schedule/TreatmentSummaryCard';
+import { UnseenChangesBanner } from '../../schedule/UnseenChangesBanner';
 import { LatestActivityCard } from '../timeline/LatestActivityCard';
 import { usePatientRecord } from '../usePatientRecord';
 import classes from './overview.module.css';
@@ -82,35 +83,40 @@ export function OverviewTab(): ReactNode {
   const isGridEmpty = overview?.medications.length === 0 && overview.symptoms.length === 0;
 
   return (
-    <div className={classes.layout}>
-      <SectionCard
-        title={t('overview.title')}
-        description={dayCount > 1 && !isGridEmpty && t('overview.columnLength', { dayCount })}
-      >
-        <QueryState query={overviewQuery} skeleton={<Skeleton height={220} />}>
-          {data => <OverviewGrid overview={data} axisWidth={axisWidth} isNarrow={isNarrow} />}
-        </QueryState>
-        {overview && (
-          <QueryState
-            query={measurementsQuery}
-            skeleton={<Skeleton height={230} mt="md" />}
-            isEmpty={measurements => isGridEmpty && listRecordedTypes(measurements).length === 0}
-            empty={
-              <EmptyState
-                icon={ChartLine}
-                title={t('overview.empty')}
-                description={t('overview.emptyHint')}
-              />
-            }
-          >
-            {measurements => <VitalSignCharts measurements={measurements} axisWidth={axisWidth} />}
+    <>
+      <UnseenChangesBanner />
+      <div className={classes.layout}>
+        <SectionCard
+          title={t('overview.title')}
+          description={dayCount > 1 && !isGridEmpty && t('overview.columnLength', { dayCount })}
+        >
+          <QueryState query={overviewQuery} skeleton={<Skeleton height={220} />}>
+            {data => <OverviewGrid overview={data} axisWidth={axisWidth} isNarrow={isNarrow} />}
           </QueryState>
-        )}
-      </SectionCard>
-      <Stack>
-        <TreatmentSummaryCard />
-        <LatestActivityCard />
-      </Stack>
-    </div>
+          {overview && (
+            <QueryState
+              query={measurementsQuery}
+              skeleton={<Skeleton height={230} mt="md" />}
+              isEmpty={measurements => isGridEmpty && listRecordedTypes(measurements).length === 0}
+              empty={
+                <EmptyState
+                  icon={ChartLine}
+                  title={t('overview.empty')}
+                  description={t('overview.emptyHint')}
+                />
+              }
+            >
+              {measurements => (
+                <VitalSignCharts measurements={measurements} axisWidth={axisWidth} />
+              )}
+            </QueryState>
+          )}
+        </SectionCard>
+        <Stack>
+          <TreatmentSummaryCard />
+          <LatestActivityCard />
+        </Stack>
+      </div>
+    </>
   );
 }
