@@ -1,9 +1,9 @@
 import { expect, test } from '../support/fixtures';
+import { prescribe } from '../support/schedule';
 import { capturePhone, captureWeb } from '../support/screenshots';
 import {
   answerSymptomQuestions,
   attachFixtureFiles,
-  CAPECITABINE_PRESCRIPTION,
   createSymptomPayload,
   GRADE_THREE_RASH_ANSWERS,
   openSymptomWizard,
@@ -75,7 +75,7 @@ test('stop rule, urgent result and history', async ({ phone, patient, pharmacist
   await pharmacist.api.post(`/patients/${patient.id}/symptom-reports/${rash.reportId}/close`, {
     teamNote: 'Use the cream twice a day, and send a new photo on Thursday.',
   });
-  await pharmacist.api.post(`/patients/${patient.id}/medications`, CAPECITABINE_PRESCRIPTION);
+  await prescribe(pharmacist, patient);
   await setClock('2027-01-12T20:35:00+01:00');
   await phone.signIn(patient);
 
@@ -105,6 +105,15 @@ test('stop rule, urgent result and history', async ({ phone, patient, pharmacist
   await answerSymptomQuestions(phone, ['Chills or shivering']);
   await expect(page.getByText('Your team has not received this yet')).toBeVisible();
   await capturePhone(phone, 'symptoms-urgent');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+
+  await phone.setFlightMode(false);
+  await openSymptomWizard(phone, 'Chest pain');
+  await answerSymptomQuestions(phone, ['I have it now']);
+  await expect(page.getByText('Received by your hospital')).toBeVisible();
+  await capturePhone(phone, 'symptoms-urgent-emergency-services');
+  await page.getByRole('button', { name: 'After calling, add photos' }).click();
+  await capturePhone(phone, 'symptoms-report-urgent');
 });
 
 test('alert queue', async ({ web, centre, patient, pharmacist, setClock }) => {
@@ -115,7 +124,7 @@ test('alert queue', async ({ web, centre, patient, pharmacist, setClock }) => {
 
   const secondPatient = await centre.createPatient({ name: 'Andrés Molina Ferrer' });
   const thirdPatient = await centre.createPatient({ name: 'Rosa Ibáñez' });
-  await pharmacist.api.post(`/patients/${patient.id}/medications`, CAPECITABINE_PRESCRIPTION);
+  await prescribe(pharmacist, patient);
   await patient.api.pushOperation('symptom.report', createSymptomPayload('fiveExtraStools'));
   await secondPatient.api.pushOperation('symptom.report', createSymptomPayload('gradeTwoRash'));
   await setClock('2027-01-12T08:42:00+01:00');

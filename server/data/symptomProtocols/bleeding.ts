@@ -15,6 +15,7 @@ export const bleedingProtocol = createProtocol({
         },
         grade: 3,
         redFlag: 'bleeding',
+        isEmergency: true,
       },
       {
         id: 'internal',

@@ -61,6 +61,7 @@ function createOption(definition: OptionDefinition, nextQuestionId: string | nul
     grade,
     action,
     redFlag,
+    isEmergency: false,
     // A reminder must not invite a dose while the patient is being told to telephone now.
     drugRules: action === 'urgent' ? [createAnticancerStopRule('urgent')] : [],
     nextQuestionId: redFlag ? null : nextQuestionId,

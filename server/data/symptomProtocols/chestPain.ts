@@ -22,12 +22,14 @@ export const chestPainProtocol = createProtocol({
           label: { en: 'I have it now', es: 'Lo tengo ahora' },
           grade: 3,
           redFlag: 'chest_pain',
+          isEmergency: true,
         },
         {
           id: 'earlier',
           label: { en: 'I had it, and it has passed', es: 'Lo he tenido y se me ha pasado' },
           grade: 2,
           redFlag: 'chest_pain',
+          isEmergency: true,
         },
         {
           id: 'none',

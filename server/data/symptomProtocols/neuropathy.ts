@@ -23,6 +23,7 @@ export const neuropathyProtocol = createProtocol({
           es: 'O la cara torcida, o dificultad para hablar',
         },
         redFlag: 'other',
+        isEmergency: true,
       },
       NERVE_COMPRESSION_SIGN,
       CONFUSION_SIGN,

@@ -30,6 +30,7 @@ export const otherProtocol = createProtocol({
           id: 'collapse',
           label: { en: 'A faint or a fit', es: 'Un desmayo o una convulsión' },
           redFlag: 'other',
+          isEmergency: true,
         },
         {
           id: 'neurological',
@@ -38,6 +39,7 @@ export const otherProtocol = createProtocol({
             es: 'Un cambio repentino en la vista, el habla o la fuerza',
           },
           redFlag: 'other',
+          isEmergency: true,
         },
         {
           id: 'jaundice',

@@ -24,6 +24,7 @@ export const painProtocol = createProtocol({
         },
         grade: 3,
         redFlag: 'other',
+        isEmergency: true,
       },
       LIMB_SWELLING_SIGN,
       FEVER_SIGN,

@@ -26,6 +26,7 @@ export const CHEST_PAIN_SIGN: OptionDefinition = {
   id: 'chest_pain',
   label: { en: 'Pain or tightness in the chest', es: 'Dolor u opresión en el pecho' },
   redFlag: 'chest_pain',
+  isEmergency: true,
 };
 
 export const BLEEDING_SIGN: OptionDefinition = {
@@ -66,6 +67,7 @@ export const AIRWAY_SWELLING_SIGN: OptionDefinition = {
   id: 'airway_swelling',
   label: { en: 'Swollen lips, tongue or throat', es: 'Labios, lengua o garganta hinchados' },
   redFlag: 'other',
+  isEmergency: true,
 };
 
 export const LIMB_SWELLING_SIGN: OptionDefinition = {

@@ -39,6 +39,7 @@ export const shortnessOfBreathProtocol = createProtocol({
         },
         grade: 4,
         redFlag: 'other',
+        isEmergency: true,
       },
       { ...BREATHLESSNESS_SIGN, grade: 3 },
       CHEST_PAIN_SIGN,

@@ -4,6 +4,7 @@ import {
   findSymptomProtocolIssues,
   isMilderAction,
   listSymptomAlertRequests,
+  requiresEmergencyServices,
   symptomProtocolSchema,
   traceQuestionPath,
   type SymptomAnswer,
@@ -154,6 +155,13 @@ describe('starter results', () => {
 
   it.each(['low', 'raised'])('treats feeling unwell with a %s temperature as urgent', optionId => {
     expect(evaluateStarterPath('fever', `none ${optionId} unwell`).action).toBe('urgent');
+  });
+
+  it.each([
+    ['chest_pain', 'earlier'],
+    ['pain', 'chest_pain'],
+  ])('sends %s: %s to emergency services', (category, optionIds) => {
+    expect(requiresEmergencyServices(evaluateStarterPath(category, optionIds))).toBe(true);
   });
 
   it('keeps a plain grade 3 rash at contact24h', () => {

@@ -3,6 +3,7 @@ import {
   createSymptomReport,
   evaluateSymptomAnswers,
   findRedFlagAnswer,
+  requiresEmergencyServices,
   type ContentOf,
   type SymptomAnswer,
   type SymptomReport,
@@ -78,6 +79,7 @@ export function useSymptomSubmission(
         ? t('urgent.reportedWithSign', { symptom, sign: localizeText(redFlagAnswer.label) })
         : t('urgent.reported', { symptom }),
       advice: localizeText(report.concurrentSymptom?.advice ?? report.advice),
+      isEmergency: requiresEmergencyServices(report),
     };
     haptics.playEffect('warning');
     navigation.dispatch(StackActions.replace('Urgent', result));

@@ -1,4 +1,4 @@
-import { requiresImmediateCall } from '@senda/domain';
+import { requiresEmergencyServices, requiresImmediateCall } from '@senda/domain';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../features/navigation';
 import { useSymptomReport } from '../../features/symptoms/hooks';
@@ -8,6 +8,7 @@ import { CallTeamButton } from '../../widgets/symptoms/CallTeamButton';
 import { ReportDetails } from '../../widgets/symptoms/ReportDetails';
 import { ReportFallback } from '../../widgets/symptoms/ReportFallback';
 import { RetractReportButton } from '../../widgets/symptoms/RetractReportButton';
+import { UrgentCallButtons } from '../../widgets/symptoms/UrgentCallButtons';
 
 export function SymptomReportScreen({ route }: ScreenProps<'SymptomReport'>): ReactElement {
   const { localizeText, formatDateTime } = useFormatter();
@@ -27,9 +28,12 @@ export function SymptomReportScreen({ route }: ScreenProps<'SymptomReport'>): Re
         />
       }
       footer={
-        needsContact && (
-          <CallTeamButton variant={requiresImmediateCall(report) ? 'danger' : 'primary'} />
-        )
+        needsContact &&
+        (requiresImmediateCall(report) ? (
+          <UrgentCallButtons isEmergency={requiresEmergencyServices(report)} />
+        ) : (
+          <CallTeamButton variant="primary" />
+        ))
       }
     >
       <ReportDetails report={report} />

@@ -19,6 +19,13 @@ export function AnswersCard({ report }: { report: SymptomReport }): ReactElement
           <Text variant="bodyStrong" color={answer.isRedFlag ? 'danger' : 'text'}>
             {localizeText(answer.label)}
           </Text>
+          {answer.deniedRedFlags.length > 0 && (
+            <Text variant="caption" color="textMuted">
+              {t('report.deniedRedFlags', {
+                signs: answer.deniedRedFlags.map(localizeText).join(' · '),
+              })}
+            </Text>
+          )}
         </View>
       ))}
       {report.note !== '' && (

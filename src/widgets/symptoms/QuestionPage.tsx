@@ -32,14 +32,11 @@ export function QuestionPage({ step, onSelect, onContinue }: QuestionPageProps):
         />
       }
       footer={
-        <>
-          <GetHelpButton />
-          <Button
-            label={t('common:actions.continue')}
-            isDisabled={selectedOptionId === null}
-            onPress={onContinue}
-          />
-        </>
+        <Button
+          label={t('common:actions.continue')}
+          isDisabled={selectedOptionId === null}
+          onPress={onContinue}
+        />
       }
     >
       <ProgressBar progress={step.progress} label={questionLabel} />
@@ -58,10 +55,14 @@ export function QuestionPage({ step, onSelect, onContinue }: QuestionPageProps):
           />
         ))}
       </View>
+      <View style={styles.help}>
+        <GetHelpButton />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  help: { marginTop: 'auto' },
   options: { gap: spacing.gap },
 });

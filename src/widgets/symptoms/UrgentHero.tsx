@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { radius, spacing } from '@senda/theme';
+import { radius, sizes, spacing } from '@senda/theme';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -9,10 +9,11 @@ import { createThemedStyles, Hero, Icon, IconButton, Text } from '../../shared/u
 
 interface UrgentHeroProps {
   title: string;
+  advice?: string;
   message: string;
 }
 
-export function UrgentHero({ title, message }: UrgentHeroProps): ReactElement {
+export function UrgentHero({ title, advice, message }: UrgentHeroProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -20,7 +21,7 @@ export function UrgentHero({ title, message }: UrgentHeroProps): ReactElement {
     <Hero variant="urgent">
       <View style={styles.topRow}>
         <View style={styles.mark}>
-          <Icon icon={TriangleAlert} color="onFill" size={28} />
+          <Icon icon={TriangleAlert} color="onFill" />
         </View>
         <IconButton
           icon={X}
@@ -33,7 +34,14 @@ export function UrgentHero({ title, message }: UrgentHeroProps): ReactElement {
         <Text variant="largeTitle" color="onFill" isHeading>
           {title}
         </Text>
-        <Text color="onFill">{message}</Text>
+        {Boolean(advice) && (
+          <Text variant="bodyStrong" color="onFill">
+            {advice}
+          </Text>
+        )}
+        <Text variant={advice ? 'secondary' : 'body'} color="onFill">
+          {message}
+        </Text>
       </View>
     </Hero>
   );
@@ -42,8 +50,8 @@ export function UrgentHero({ title, message }: UrgentHeroProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   topRow: { flexDirection: 'row', justifyContent: 'space-between' },
   mark: {
-    width: 56,
-    height: 56,
+    width: sizes.minTarget,
+    height: sizes.minTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

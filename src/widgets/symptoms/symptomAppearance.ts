@@ -1,4 +1,5 @@
 import {
+  requiresEmergencyServices,
   requiresImmediateCall,
   type SymptomAction,
   type SymptomIconName,
@@ -49,7 +50,10 @@ export const ACTION_TONES: Record<SymptomAction, Tone> = {
 };
 
 /** Picks the earliest deadline, so that "within 24 hours" never heads advice to call sooner. */
-export function getHeadlineKey(report: SymptomReport): SymptomAction | 'stopRule' {
+export function getHeadlineKey(report: SymptomReport): SymptomAction | 'emergency' | 'stopRule' {
+  if (requiresEmergencyServices(report)) {
+    return 'emergency';
+  }
   if (requiresImmediateCall(report)) {
     return 'urgent';
   }

@@ -9,6 +9,8 @@ export type UrgentResult = AlertSource & {
   summary: string;
   /** The centre's text for this result. */
   advice: string;
+  /** Puts emergency services before the centre's line. */
+  isEmergency?: boolean;
 };
 
 export type SymptomsParamList = {

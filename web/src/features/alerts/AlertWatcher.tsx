@@ -4,7 +4,7 @@ import type { AlertLevel } from '@senda/domain';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { useSocketEvent } from '../../shared/api';
+import { queryClient, queryKeys, useSocketEvent } from '../../shared/api';
 import { useIsIdleLocked } from '../../shared/session';
 import { Banner } from '../../shared/ui';
 import { playAlarmSound } from './alarmSound';
@@ -50,6 +50,11 @@ export function AlertWatcher(): ReactNode {
     const newId = alertIds.find(id => !knownIds.includes(id));
     if (newId) {
       announceAlert('red', newId);
+      // When polling found the alert, no socket event has refreshed the lists.
+      void queryClient.invalidateQueries(
+        { queryKey: queryKeys.worklist() },
+        { cancelRefetch: false },
+      );
     }
     if (newId || (isFirstLoad && hasUnassignedRed)) {
       playAlarmSound();
@@ -81,7 +86,11 @@ export function AlertWatcher(): ReactNode {
     return null;
   }
   return (
-    <Affix position={{ top: 16, left: 16 }} zIndex="var(--mantine-z-index-max)">
+    <Affix
+      withinPortal={false}
+      position={{ top: 16, left: 16 }}
+      zIndex="var(--mantine-z-index-max)"
+    >
       <Stack component="aside" aria-label={t('title')} gap="xs" align="flex-start">
         {redCount > 0 && (
           <Banner tone="danger" title={t('redAlertCount', { count: redCount })}>

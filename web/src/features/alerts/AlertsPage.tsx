@@ -30,7 +30,9 @@ export function AlertsPage(): ReactNode {
 
   function getViewLabel(value: typeof view): string {
     const label = t(`views.${value}`);
-    return value === 'overdue' && counts ? `${label} ${counts.centreOverdueCount}` : label;
+    return value === 'overdue' && counts?.centreOverdueCount
+      ? `${label} (${counts.centreOverdueCount})`
+      : label;
   }
 
   return (

@@ -1,5 +1,10 @@
 import { List, Stack } from '@mantine/core';
-import { splitSteps, type Language, type SymptomEvaluation } from '@senda/domain';
+import {
+  requiresEmergencyServices,
+  splitSteps,
+  type Language,
+  type SymptomEvaluation,
+} from '@senda/domain';
 import { OctagonPause } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +22,10 @@ export function AdviceSummary({ evaluation, language }: AdviceSummaryProps): Rea
 
   return (
     <Stack gap="xs">
-      <Banner tone={ACTION_TONES[action]} title={t(`actions.${action}`)}>
+      <Banner
+        tone={ACTION_TONES[action]}
+        title={t(requiresEmergencyServices(evaluation) ? 'emergency' : `actions.${action}`)}
+      >
         {advice[language]}
       </Banner>
       {stopRules.map(rule => (

@@ -32,6 +32,13 @@ function AnswerList({ report }: { report: SymptomReport }): ReactNode {
                 </Text>
                 {localize(answer.hint) && ` · ${localize(answer.hint)}`}
               </Text>
+              {answer.deniedRedFlags.length > 0 && (
+                <Text size="xs">
+                  {t('report.deniedRedFlags', {
+                    signs: answer.deniedRedFlags.map(localize).join(' · '),
+                  })}
+                </Text>
+              )}
             </Stack>
             {answer.action !== 'selfcare' && (
               <StatusBadge tone={ACTION_TONES[answer.action]}>

@@ -1,7 +1,7 @@
 import type { AlertRequest } from '../alerts';
 import { createLocalizedText, type Language, type LocalizedText } from '../common';
 import { isMilderAction } from './actions';
-import { findRedFlagAnswer } from './evaluation';
+import { findRedFlagAnswer, requiresEmergencyServices } from './evaluation';
 import type { SymptomReport } from './reportSchemas';
 
 const TEXTS = {
@@ -10,6 +10,7 @@ const TEXTS = {
     stopRule: 'Stop rule',
     concurrentSymptoms: 'Two symptoms in 24 h',
     advisedToCall: 'The patient was told to call now',
+    advisedEmergencyServices: 'The patient was told to call emergency services',
     milderResultDisplayed: 'The phone gave milder advice: call the patient',
   },
   es: {
@@ -17,6 +18,7 @@ const TEXTS = {
     stopRule: 'Regla de interrupción',
     concurrentSymptoms: 'Dos síntomas en 24 h',
     advisedToCall: 'Se le indicó que llamara de inmediato',
+    advisedEmergencyServices: 'Se le indicó que llamara a emergencias',
     milderResultDisplayed: 'El móvil dio un consejo más leve: llama al paciente',
   },
 } satisfies Record<Language, Record<string, string>>;
@@ -45,7 +47,9 @@ function describeReport(report: SymptomReport, language: Language): string {
   if (isMilderAction(report.displayedAction, report.action)) {
     parts.push(texts.milderResultDisplayed);
   } else if (report.action === 'urgent') {
-    parts.push(texts.advisedToCall);
+    parts.push(
+      requiresEmergencyServices(report) ? texts.advisedEmergencyServices : texts.advisedToCall,
+    );
   }
   return parts.join(' · ');
 }

@@ -49,6 +49,14 @@ describe('evaluateSymptomAnswers', () => {
     expect(evaluation?.action).toBe('urgent');
   });
 
+  it('records the red flags that an answer denies', () => {
+    const protocol = createProtocol(createQuestion('first', { redFlag: 'bleeding' }));
+
+    const evaluation = evaluateSymptomAnswers(protocol, createAnswers({ first: 'no' }), []);
+
+    expect(evaluation?.answers).toMatchObject([{ deniedRedFlags: [{ en: 'yes' }] }]);
+  });
+
   it('omits the self-care steps from an urgent result', () => {
     expect(createReport({ action: 'urgent' }).selfCareSteps).toBeNull();
   });

@@ -35,6 +35,8 @@ function evaluateStep(
   const drugActions = option.drugRules
     .filter(rule => listMatchingDrugs(rule, drugs).length > 0)
     .map(rule => rule.action);
+  const isRedFlag = option.redFlag !== null;
+  const redFlagOptions = question.options.filter(({ redFlag }) => redFlag !== null);
   return {
     questionId: question.id,
     optionId: option.id,
@@ -43,7 +45,9 @@ function evaluateStep(
     hint: option.hint,
     grade: option.grade,
     action: getMostUrgentAction([getMinimumAction(option), option.action, ...drugActions]),
-    isRedFlag: option.redFlag !== null,
+    isRedFlag,
+    isEmergency: isRedFlag && option.isEmergency,
+    deniedRedFlags: isRedFlag ? [] : redFlagOptions.map(({ label }) => label),
   };
 }
 
@@ -93,4 +97,8 @@ export function findRedFlagAnswer(
   evaluation: Pick<SymptomEvaluation, 'answers'>,
 ): EvaluatedSymptomAnswer | null {
   return evaluation.answers.find(answer => answer.isRedFlag) ?? null;
+}
+
+export function requiresEmergencyServices(evaluation: Pick<SymptomEvaluation, 'answers'>): boolean {
+  return evaluation.answers.some(answer => answer.isEmergency);
 }

@@ -74,6 +74,8 @@ export const symptomOptionSchema = z
     action: symptomActionSchema,
     /** A red flag ends the questions with an urgent result. */
     redFlag: redFlagSchema.nullable(),
+    /** Sends the patient to emergency services before the centre's line. Only for a red flag. */
+    isEmergency: z.boolean(),
     drugRules: z.array(symptomDrugRuleSchema).max(MAX_OPTION_DRUG_RULES),
     /** Null ends the questions. */
     nextQuestionId: contentKeySchema.nullable(),

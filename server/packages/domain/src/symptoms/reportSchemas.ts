@@ -43,6 +43,9 @@ export const evaluatedSymptomAnswerSchema = z
     grade: symptomGradeSchema,
     action: symptomActionSchema,
     isRedFlag: z.boolean(),
+    isEmergency: z.boolean(),
+    /** What "None of these" denied. Empty for a red flag, since others may be present too. */
+    deniedRedFlags: z.array(localizedTextSchema),
   })
   .meta({ id: 'EvaluatedSymptomAnswer' });
 export type EvaluatedSymptomAnswer = z.infer<typeof evaluatedSymptomAnswerSchema>;

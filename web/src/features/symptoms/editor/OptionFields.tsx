@@ -1,4 +1,4 @@
-import { Button, Select, SimpleGrid } from '@mantine/core';
+import { Button, Checkbox, Select, SimpleGrid } from '@mantine/core';
 import {
   getMinimumAction,
   getMostUrgentAction,
@@ -105,6 +105,12 @@ export function OptionFields({
           }
         />
       </SimpleGrid>
+      {option.redFlag && (
+        <Checkbox
+          label={t('editor.fields.isEmergency')}
+          {...form.getInputProps(`${path}.isEmergency`, { type: 'checkbox' })}
+        />
+      )}
       {option.drugRules.map((rule, index) => (
         <DrugRuleFields
           key={index}

@@ -45,7 +45,9 @@ export function OptionSummaries({ question, questions }: OptionSummariesProps): 
               tone={ACTION_TONES[option.action]}
               icon={option.redFlag ? Flag : undefined}
             >
-              {option.redFlag ? t('redFlag') : t(`actions.${option.action}`)}
+              {option.redFlag
+                ? t(option.isEmergency ? 'emergency' : 'redFlag')
+                : t(`actions.${option.action}`)}
             </StatusBadge>
           </Group>
         </Fragment>

@@ -1,6 +1,7 @@
 import { Button, Group, SegmentedControl, Stack, Text, UnstyledButton } from '@mantine/core';
 import {
   evaluateSymptomAnswers,
+  findRedFlagAnswer,
   LANGUAGES,
   listTriageDrugs,
   traceQuestionPath,
@@ -81,7 +82,16 @@ export function ProtocolPreview({ protocol }: { protocol: SymptomProtocol }): Re
               ))}
             </>
           )}
-          {evaluation && <AdviceSummary evaluation={evaluation} language={language} />}
+          {evaluation && (
+            <>
+              <Text fw={600} px={4}>
+                {findRedFlagAnswer(evaluation)
+                  ? t('redFlag')
+                  : t('grade', { grade: evaluation.grade })}
+              </Text>
+              <AdviceSummary evaluation={evaluation} language={language} />
+            </>
+          )}
           {!nextQuestion && !evaluation && (
             <Text c="dimmed">{t('editor.issues.no_questions')}</Text>
           )}

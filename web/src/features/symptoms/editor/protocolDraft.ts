@@ -23,6 +23,7 @@ export function createEmptyOption(): SymptomOption {
     grade: 1,
     action: 'selfcare',
     redFlag: null,
+    isEmergency: false,
     drugRules: [],
     nextQuestionId: null,
   };

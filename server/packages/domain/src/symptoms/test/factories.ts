@@ -37,6 +37,7 @@ export function createOption(id: string, overrides: Partial<SymptomOption> = {})
     grade: 1,
     action: 'selfcare',
     redFlag: null,
+    isEmergency: false,
     drugRules: [],
     nextQuestionId: null,
     ...overrides,

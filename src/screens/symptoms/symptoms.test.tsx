@@ -1,0 +1,248 @@
+import { createMedication, type Content } from '@senda/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { STARTER_DRUGS } from '../../../server/data/drugs';
+import { STARTER_SYMPTOM_PROTOCOLS } from '../../../server/data/symptomProtocols';
+import {
+  CAPECITABINE_PRESCRIPTION,
+  createSymptomPayload,
+  type SymptomScenario,
+} from '../../../server/test/symptoms';
+import { navigateTo, renderApp } from '../../../test/render';
+import { signInPatient, TEST_CENTRE } from '../../../test/server';
+import { createTestServices } from '../../../test/services';
+import { queryActiveStopRules } from '../../features/symptoms/stopRules';
+
+const MILD_RASH_ANSWERS = [
+  /None of these/,
+  /A small area/,
+  /dry and unbroken/,
+  /everything as usual/,
+];
+
+const PROTOCOL_CONTENT = STARTER_SYMPTOM_PROTOCOLS.map(
+  item => ({ ...item, kind: 'symptomProtocol', version: 1 }) as const,
+);
+
+/** Renders the app for an offline patient on capecitabine who has reported `scenarios`. */
+async function renderSymptoms(scenarios: SymptomScenario[] = []) {
+  const services = await createTestServices();
+  const drugContent = STARTER_DRUGS.filter(({ key }) => key === 'capecitabine').map(
+    (item): Content => ({ ...item, version: 1 }),
+  );
+  const medication = createMedication(
+    { id: services.createUuid(), origin: 'prescribed', prescriberName: 'Elena Vidal' },
+    CAPECITABINE_PRESCRIPTION,
+    services.clock.now(),
+  );
+  services.server.publishContent([...PROTOCOL_CONTENT, ...drugContent]);
+  services.server.addRecords({ medication: [medication] });
+  const runtime = await signInPatient(services);
+  services.flightMode.set(true);
+  for (const scenario of scenarios) {
+    await runtime.enqueueOperation('symptom.report', createSymptomPayload(scenario));
+  }
+  await renderApp({ services });
+  navigateTo('Tabs', { screen: 'Symptoms' });
+  return {
+    services,
+    runtime,
+    listReports: () => runtime.records.getStore().listRecords('symptomReport'),
+    restoreConnection: () =>
+      act(async () => {
+        services.flightMode.set(false);
+        await runtime.sync.syncNow();
+      }),
+  };
+}
+
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function answerQuestions(answers: RegExp[]) {
+  for (const answer of answers) {
+    fireEvent.press(await screen.findByRole('radio', { name: answer }));
+    await pressButton('Continue');
+  }
+}
+
+async function startReport(category: string, answers: RegExp[]) {
+  navigateTo('SymptomWizard', { category });
+  await answerQuestions(answers);
+}
+
+describe('symptom wizard', () => {
+  it('gives self-care advice offline', async () => {
+    await renderSymptoms();
+    await pressButton('Report symptom');
+    await pressButton('Skin rash');
+    await answerQuestions(MILD_RASH_ANSWERS);
+
+    await pressButton('Send and see what to do');
+
+    expect(await screen.findByText(/A small rash often settles/)).toBeOnTheScreen();
+  });
+
+  it('discards the answers of an abandoned branch', async () => {
+    const { listReports } = await renderSymptoms();
+    await startReport('skin_rash', [/None of these/, /Much of my body/, /bothers me a lot/]);
+    await pressButton('Back');
+    await pressButton('Back');
+
+    await answerQuestions(MILD_RASH_ANSWERS.slice(1));
+    await pressButton('Send and see what to do');
+
+    await screen.findByText('You can look after this at home');
+    expect(await listReports()).toMatchObject([{ grade: 1, answers: { length: 4 } }]);
+  });
+
+  it('asks before it discards answers', async () => {
+    await renderSymptoms();
+    await startReport('skin_rash', []);
+    fireEvent.press(await screen.findByRole('radio', { name: /Blisters/ }));
+    await pressButton('Back');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /Discard/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the answered version when a newer one syncs', async () => {
+    const { services, listReports, restoreConnection } = await renderSymptoms();
+    await startReport('skin_rash', MILD_RASH_ANSWERS);
+    services.server.publishContent(PROTOCOL_CONTENT.map(item => ({ ...item, version: 2 })));
+    await restoreConnection();
+
+    await pressButton('Send and see what to do');
+
+    await screen.findByText('Received by your hospital');
+    expect(await listReports()).toMatchObject([{ protocolVersion: 1 }]);
+  });
+
+  it('requires a description for "Something else"', async () => {
+    const { listReports } = await renderSymptoms();
+    await startReport('other', [
+      /None of these/,
+      /None of these either/,
+      /getting better/,
+      /everything as usual/,
+    ]);
+
+    await pressButton('Send and see what to do');
+
+    expect(screen.getByText('Write a few words about your symptom.')).toBeOnTheScreen();
+    expect(await listReports()).toEqual([]);
+  });
+
+  it('shows the stop rule of an active drug offline', async () => {
+    await renderSymptoms();
+    await startReport('hand_foot_syndrome', [
+      /None of these/,
+      /Red or swollen/,
+      /everything as usual/,
+    ]);
+
+    await pressButton('Send and see what to do');
+
+    expect(await screen.findByText('Call your team before your next dose')).toBeOnTheScreen();
+  });
+
+  it('says to call now for a second amber symptom', async () => {
+    await renderSymptoms(['gradeTwoRash']);
+
+    await startReport('constipation', [/None of these/, /^2 days ago/, /now and then/]);
+
+    expect(await screen.findByText(/You also reported “Skin rash”/)).toBeOnTheScreen();
+  });
+});
+
+describe('urgent result', () => {
+  it('follows a red flag at once, with the report saved', async () => {
+    const { listReports } = await renderSymptoms();
+
+    await startReport('fever', [/Chills or shivering/]);
+
+    expect(await screen.findByText('Your team has not received this yet')).toBeOnTheScreen();
+    expect(await listReports()).toMatchObject([{ action: 'urgent' }]);
+  });
+
+  it('still says to call when the report cannot be saved', async () => {
+    const { services } = await renderSymptoms();
+    services.sqlDriver.isDiskFull = true;
+
+    await startReport('fever', [/Chills or shivering/]);
+
+    expect(await screen.findByText('This could not be sent')).toBeOnTheScreen();
+    expect(screen.getByText('Call the oncology line now')).toBeOnTheScreen();
+  });
+
+  it('does not claim delivery of a report that the server refused', async () => {
+    const { services, restoreConnection } = await renderSymptoms();
+    await startReport('fever', [/Chills or shivering/]);
+    await screen.findByText('Your team has not received this yet');
+    services.server.rejectOperations('symptom.report', 'symptom_protocol_not_found');
+
+    await restoreConnection();
+
+    expect(await screen.findByText('This could not be sent')).toBeOnTheScreen();
+  });
+
+  it('puts emergency services first for chest pain', async () => {
+    await renderSymptoms();
+
+    await startReport('chest_pain', [/I have it now/]);
+
+    expect(await screen.findByText('Call emergency services now')).toBeOnTheScreen();
+  });
+});
+
+describe('emergency help', () => {
+  it.each(['Schedule', 'Medications', 'Measurements', 'Symptoms', 'Messages'] as const)(
+    "dials the centre's line from the %s tab",
+    async tab => {
+      const { services } = await renderSymptoms();
+      navigateTo('Tabs', { screen: tab });
+      await pressButton('SOS: emergency help');
+
+      await pressButton('Call the oncology line');
+
+      expect(services.telephone.callNumber).toHaveBeenCalledWith(TEST_CENTRE.urgentPhone);
+    },
+  );
+
+  it('says that nobody is watching once team hours end', async () => {
+    const { services } = await renderSymptoms();
+    await pressButton('SOS: emergency help');
+    expect(screen.queryByText('Nobody is watching the app now.')).not.toBeOnTheScreen();
+
+    await act(async () => services.clock.setNow('2027-01-12T14:00:00.000Z'));
+
+    expect(screen.getByText('Nobody is watching the app now.')).toBeOnTheScreen();
+  });
+});
+
+describe('report detail', () => {
+  it('retracts a report without lifting its stop rule', async () => {
+    const { runtime } = await renderSymptoms(['painfulHands']);
+    await pressButton(/Sore hands or feet/);
+    await pressButton('I entered this by mistake');
+
+    await pressButton('Mark as a mistake');
+
+    expect(await screen.findByText('Entered by mistake')).toBeOnTheScreen();
+    expect(await queryActiveStopRules(runtime.records.getStore())).toHaveLength(1);
+  });
+
+  it('adds a photo to an urgent report afterwards', async () => {
+    const { services, listReports } = await renderSymptoms(['feverWithChills']);
+    services.filePicker.setNextFiles([{}]);
+    await pressButton(/Fever/);
+    await pressButton('Add a photo or video');
+    await pressButton('Choose from gallery');
+
+    await pressButton('Add to the report');
+
+    await waitFor(async () => expect((await listReports())[0]?.attachmentIds).toHaveLength(1));
+  });
+});
