@@ -1,5 +1,5 @@
 import type { Measurement, MeasurementType } from '@senda/domain';
-import type { Database } from '../../database/client';
+import type { Pool } from 'pg';
 import type { PatientWrite } from '../sync/patientWrite';
 
 /** The `to_char` pattern that matches `Date.toISOString` in a UTC session. */
@@ -38,34 +38,34 @@ export async function insertMeasurements(
     ON CONFLICT DO NOTHING
     RETURNING id`;
   const insertedIds = new Set(rows.map(row => row.id));
-  return measurements.filter(measurement => insertedIds.has(measurement.id));
+  const receivedAt = now.toISOString();
+  return measurements
+    .filter(measurement => insertedIds.has(measurement.id))
+    .map(measurement => ({ ...measurement, receivedAt }));
 }
 
 /**
- * Returns `{ items: Measurement[] }`, newest first, as JSON text. PostgreSQL writes the text, which
- * spares the event loop from building and serialising thousands of objects.
+ * Lists newest first. PostgreSQL formats the instants and the driver's rows are returned as they
+ * are, because for 1,000 rows Prisma's conversions and `Date` objects cost more than the query.
  */
-export async function listMeasurementsAsJson(
-  database: Database,
+export async function listMeasurements(
+  pool: Pool,
   patientId: string,
-  { type, from, to, limit, offset }: MeasurementFilter,
-): Promise<string> {
-  const [row] = await database.$queryRaw<{ items: string | null }[]>`
-    SELECT string_agg(row_to_json(item)::text, ',') AS items FROM (
-      SELECT id, type, value1, value2, unit, source, finding,
-        to_char(taken_at, ${INSTANT_FORMAT}) AS "takenAt",
-        to_char(received_at, ${INSTANT_FORMAT}) AS "receivedAt",
-        to_char(retracted_at, ${INSTANT_FORMAT}) AS "retractedAt",
-        is_time_uncertain AS "isTimeUncertain",
-        is_pulse_irregular AS "isPulseIrregular",
-        is_unwell AS "isUnwell"
-      FROM measurements
-      WHERE patient_id = ${patientId}::uuid
-        AND (${type ?? null}::text IS NULL OR type = ${type ?? null})
-        AND taken_at >= ${from ?? '-infinity'}::timestamptz
-        AND taken_at < ${to ?? 'infinity'}::timestamptz
-      ORDER BY taken_at DESC, id DESC
-      LIMIT ${limit} OFFSET ${offset}
-    ) item`;
-  return `{"items":[${row?.items ?? ''}]}`;
+  { type, from = '-infinity', to = 'infinity', limit, offset }: MeasurementFilter,
+): Promise<Measurement[]> {
+  const { rows } = await pool.query<Measurement>(
+    `SELECT id, type, value1, value2, unit, source, finding,
+      to_char(taken_at, $7) AS "takenAt",
+      to_char(received_at, $7) AS "receivedAt",
+      to_char(retracted_at, $7) AS "retractedAt",
+      is_time_uncertain AS "isTimeUncertain",
+      is_pulse_irregular AS "isPulseIrregular",
+      is_unwell AS "isUnwell"
+    FROM measurements
+    WHERE patient_id = $1 AND ($2::text IS NULL OR type = $2) AND taken_at >= $3 AND taken_at < $4
+    ORDER BY taken_at DESC, id DESC
+    LIMIT $5 OFFSET $6`,
+    [patientId, type, from, to, limit, offset, INSTANT_FORMAT],
+  );
+  return rows;
 }

@@ -6,10 +6,7 @@ import {
 } from '@senda/domain';
 import { z } from 'zod';
 import { defineRoute, pageQuerySchema, patientParamsSchema, type Route } from '../../http/route';
-import { listMeasurementsAsJson } from './bulkQueries';
-
-/** PostgreSQL writes this body, so a test checks it against the schema instead of the compiler. */
-const measurementListSchema: z.ZodType = z.object({ items: z.array(measurementSchema) });
+import { listMeasurements } from './bulkQueries';
 
 export const measurementRoutes: Route[] = [
   defineRoute({
@@ -25,11 +22,9 @@ export const measurementRoutes: Route[] = [
       to: instantSchema.optional().meta({ description: 'Exclusive.' }),
       limit: z.coerce.number().int().min(1).max(MAX_MEASUREMENTS_PER_PAGE).default(100),
     }),
-    response: measurementListSchema,
-    rawResponseType: 'application/json',
-    handle: async ({ services, params, query, response }) => {
-      const json = await listMeasurementsAsJson(services.prisma, params.patientId, query);
-      response.type('json').send(json);
-    },
+    response: z.object({ items: z.array(measurementSchema) }),
+    handle: async ({ services, params, query }) => ({
+      items: await listMeasurements(services.pool, params.patientId, query),
+    }),
   }),
 ];

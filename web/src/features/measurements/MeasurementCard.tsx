@@ -45,7 +45,9 @@ export function MeasurementCard({ type, measurements }: MeasurementCardProps): R
             {formatMeasurementValue(summary.latest, language)}
           </Text>
           <Text c="dimmed">
-            {MEASUREMENT_UNIT_LABELS[type][language]} · {formatDayTime(summary.latest.takenAt)}
+            {[MEASUREMENT_UNIT_LABELS[type][language], formatDayTime(summary.latest.takenAt)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Group>
         <MeasurementChart

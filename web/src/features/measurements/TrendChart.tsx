@@ -14,7 +14,7 @@ import {
   type DotItemDotProps,
 } from 'recharts';
 import { useFormat } from '../../shared/format';
-import { getToneColor } from '../../shared/theme';
+import { getToneColor, getToneTint } from '../../shared/theme';
 import { TONES_BY_LEVEL } from './measurementAppearance';
 
 export interface TrendPoint {
@@ -148,15 +148,15 @@ export function TrendChart({
         />
         {thresholdLines.flatMap(({ value, level, shadedSide, label }) => {
           const color = getToneColor(TONES_BY_LEVEL[level]);
-          const isBelow = shadedSide === 'below';
+          const isBelow = shadedSide !== 'above';
           return [
             shadedSide && (
               <ReferenceArea
                 key={`${label}/area`}
                 y1={value}
                 y2={isBelow ? valueAxis.min : valueAxis.max}
-                fill={color}
-                fillOpacity={0.08}
+                fill={getToneTint(TONES_BY_LEVEL[level])}
+                fillOpacity={0.75}
               />
             ),
             <ReferenceLine

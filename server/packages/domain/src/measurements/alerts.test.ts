@@ -42,6 +42,20 @@ describe('createMeasurementAlert', () => {
     ).toContain('−5.7% from 70.0 kg');
   });
 
+  it.each([
+    ['2027-01-12T09:59:00.000Z', 'Advice shown: Call the oncology line now'],
+    [
+      '2027-01-12T14:00:00.000Z',
+      'Taken 5 h before it arrived · Advice shown: Call the oncology line now',
+    ],
+    [
+      '2027-01-15T14:00:00.000Z',
+      'Taken 3 days before it arrived · Advice shown: Call the oncology line now',
+    ],
+  ])('details a 09:00 fever received at %s as "%s"', (receivedAt, expectedDetail) => {
+    expect(createAlert({ value1: 38.4, receivedAt })?.detail?.en).toBe(expectedDetail);
+  });
+
   it('ranks a slower heart rate as more severe', () => {
     const [slowerSeverity = 0, fasterSeverity = 0] = [35, 44].map(
       value1 => createAlert({ type: 'heart_rate', value1 })?.severity,

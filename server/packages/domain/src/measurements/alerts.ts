@@ -1,5 +1,11 @@
 import type { AlertRequest } from '../alerts';
-import { createLocalizedText, formatDecimal, type Language, type LocalizedText } from '../common';
+import {
+  createLocalizedText,
+  formatDecimal,
+  HOUR_MS,
+  type Language,
+  type LocalizedText,
+} from '../common';
 import { getMeasurementAlertLevel, getMeasurementStep } from './findings';
 import { formatMeasurement, MEASUREMENT_FINDING_LABELS } from './format';
 import type { MeasurementProtocol } from './protocol';
@@ -20,6 +26,24 @@ function describeWeightChange({ percent, reference }: WeightChange, language: La
     en: `${signedPercent}% from ${referenceText} within ${WEIGHT_WINDOW_DAYS} days`,
     es: `${signedPercent} % desde ${referenceText} en ${WEIGHT_WINDOW_DAYS} días o menos`,
   }[language];
+}
+
+/** An alert is dated by its arrival, so it must say when its reading is not a current one. */
+function describeReadingAge(
+  { takenAt, receivedAt, isTimeUncertain }: Measurement,
+  language: Language,
+): string | null {
+  if (isTimeUncertain) {
+    return { en: 'Time of the reading unknown', es: 'Hora de la medición desconocida' }[language];
+  }
+  const hourCount = Math.floor((Date.parse(receivedAt ?? takenAt) - Date.parse(takenAt)) / HOUR_MS);
+  if (hourCount < 1) {
+    return null;
+  }
+  const dayCount = Math.floor(hourCount / 24);
+  const age =
+    dayCount < 2 ? `${hourCount} h` : `${dayCount} ${{ en: 'days', es: 'días' }[language]}`;
+  return { en: `Taken ${age} before it arrived`, es: `Medido ${age} antes de recibirse` }[language];
 }
 
 /** Grows as the value gets worse, so that only a worse repeat notifies the team again. */
@@ -63,6 +87,7 @@ export function createMeasurementAlert(
     detail: createLocalizedText(language =>
       [
         weightChange && describeWeightChange(weightChange, language),
+        describeReadingAge(measurement, language),
         measurement.isPulseIrregular && IRREGULAR_PULSE_NOTE[language],
         `${ADVICE_PREFIX[language]}: ${step.title[language]}`,
       ]

@@ -10,7 +10,7 @@ import type { Measurement, MeasurementType } from './schemas';
 export interface ThresholdLine {
   value: number;
   level: AlertLevel;
-  /** The side to shade; null where another series is normally on the alerting side. */
+  /** The side to shade; null where another series is normally above the line. */
   shadedSide: 'above' | 'below' | null;
   label: string;
 }
