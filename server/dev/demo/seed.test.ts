@@ -1,0 +1,26 @@
+import { beforeAll, expect, it } from 'vitest';
+import { setUpTestServer } from '../../test/testServer';
+import { issueDemoAccessCode, NEW_PATIENT } from './accessCode';
+import { seedDemoCentre } from './seed';
+
+const SEED_TIMEOUT_MS = 300_000;
+
+const server = setUpTestServer();
+
+beforeAll(() => seedDemoCentre(server.services, server.clock), SEED_TIMEOUT_MS);
+
+it('leaves one red alert open', async () => {
+  const alerts = await server.prisma.alert.findMany({ where: { status: 'open', level: 'red' } });
+
+  expect(alerts).toMatchObject([{ title: { en: expect.stringContaining('38.6') } }]);
+});
+
+it('issues an access code that activation accepts', async () => {
+  const code = await issueDemoAccessCode(server.services);
+
+  const response = await server.api
+    .post('/activation')
+    .send({ code, birthDate: NEW_PATIENT.birthDate, deviceId: 'phone' });
+
+  expect(response.status).toBe(200);
+});
