@@ -14,7 +14,9 @@ export const uuidSchema = z.uuid().toLowerCase();
 /** A UTC instant, normalised to millisecond precision so that instants sort as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite(text => new Date(text).toISOString());
+  .overwrite(text => new Date(text).toISOString())
+  // Wide enough for any wrong clock, and within what date arithmetic and PostgreSQL accept.
+  .refine(text => /^[1-8]\d{3}-/.test(text), 'Expected a year in 1000-8999');
 
 export const localDateSchema = z.iso
   .date()
