@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useTeamUnreadCount } from '../features/messages/teamThreads';
 import type { ProfessionalTabParamList } from '../features/navigation/params/professional';
 import { useAlertCounts } from '../features/professional/alerts';
+import { useFileCleanup } from '../features/professional/useFileCleanup';
 import { useLiveUpdates } from '../features/professional/useLiveUpdates';
 import { useProfessional } from '../features/professional/useProfessional';
 import { ThreadsScreen } from '../screens/messages/ThreadsScreen';
@@ -27,6 +28,7 @@ function ProfessionalTabs(): ReactElement {
   const { redCount = 0, amberCount = 0 } = useAlertCounts() ?? {};
   const unreadCount = useTeamUnreadCount();
   useLiveUpdates();
+  useFileCleanup();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

@@ -19,7 +19,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     resolver: zodResolver(signInFormSchema),
     defaultValues: { email: '', password: '', totpCode: '' },
   });
-  const { mutate, error, isPending } = useMutation({
+  const { mutate, error, isPending, reset } = useMutation({
     mutationFn: signIn,
     onError: signInError => {
       if (isApiError(signInError, 'totp_required')) {
@@ -46,10 +46,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     >
       <FormIntro title={t('signIn.title')} message={t('signIn.message')} />
       <Card>
-        <EmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
+        <EmailField
+          control={control}
+          name="email"
+          onChangeText={reset}
+          onSubmitEditing={() => setFocus('password')}
+        />
         <CurrentPasswordField
           control={control}
           name="password"
+          onChangeText={reset}
           returnKeyType="go"
           onSubmitEditing={submitForm}
         />

@@ -1,0 +1,80 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigateTo, renderPatientApp, renderWithProviders } from '../../test/render';
+import { signInPatient, TEST_CENTRE } from '../../test/server';
+import { createTestServices, type TestServices } from '../../test/services';
+import { renderScreenLayout } from './ScreenErrorBoundary';
+
+/** The phone learns of outdated consent from the account that comes with its next token. */
+function publishNewTerms({ server }: TestServices): void {
+  server.accounts.patient.consentStatus = 'outdated';
+  server.expireAccessTokens();
+  server.updateCentre({ consentVersion: 2, consentTerms: { en: 'Second terms', es: 'Segundas' } });
+}
+
+describe('offline banner', () => {
+  it('appears in flight mode', async () => {
+    const { services } = await renderPatientApp();
+
+    act(() => services.flightMode.set(true));
+
+    expect(await screen.findByText('Offline – will sync')).toBeOnTheScreen();
+  });
+
+  it('disappears after reconnecting', async () => {
+    const { services } = await renderPatientApp();
+    act(() => services.flightMode.set(true));
+    await screen.findByText('Offline – will sync');
+
+    act(() => services.flightMode.set(false));
+
+    await waitFor(() => expect(screen.queryByText('Offline – will sync')).not.toBeOnTheScreen());
+  });
+});
+
+describe('new consent terms', () => {
+  it('can be postponed to reach the schedule', async () => {
+    const { services } = await renderPatientApp();
+    act(() => publishNewTerms(services));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Read them later' }));
+
+    expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected();
+  });
+
+  it('do not close the emergency screen', async () => {
+    const { services } = await renderPatientApp();
+    navigateTo('Urgent');
+
+    act(() => publishNewTerms(services));
+    await screen.findByText('Second terms', { includeHiddenElements: true });
+
+    expect(screen.getByText('Call at any hour, day or night.')).toBeOnTheScreen();
+  });
+});
+
+it('offers emergency help from a locked record, offline', async () => {
+  const { services, runtime } = await renderPatientApp();
+  services.server.lockRecord();
+  await act(() => runtime.sync.syncNow());
+  await screen.findByText('Your folder is locked');
+  act(() => services.flightMode.set(true));
+
+  fireEvent.press(screen.getByText('SOS'));
+
+  expect(await screen.findByText('Call at any hour, day or night.')).toBeOnTheScreen();
+});
+
+it('offers the 24-hour line on a screen that failed to render', async () => {
+  function BrokenScreen(): never {
+    throw new Error('Render failed');
+  }
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const services = await createTestServices();
+  await signInPatient(services);
+  await renderWithProviders(renderScreenLayout({ children: <BrokenScreen /> }), { services });
+  consoleError.mockRestore();
+
+  fireEvent.press(screen.getByRole('button', { name: /^Call/ }));
+
+  expect(services.telephone.callNumber).toHaveBeenCalledWith(TEST_CENTRE.urgentPhone);
+});

@@ -1,0 +1,156 @@
+import { MINUTE_MS } from '@senda/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAlert, renderProfessionalApp } from '../../../test/professionalMode';
+import { navigateTo, renderApp } from '../../../test/render';
+import { restartApp, TEST_PATIENT } from '../../../test/server';
+
+const patientId = TEST_PATIENT.id;
+const STOP_RULE = {
+  sourceType: 'symptom',
+  stopRuleDrugNames: [{ en: 'Capecitabine', es: 'Capecitabina' }],
+};
+
+async function fillClosureForm(): Promise<void> {
+  navigateTo('Alert', { patientId, alertId: 'alert-1' });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Advice given' }));
+  fireEvent.changeText(screen.getByLabelText('Note for the team'), 'Spoke to her.');
+}
+
+function submitClosure(): void {
+  fireEvent.press(screen.getByRole('button', { name: 'Close alert' }));
+}
+
+describe('patient list', () => {
+  it('filters the patients with alerts', async () => {
+    await renderProfessionalApp([createAlert()]);
+    await screen.findByText('Luis Serrano');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'With alerts' }));
+
+    await screen.findByText(TEST_PATIENT.name);
+    expect(screen.queryByText('Luis Serrano')).not.toBeOnTheScreen();
+  });
+
+  it('shows a new alert without a refresh', async () => {
+    const alerts = [];
+    const { services } = await renderProfessionalApp(alerts);
+    await screen.findByText(TEST_PATIENT.name);
+
+    alerts.push(createAlert());
+    act(() => services.server.emitEvent('patient:changed', { patientId }));
+
+    expect(await screen.findByText('Fever 38.4 °C')).toBeOnTheScreen();
+  });
+
+  it('has no patient to show after an offline restart, and says why', async () => {
+    const { services } = await renderProfessionalApp();
+    await screen.findByText(TEST_PATIENT.name);
+    screen.unmount();
+    services.flightMode.set(true);
+
+    await renderApp({ services: restartApp(services) });
+
+    expect(
+      await screen.findByText(/not stored on this phone, so you need a connection/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('patient folder', () => {
+  it('calls the patient’s telephone', async () => {
+    const { services } = await renderProfessionalApp();
+    navigateTo('ProfessionalPatient', { patientId });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+
+    expect(services.telephone.callNumber).toHaveBeenCalledWith(TEST_PATIENT.phone);
+  });
+
+  it('leaves no opened file on the phone', async () => {
+    const { services } = await renderProfessionalApp();
+    navigateTo('ProfessionalPatient', { patientId });
+    await screen.findByText(/Colon cancer/);
+    services.fileStorage.sizeBytesByUri.set('file:///cache/rash.jpg', 1);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    await waitFor(() => expect(services.fileStorage.sizeBytesByUri.size).toBe(0));
+  });
+
+  it('closes when the care link ends', async () => {
+    const { services } = await renderProfessionalApp();
+    navigateTo('ProfessionalPatient', { patientId });
+    await screen.findByText(/Colon cancer/);
+
+    services.server.refuseRequests(404, 'not_found');
+    act(() => services.server.emitEvent('access:changed'));
+
+    await waitFor(() => expect(screen.queryByText(/Colon cancer/)).not.toBeOnTheScreen());
+  });
+});
+
+describe('alert', () => {
+  it('becomes overdue as the clock passes its due time', async () => {
+    const { services } = await renderProfessionalApp([createAlert()]);
+    navigateTo('Alert', { patientId, alertId: 'alert-1' });
+    await screen.findByText('Due in 30 min');
+
+    act(() => services.clock.advanceBy(35 * MINUTE_MS));
+
+    expect(screen.getByText('5 min overdue')).toBeOnTheScreen();
+  });
+
+  it('is assigned to the professional in one tap', async () => {
+    await renderProfessionalApp([createAlert()]);
+    navigateTo('Alert', { patientId, alertId: 'alert-1' });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Assign to me' }));
+
+    expect(await screen.findByText('Elena Vidal')).toBeOnTheScreen();
+  });
+
+  it('is closed with the chosen outcome and the note', async () => {
+    const { closures } = await renderProfessionalApp([createAlert()]);
+    await fillClosureForm();
+
+    submitClosure();
+    await screen.findByText('Alert closed');
+
+    expect(closures).toEqual([
+      { outcome: 'advice_given', note: 'Spoke to her.', occurrenceCount: 1 },
+    ]);
+  });
+
+  it('cannot be closed without a decision on its stop rule', async () => {
+    const { closures } = await renderProfessionalApp([createAlert(STOP_RULE)]);
+    await fillClosureForm();
+
+    submitClosure();
+
+    await screen.findByText('Choose whether to continue or hold.');
+    expect(closures).toEqual([]);
+  });
+
+  it('sends the decision on its stop rule', async () => {
+    const { closures } = await renderProfessionalApp([createAlert(STOP_RULE)]);
+    await fillClosureForm();
+    fireEvent.press(screen.getByRole('radio', { name: 'Hold until it is resumed' }));
+
+    submitClosure();
+    await screen.findByText('Alert closed');
+
+    expect(closures).toMatchObject([{ stopRuleDecision: 'hold' }]);
+  });
+
+  it('cannot be closed over an entry that joined it while the note was typed', async () => {
+    const alert = createAlert();
+    const { services } = await renderProfessionalApp([alert]);
+    await fillClosureForm();
+
+    alert.occurrences.push({ ...alert.occurrences[0], sourceId: 'source-2' });
+    act(() => services.server.emitEvent('patient:changed', { patientId }));
+
+    await screen.findByText('A new entry has joined this alert');
+    expect(screen.getByRole('button', { name: 'Close alert' })).toBeDisabled();
+  });
+});
