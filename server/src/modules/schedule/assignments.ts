@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   createInitialAssignmentTasks,
   getAssignmentSchedule,
@@ -14,7 +15,7 @@ import {
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { getContentVersion } from '../content/publishedContent';
 import type { PatientWrite } from '../sync/patientWrite';
-import { listTasks } from './queries';
+import { listAssignments, listTasks } from './queries';
 import { toAssignment } from './records';
 import { getNextExtensionTime, saveTasks } from './storage';
 
@@ -70,13 +71,21 @@ export async function createAssignment(
   if (!title) {
     throw createNotFoundError('refId');
   }
+  const timesOfDay = [...input.timesOfDay].sort();
+  // One entry completes one task, so the tasks of a repeated request could never be completed.
+  const isDuplicate = (await listAssignments(transaction, patient.id)).some(other =>
+    isDeepStrictEqual(other, { ...other, ...input, timesOfDay }),
+  );
+  if (isDuplicate) {
+    throw new ApiError(409, 'duplicate_assignment', 'An identical assignment exists');
+  }
   const row = await transaction.assignment.create({
     data: {
       ...input,
       patientId: patient.id,
       id: randomUUID(),
       title: title[patient.language],
-      timesOfDay: [...input.timesOfDay].sort(),
+      timesOfDay,
       startDate: new Date(input.startDate),
       endDate: input.endDate && new Date(input.endDate),
       createdAt: now,

@@ -64,7 +64,7 @@ export async function storeDoseConfirmations(
     if (storedTask?.status === 'missed') {
       await retractAlertSource(write, task.id);
     }
-    const conflict = findDoseConflict(storedTask, task);
+    const conflict = findDoseConflict(storedTask, task, context);
     if (conflict && medication.origin === 'prescribed') {
       await raiseAlert(write, createDoseConflictAlert(task, conflict, patient.timeZone));
     }

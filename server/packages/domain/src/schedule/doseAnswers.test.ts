@@ -59,7 +59,7 @@ describe('a confirmation of an outdated task', () => {
   function confirmAgainst(current: Treatment): { task: Task; conflict: DoseConflict | null } {
     const storedTask = current.tasks.find(task => task.id === shownTask.id) ?? null;
     const task = confirmDose(storedTask, confirmation, { ...current, now });
-    return { task, conflict: findDoseConflict(storedTask, task) };
+    return { task, conflict: findDoseConflict(storedTask, task, { ...current, now }) };
   }
 
   it.each(['held', 'stopped'] as const)('is stored with a conflict when %s', status => {
@@ -81,6 +81,23 @@ describe('a confirmation of an outdated task', () => {
 
     expect(result).toMatchObject({ task: { status: 'done' }, conflict: null });
   });
+
+  it.each([
+    ['01-12 09:05', null],
+    ['01-12 15:00', 'held'],
+  ])(
+    'reports a dose missed before a 14:00 hold and taken at %s as %s',
+    (time, expectedConflict) => {
+      const held = setTreatmentStatus(treatment, 'held', parseMadridTime('01-12 14:00'));
+
+      const doneTask = findTask(
+        takeDose(held, '01-12 09:00', parseMadridTime(time)),
+        '01-12 09:00',
+      );
+
+      expect(findDoseConflict(shownTask, doneTask, { ...held, now })).toBe(expectedConflict);
+    },
+  );
 
   it('creates the task when none is stored', () => {
     const result = confirmAgainst({ ...treatment, tasks: [] });

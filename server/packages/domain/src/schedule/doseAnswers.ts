@@ -5,6 +5,7 @@ import type { AsNeededIntake, DoseConfirmation, DoseSkip } from './operationSche
 import { getDoseSuspension, reconcileDoseTasks, type SchedulePatient } from './reconciliation';
 import { cancelTask, createTask, getScheduledTaskId, isTaskAnswered } from './tasks';
 import type { DoseEvent, Task } from './taskSchemas';
+import { DOSE_MISSED_AFTER_MS } from './taskStatus';
 
 const MAX_HISTORY_LENGTH = 50;
 
@@ -88,13 +89,22 @@ export function confirmDose(
 }
 
 /** Compares the result of `confirmDose` with the task as it was stored. A moved time is no conflict. */
-export function findDoseConflict(storedTask: Task | null, doneTask: Task): DoseConflict | null {
+export function findDoseConflict(
+  storedTask: Task | null,
+  doneTask: Task,
+  { medication, patient }: DoseContext,
+): DoseConflict | null {
   if (storedTask?.status === 'done') {
     return null;
   }
-  const { cancelReason } = doneTask;
+  const { cancelReason, dueAt, doneAt } = doneTask;
   if (cancelReason !== null && cancelReason !== 'elapsed' && cancelReason !== 'removed') {
     return cancelReason;
+  }
+  // A hold does not cancel a dose that was already missed, but making it up goes against the hold.
+  const suspension = getDoseSuspension(medication, patient);
+  if (suspension && Date.parse(doneAt ?? dueAt) - Date.parse(dueAt) > DOSE_MISSED_AFTER_MS) {
+    return suspension;
   }
   return storedTask && isSameDose(storedTask.dose, doneTask.dose) ? null : 'changed';
 }

@@ -22,8 +22,8 @@ const UNIT_NAMES: Record<DrugForm, Record<Language, UnitNames>> = {
 };
 
 const WEEKDAY_NAMES: Record<Language, readonly string[]> = {
-  en: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
-  es: ['lun', 'mar', 'mié', 'jue', 'vie', 'sáb', 'dom'],
+  en: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
+  es: ['lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado', 'domingo'],
 };
 
 /** Forms whose strength is the content of one unit. */

@@ -10,6 +10,7 @@ import {
   assignDoseIndexes,
   getLastTreatmentDate,
   getMedicationPhase,
+  hasUnusualQuantity,
   setMedicationStatus,
 } from './medications';
 import { medicationInputSchema, type MedicationInput } from './medicationSchemas';
@@ -53,6 +54,21 @@ describe('getLastTreatmentDate', () => {
     const stopped = setMedicationStatus(medication, 'stopped', parseMadridTime('01-15 00:30'));
 
     expect(getLastTreatmentDate(stopped, MADRID)).toBe('2027-01-15');
+  });
+});
+
+describe('hasUnusualQuantity', () => {
+  it.each([
+    ['tablet', 8, false],
+    ['tablet', 80, true],
+    ['liquid', 80, false],
+  ] as const)('for form %s and quantity %i is %s', (form, quantity, isExpected) => {
+    const { medication } = startTreatment({
+      form,
+      doseTimes: createDoseTimes(['09:00'], quantity),
+    });
+
+    expect(hasUnusualQuantity(medication)).toBe(isExpected);
   });
 });
 

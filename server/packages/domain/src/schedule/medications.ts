@@ -10,6 +10,7 @@ import type {
 } from './medicationSchemas';
 
 export const ENDING_SOON_DAYS = 7;
+export const MAX_USUAL_UNIT_COUNT = 8;
 
 const REGIMEN_PRIORITY = { onOff: 0, cycleDays: 0, daily: 1, weekdays: 1, asNeeded: 2 };
 
@@ -172,6 +173,18 @@ export function getScheduledDose(
   { quantity, extraUnits }: Omit<DoseTimeInput, 'time'>,
 ): Dose {
   return { quantity, form, strength, extraUnits: extraUnits ?? null };
+}
+
+/** Detects a likely typing error, such as milligrams entered as the number of tablets. */
+export function hasUnusualQuantity({ form, regimen, doseTimes }: Medication): boolean {
+  const doses =
+    regimen.type === 'asNeeded'
+      ? [regimen]
+      : doseTimes.flatMap(doseTime => [doseTime, doseTime.extraUnits ?? doseTime]);
+  return (
+    (form === 'tablet' || form === 'capsule') &&
+    doses.some(({ quantity }) => quantity > MAX_USUAL_UNIT_COUNT)
+  );
 }
 
 export function isSameDose(first: Dose | null, second: Dose | null): boolean {
