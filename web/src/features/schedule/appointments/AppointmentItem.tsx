@@ -1,11 +1,11 @@
-import { ActionIcon, Box, Group, Menu, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import type { Task } from '@senda/domain';
-import { Check, EllipsisVertical, Stethoscope, TestTube } from 'lucide-react';
+import { CalendarX, Check, Pencil, Stethoscope, TestTube, Undo2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, useApiMutation } from '../../../shared/api';
 import { useFormat } from '../../../shared/format';
-import { ConfirmDialog, IconCircle, StatusBadge } from '../../../shared/ui';
+import { ConfirmDialog, IconCircle, RowMenu, StatusBadge } from '../../../shared/ui';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 
 interface AppointmentItemProps {
@@ -33,27 +33,25 @@ function AppointmentMenu({ task, onEdit }: AppointmentItemProps): ReactNode {
 
   return (
     <>
-      <Menu>
-        <Menu.Target>
-          <ActionIcon
-            aria-label={t('common:actions.menu', { name: task.title })}
-            loading={attendance.isPending}
-          >
-            <EllipsisVertical size={18} />
-          </ActionIcon>
-        </Menu.Target>
-        <Menu.Dropdown>
-          <Menu.Item onClick={onEdit}>{t('common:actions.edit')}</Menu.Item>
-          {task.localDate <= today && (
-            <Menu.Item onClick={() => attendance.mutate()}>
-              {t(isAttended ? 'appointments.unmarkAttended' : 'appointments.markAttended')}
-            </Menu.Item>
-          )}
-          <Menu.Item color="danger" onClick={() => setIsCancelling(true)}>
-            {t('appointments.cancel')}
-          </Menu.Item>
-        </Menu.Dropdown>
-      </Menu>
+      <RowMenu
+        name={task.title}
+        actions={[
+          { label: t('common:actions.edit'), icon: Pencil, isAvailable: true, onSelect: onEdit },
+          {
+            label: t(isAttended ? 'appointments.unmarkAttended' : 'appointments.markAttended'),
+            icon: isAttended ? Undo2 : Check,
+            isAvailable: task.localDate <= today,
+            onSelect: () => attendance.mutate(),
+          },
+          {
+            label: t('appointments.cancel'),
+            icon: CalendarX,
+            isAvailable: true,
+            isDestructive: true,
+            onSelect: () => setIsCancelling(true),
+          },
+        ]}
+      />
       <ConfirmDialog
         opened={isCancelling}
         title={t('appointments.cancelTitle', { title: task.title })}

@@ -29,8 +29,8 @@ function ChangeItem({ change }: { change: MedicationChange }): ReactNode {
     ({ notes }) => notes || '–',
   ];
   const differences = fieldFormatters
-    .filter(formatField => formatField(change.before) !== formatField(change.after))
-    .map(formatField => `${formatField(change.before)} → ${formatField(change.after)}`);
+    .map(formatField => ({ before: formatField(change.before), after: formatField(change.after) }))
+    .filter(({ before, after }) => before !== after);
 
   return (
     <Stack component="li" gap={2}>
@@ -47,10 +47,11 @@ function ChangeItem({ change }: { change: MedicationChange }): ReactNode {
         )}
       </Group>
       <Text>{change.reason}</Text>
-      {differences.map(difference => (
-        <Text key={difference} c="dimmed">
-          {difference}
-        </Text>
+      {differences.map(({ before, after }) => (
+        <div key={after}>
+          <Text c="dimmed">{t('changes.before', { value: before })}</Text>
+          <Text fw={500}>{t('changes.after', { value: after })}</Text>
+        </div>
       ))}
       <Text
         size="xs"

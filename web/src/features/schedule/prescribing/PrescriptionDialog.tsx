@@ -7,7 +7,7 @@ import { QueryState } from '../../../shared/ui';
 import { useDrugCatalogQuery } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { useTasks } from '../queries';
-import { PrescriptionModal } from './PrescriptionModal';
+import { PRESCRIPTION_MODAL_WIDTH, PrescriptionModal } from './PrescriptionModal';
 
 interface PrescriptionDialogProps {
   /** Null for a new prescription. */
@@ -34,7 +34,7 @@ export function PrescriptionDialog({
       <Modal
         opened
         onClose={onClose}
-        size={1040}
+        size={PRESCRIPTION_MODAL_WIDTH}
         title={t(medication ? 'form.change.title' : 'form.prescribe.title', {
           patientName: patient.name,
         })}

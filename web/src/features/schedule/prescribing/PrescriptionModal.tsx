@@ -33,6 +33,8 @@ import { PreviewPanel } from './PreviewPanel';
 import { previewPrescription, UNSAVED_MEDICATION_ID } from './previewPrescription';
 import { RegimenFields } from './RegimenFields';
 
+export const PRESCRIPTION_MODAL_WIDTH = 1140;
+
 interface PrescriptionModalProps {
   /** The prescription to change, with its recent and future tasks; null for a new one. */
   stored: { medication: Medication; tasks: Task[] } | null;
@@ -123,7 +125,7 @@ export function PrescriptionModal({
     <FormModal
       title={t(`form.${mode}.title`, { patientName: patient.name })}
       submitLabel={t(`form.${mode}.submit`)}
-      size={1040}
+      size={PRESCRIPTION_MODAL_WIDTH}
       isDirty={form.isDirty()}
       isPending={mutation.isPending}
       isDestructive={check.interactions.some(({ level }) => level === 'red')}

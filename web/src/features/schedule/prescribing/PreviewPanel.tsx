@@ -5,6 +5,8 @@ import {
   formatRegimen,
   getScheduledDose,
   getTimeZoneCity,
+  hasUnusualQuantity,
+  MAX_USUAL_UNIT_COUNT,
   MINUTE_MS,
 } from '@senda/domain';
 import { CalendarDays } from 'lucide-react';
@@ -58,6 +60,11 @@ function PreviewDetails({ preview }: { preview: PrescriptionPreview }): ReactNod
           </Group>
         ))}
       </Stack>
+      {hasUnusualQuantity(medication) && (
+        <Banner tone="danger">
+          {t('preview.unusualQuantity', { maxCount: MAX_USUAL_UNIT_COUNT })}
+        </Banner>
+      )}
       {shortenedGap && (
         <Banner tone="warning">
           {t('preview.shortenedGap', {

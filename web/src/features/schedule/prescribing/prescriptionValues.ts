@@ -70,6 +70,8 @@ const cycleCountSchema = z.int().min(1).max(MAX_CYCLE_NUMBER);
 
 /** The answers that the form asks for besides `MedicationInput`; see `toRequiredAnswers`. */
 export const requiredAnswersSchema = z.object({
+  // A number of tablets is no dose without it, although a patient's own drug may omit it.
+  strength: z.string().trim().min(1),
   endType: z.string().min(1),
   cycleCount: cycleCountSchema.optional(),
   firstDoseKey: z.string().min(1).optional(),
@@ -213,6 +215,7 @@ export function toRequiredAnswers(
 ): unknown {
   const isCountedInCycles = values.endType === 'cycles';
   return {
+    strength: values.strength,
     // A cycle count chosen before the pattern lost its cycles must not become "until stopped".
     endType: isCountedInCycles && !hasCycles(values) ? '' : values.endType,
     cycleCount: isCountedInCycles ? parseNumberField(values.cycleCount) : undefined,
