@@ -28,10 +28,11 @@ export function AttachmentList({ ids, variant = 'grid' }: AttachmentListProps): 
   const getFileTitle = useFileTitle();
   const attachments = useAttachments(ids);
   const tileSize = TILE_SIZES[variant];
+  const tilesStyle = [styles.tiles, variant === 'bubble' && styles.twoColumns];
 
   if (attachments === null) {
     return (
-      <View style={styles.tiles}>
+      <View style={tilesStyle}>
         {ids.map(id => (
           <Skeleton key={id} width={tileSize} height={tileSize} radius={radius.tile} />
         ))}
@@ -54,7 +55,7 @@ export function AttachmentList({ ids, variant = 'grid' }: AttachmentListProps): 
   return (
     <View style={styles.list}>
       {tileFiles.length > 0 && (
-        <View style={styles.tiles}>
+        <View style={tilesStyle}>
           {tileFiles.map((file, index) => (
             <PressableSurface
               key={file.id}
@@ -85,5 +86,6 @@ export function AttachmentList({ ids, variant = 'grid' }: AttachmentListProps): 
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
+  twoColumns: { maxWidth: 2 * TILE_SIZES.bubble + spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

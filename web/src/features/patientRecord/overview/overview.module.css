@@ -2,7 +2,6 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr) clamp(19rem, 31%, 26rem);
   gap: var(--mantine-spacing-md);
-  align-items: start;
 }
 
 /* The columns have no gap, so that each spans exactly its share of the charts' time axis. */
