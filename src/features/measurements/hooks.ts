@@ -3,6 +3,7 @@ import {
   formatMeasurement,
   getMeasurementAlertLevel,
   getMeasurementStep,
+  HOUR_MS,
   type Measurement,
   type MeasurementProtocol,
   type MeasurementType,
@@ -10,6 +11,7 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../shared/localisation';
+import { useServices } from '../../shared/services';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecordQuery } from '../sync/hooks';
 import { queryMeasurementProtocol, queryRecentMeasurements } from './queries';
@@ -47,7 +49,8 @@ export function useShowUrgentMeasurement(): (measurement: Measurement) => Promis
   const { t } = useTranslation('measurements');
   const navigation = useNavigation();
   const { records } = useRuntime();
-  const { language, localizeText } = useFormatter();
+  const { clock } = useServices();
+  const { language, localizeText, formatDateTime } = useFormatter();
 
   return async measurement => {
     if (getMeasurementAlertLevel(measurement) !== 'red') {
@@ -55,11 +58,14 @@ export function useShowUrgentMeasurement(): (measurement: Measurement) => Promis
     }
     const protocol = await queryMeasurementProtocol(records.getStore());
     const step = protocol && getMeasurementStep(measurement, protocol.body);
+    const value = formatMeasurement(measurement, language);
+    // A reading from a monitor's memory must not be taken for the one just measured.
+    const isRecent = clock.now().getTime() - Date.parse(measurement.takenAt) < HOUR_MS;
     navigation.navigate('Urgent', {
       sourceType: 'measurement',
       sourceId: measurement.id,
       summary: t(measurement.isUnwell ? 'urgent.unwellSummary' : 'urgent.summary', {
-        value: formatMeasurement(measurement, language),
+        value: isRecent ? value : `${value} (${formatDateTime(measurement.takenAt)})`,
       }),
       advice: step ? localizeText(step.advice) : '',
     });

@@ -3,7 +3,7 @@ import { spacing } from '@senda/theme';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useRecentMeasurements, useShowUrgentMeasurement } from '../../features/measurements/hooks';
 import { useMeasurementForm } from '../../features/measurements/useMeasurementForm';
 import type { ScreenProps } from '../../features/navigation';
@@ -23,10 +23,7 @@ import { RejectedValueBanner } from '../../widgets/measurements/ProtocolStep';
 import { SaveFailureBanner } from '../../widgets/measurements/SaveFailureBanner';
 import { TakenAtFields } from '../../widgets/measurements/TakenAtFields';
 
-export function MeasurementEntryScreen({
-  navigation,
-  route,
-}: ScreenProps<'MeasurementEntry'>): ReactElement {
+function MeasurementEntry({ navigation, route }: ScreenProps<'MeasurementEntry'>): ReactElement {
   const { type } = route.params;
   const { t } = useTranslation(['measurements', 'common']);
   const { language, formatDateTime } = useFormatter();
@@ -49,7 +46,11 @@ export function MeasurementEntryScreen({
     }
   }
 
-  const saveMeasurement = (): void => submitForm(showResult);
+  function saveMeasurement(): void {
+    // The keyboard would cover the advice for a value that is not saved.
+    Keyboard.dismiss();
+    submitForm(showResult);
+  }
 
   return (
     <Screen
@@ -63,26 +64,33 @@ export function MeasurementEntryScreen({
         />
       }
     >
-      <View style={styles.heading}>
-        <Text variant="title" isHeading>
-          {t(`entry.questions.${type}`)}
-        </Text>
-        {previous && (
-          <Text color="textMuted">
-            {t('entry.previous', {
-              value: formatMeasurement(previous, language),
-              time: formatDateTime(previous.takenAt),
-            })}
+      {!isValueRejected && !saveFailure && (
+        <View style={styles.heading}>
+          <Text variant="title" isHeading>
+            {t(`entry.questions.${type}`)}
           </Text>
-        )}
-      </View>
-      <MeasurementFields type={type} form={form} onSubmit={saveMeasurement} />
+          {previous && (
+            <Text color="textMuted">
+              {t('entry.previous', {
+                value: formatMeasurement(previous, language),
+                time: formatDateTime(previous.takenAt),
+              })}
+            </Text>
+          )}
+        </View>
+      )}
       {isValueRejected && <RejectedValueBanner title={t('entry.notSaved')} />}
       {saveFailure && <SaveFailureBanner {...saveFailure} />}
+      <MeasurementFields type={type} form={form} onSubmit={saveMeasurement} />
       <TakenAtFields form={form} />
       <DiscardSheet guard={guard} />
     </Screen>
   );
+}
+
+/** The key discards typed values when a reminder reopens this route for another type. */
+export function MeasurementEntryScreen(props: ScreenProps<'MeasurementEntry'>): ReactElement {
+  return <MeasurementEntry key={props.route.params.type} {...props} />;
 }
 
 const styles = StyleSheet.create({

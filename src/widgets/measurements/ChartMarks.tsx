@@ -1,4 +1,5 @@
 import type { ThresholdLine } from '@senda/domain';
+import type { ToneColors } from '@senda/theme';
 import type { ReactElement } from 'react';
 import { Circle, DashPathEffect, Line, Rect, Text, type SkFont } from 'react-native-skia';
 import type { ChartBounds } from 'victory-native';
@@ -9,12 +10,13 @@ interface ThresholdBandProps {
   line: ThresholdLine;
   y: number;
   bounds: ChartBounds;
-  color: string;
+  tone: ToneColors;
   font: SkFont | null;
 }
 
-export function ThresholdBand({ line, y, bounds, color, font }: ThresholdBandProps): ReactElement {
-  const isBelow = line.shadedSide === 'below';
+export function ThresholdBand({ line, y, bounds, tone, font }: ThresholdBandProps): ReactElement {
+  const { color, tint } = tone;
+  const isBelow = line.shadedSide !== 'above';
   const [top, bottom] = isBelow ? [y, bounds.bottom] : [bounds.top, y];
   return (
     <>
@@ -24,8 +26,8 @@ export function ThresholdBand({ line, y, bounds, color, font }: ThresholdBandPro
           y={top}
           width={bounds.right - bounds.left}
           height={bottom - top}
-          color={color}
-          opacity={0.09}
+          color={tint}
+          opacity={0.75}
         />
       )}
       <Line p1={{ x: bounds.left, y }} p2={{ x: bounds.right, y }} color={color} strokeWidth={1}>

@@ -48,7 +48,7 @@ export function MeasurementChart({
   selectedId,
   onSelect,
 }: MeasurementChartProps): ReactElement {
-  const { colors, chartColors } = useTheme();
+  const { colors, chartColors, tones } = useTheme();
   const { language, timeZone, formatDate } = useFormatter(explicitTimeZone);
   const axisFont = useFont(fontAssets.Inter_400Regular, AXIS_FONT_SIZE);
   const labelFont = useFont(fontAssets.Inter_600SemiBold, AXIS_FONT_SIZE);
@@ -82,7 +82,7 @@ export function MeasurementChart({
       xKey="time"
       yKeys={['value1', 'value2']}
       domain={{ x: [Date.parse(from), Date.parse(to)], y: [valueAxis.min, valueAxis.max] }}
-      domainPadding={{ top: 8, bottom: 8, left: 4, right: isWeek ? 4 : 22 }}
+      domainPadding={{ top: 14, bottom: 8, left: 4, right: isWeek ? 4 : 22 }}
       chartPressState={onSelect && pressState}
       chartPressConfig={{ tap: true, selectOnRelease: true }}
       frame={{ lineWidth: 0 }}
@@ -119,7 +119,7 @@ export function MeasurementChart({
               line={line}
               y={yScale(line.value)}
               bounds={chartBounds}
-              color={colors[getAlertTone(line.level)]}
+              tone={tones[getAlertTone(line.level)]}
               font={labelFont}
             />
           ))}

@@ -31,6 +31,7 @@ export function MeasurementSummaryCard({
         value: formatMeasurement(weightChange.reference, language),
         date: formatDate(getLocalDate(weightChange.reference.takenAt, timeZone), 'dayMonthLong'),
       }),
+    measurement.retractedAt !== null && t('retraction.done'),
     measurement.isTimeUncertain && t('detail.uncertainTime'),
     measurement.isPulseIrregular && t('detail.irregularPulse'),
     measurement.isUnwell !== null &&
@@ -40,7 +41,11 @@ export function MeasurementSummaryCard({
   return (
     <Card style={styles.card}>
       <IconCircle icon={MEASUREMENT_ICONS[measurement.type]} size={52} />
-      <MeasurementValue values={measurement} size="large" />
+      <MeasurementValue
+        values={measurement}
+        size="large"
+        isRetracted={measurement.retractedAt !== null}
+      />
       <FindingBadge measurement={measurement} />
       {notes.map(note => (
         <Text key={note} variant="secondary" color="textMuted" align="center">

@@ -5,9 +5,10 @@ import {
   getMeasurementStep,
   isFollowUpPending,
   type Measurement,
+  type MeasurementProtocol,
 } from '@senda/domain';
 import { spacing } from '@senda/theme';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -21,49 +22,65 @@ import { AdviceBanner } from './AdviceBanner';
 
 interface FollowUpQuestionProps {
   measurement: Measurement;
-  question: string;
+  protocol: MeasurementProtocol;
 }
 
-function FollowUpQuestion({ measurement, question }: FollowUpQuestionProps): ReactElement {
+function FollowUpQuestion({ measurement, protocol }: FollowUpQuestionProps): ReactElement {
   const { t } = useTranslation(['measurements', 'common']);
   const styles = useStyles();
-  const { language } = useFormatter();
+  const { language, localizeText } = useFormatter();
   const enqueueOperation = useEnqueueOperation();
   const showUrgentMeasurement = useShowUrgentMeasurement();
+  const [hasUnsavedYes, setHasUnsavedYes] = useState(false);
 
   async function submitAnswer(isUnwell: boolean): Promise<void> {
-    await enqueueOperation('measurement.answerFollowUp', {
-      measurementId: measurement.id,
-      isUnwell,
-    });
+    try {
+      await enqueueOperation('measurement.answerFollowUp', {
+        measurementId: measurement.id,
+        isUnwell,
+      });
+    } catch (error) {
+      // The advice to telephone must appear even when the answer could not be saved.
+      setHasUnsavedYes(isUnwell);
+      throw error;
+    }
     await showUrgentMeasurement(answerFollowUp(measurement, isUnwell));
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.text}>
-        <Text variant="secondary" color="textMuted">
-          {t('followUp.context', { value: formatMeasurement(measurement, language) })}
-        </Text>
-        <Text variant="title" isHeading>
-          {question}
-        </Text>
-      </View>
-      <View style={styles.answers}>
-        <Button
-          label={t('common:actions.yes')}
-          variant="tinted"
-          onPress={() => submitAnswer(true)}
-          style={styles.answer}
+    <>
+      {hasUnsavedYes && (
+        <AdviceBanner
+          level="red"
+          title={localizeText(protocol.unwellStep.title)}
+          message={localizeText(protocol.unwellStep.advice)}
         />
-        <Button
-          label={t('common:actions.no')}
-          variant="tinted"
-          onPress={() => submitAnswer(false)}
-          style={styles.answer}
-        />
-      </View>
-    </Card>
+      )}
+      <Card style={styles.card}>
+        <View style={styles.text}>
+          <Text variant="secondary" color="textMuted">
+            {t('followUp.context', { value: formatMeasurement(measurement, language) })}
+          </Text>
+          <Text variant="title" isHeading>
+            {localizeText(protocol.followUpQuestion)}
+          </Text>
+        </View>
+        <View style={styles.answers}>
+          <Button
+            label={t('common:actions.yes')}
+            variant="tinted"
+            onPress={() => submitAnswer(true)}
+            style={styles.answer}
+          />
+          <Button
+            label={t('common:actions.no')}
+            variant="tinted"
+            onPress={() => submitAnswer(false)}
+            style={styles.answer}
+          />
+        </View>
+      </Card>
+    </>
   );
 }
 
@@ -76,12 +93,7 @@ export function ProtocolStep({ measurement }: { measurement: Measurement }): Rea
     return null;
   }
   if (isFollowUpPending(measurement)) {
-    return (
-      <FollowUpQuestion
-        measurement={measurement}
-        question={localizeText(protocol.followUpQuestion)}
-      />
-    );
+    return <FollowUpQuestion measurement={measurement} protocol={protocol} />;
   }
   return (
     <AdviceBanner

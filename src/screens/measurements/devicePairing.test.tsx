@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FAKE_CUFF } from '../../../test/bluetooth/fakeBluetooth';
+import { encodeCuffPayload, FAILED_CUFF_PAYLOAD } from '../../../test/bluetooth/payloads';
+import { createMeasurementServices, pressButton } from '../../../test/measurements';
+import { navigateTo, renderApp } from '../../../test/render';
+import { signInPatient } from '../../../test/server';
+
+async function renderPairing() {
+  const services = await createMeasurementServices();
+  services.server.updatePatient({ cardiacGroup: true });
+  await signInPatient(services);
+  await renderApp({ services });
+  navigateTo('DevicePairing');
+  await screen.findByText('To pair a monitor');
+  return services;
+}
+
+async function readCuff(payloads: (Uint8Array | string)[]) {
+  const { bluetooth } = await renderPairing();
+  bluetooth.setMonitorsInRange([FAKE_CUFF]);
+  bluetooth.emitPayloads(FAKE_CUFF.id, payloads);
+  bluetooth.emitDisconnection(FAKE_CUFF.id);
+  await pressButton('Search for monitors');
+  await pressButton(/Arm Cuff 300/);
+  return bluetooth;
+}
+
+describe('device pairing', () => {
+  it('explains that Bluetooth is off, and keeps manual entry', async () => {
+    (await renderPairing()).bluetooth.setRadioError('powered_off');
+
+    await pressButton('Search for monitors');
+
+    expect(await screen.findByText('Bluetooth is off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Type the reading instead' })).toBeEnabled();
+  });
+
+  it('links to the settings when permission is denied', async () => {
+    const { permissions } = await renderPairing();
+    permissions.setStatus('bluetooth', 'denied');
+    await pressButton('Search for monitors');
+
+    await pressButton(/settings/i);
+
+    expect(permissions.openSettingsCount).toBe(1);
+  });
+
+  it.each([
+    [/Connection lost/, []],
+    [/could not take a reading/, [FAILED_CUFF_PAYLOAD]],
+    [
+      /outside the possible range: 261\/120 mmHg/,
+      [encodeCuffPayload({ systolic: 261, diastolic: 120 })],
+    ],
+    [/Do you feel unwell/, [encodeCuffPayload({ systolic: 88, diastolic: 56 })]],
+    [/You recorded 185\/95 mmHg/, [encodeCuffPayload({ systolic: 185, diastolic: 95 })]],
+    [/Which reading is yours/, [encodeCuffPayload({ systolic: 120, diastolic: 80, userId: 1 })]],
+  ])('shows %s for the matching transfer', async (expectedText, payloads) => {
+    await readCuff(payloads);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('remembers a monitor until the patient forgets it', async () => {
+    await readCuff([encodeCuffPayload({ systolic: 120, diastolic: 80 })]);
+    await screen.findByText('Reading saved');
+    await pressButton('Back');
+
+    await pressButton('Forget');
+    await pressButton('Forget monitor');
+
+    expect(await screen.findByText('Readings without typing')).toBeOnTheScreen();
+  });
+});
