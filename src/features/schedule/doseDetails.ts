@@ -2,6 +2,7 @@ import {
   addDays,
   findDrug,
   getPatternLengthDays,
+  isMedicationCurrent,
   type Drug,
   type Medication,
   type StopRule,
@@ -22,7 +23,7 @@ export interface IntakeDetails {
   medication: Medication;
   drug: Drug | null;
   stopRule: StopRule | null;
-  /** The medication's recent and future tasks. */
+  /** Recent and future tasks of the medication and of ended medications of the same drug. */
   medicationTasks: Task[];
 }
 
@@ -42,11 +43,23 @@ async function queryIntakeDetails(
   const drug = findDrug(await queryDrugCatalog(store), medication);
   const stopRules = await queryActiveStopRules(store);
   const lookbackDays = Math.max(MIN_LOOKBACK_DAYS, getPatternLengthDays(medication.regimen));
+  // A prescription that replaces another of the same drug must know of this morning's intake.
+  const predecessors = (await store.listRecords('medication')).filter(
+    other =>
+      other.id !== medicationId &&
+      other.drugId === drug?.id &&
+      !isMedicationCurrent(other, localDate),
+  );
+  const taskLists = await Promise.all(
+    [medication, ...predecessors].map(({ id }) =>
+      queryDoseTasks(store, id, addDays(localDate, -lookbackDays)),
+    ),
+  );
   return {
     medication,
     drug,
     stopRule: stopRules.find(rule => rule.drugId === (medication.drugId ?? drug?.id)) ?? null,
-    medicationTasks: await queryDoseTasks(store, medicationId, addDays(localDate, -lookbackDays)),
+    medicationTasks: taskLists.flat(),
   };
 }
 

@@ -43,7 +43,7 @@ function DoseSheet({ taskId }: { taskId: string }): ReactElement {
             onSkip={() => setStep('skip')}
           />
         )}
-        {task.history.length > 0 && <DoseHistory events={task.history} />}
+        {task.history.length > 1 && <DoseHistory events={task.history} />}
       </>
     );
   }

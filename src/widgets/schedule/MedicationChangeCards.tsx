@@ -35,13 +35,19 @@ function DosingComparison({
   const { language, formatLocalTime, formatDate } = useFormatter();
 
   function listLines(medication: Medication): string[] {
-    const { strength, regimen, startDate, endDate, notes } = medication;
+    const { strength, regimen, doseTimes, startDate, endDate, notes } = medication;
+    const doseLines =
+      regimen.type === 'asNeeded'
+        ? [formatDoseTimes(medication, language)]
+        : doseTimes.map(doseTime =>
+            formatDoseTimes({ ...medication, doseTimes: [doseTime] }, language, formatLocalTime),
+          );
     const endText = endDate
       ? t('change.until', { date: formatDate(endDate, 'long') })
       : t('change.noEnd');
     return [
       before.strength === after.strength ? '' : t('change.strength', { strength }),
-      formatDoseTimes(medication, language, formatLocalTime),
+      ...doseLines,
       formatRegimen(regimen, language),
       before.startDate === after.startDate
         ? ''
@@ -96,11 +102,8 @@ function MedicationChangeCard({ type, before, after, changes }: ChangeSummary): 
           {t(`change.titles.${type}`, { name })}
         </Text>
       </View>
-      {type === 'held' || type === 'stopped' ? (
-        <Text variant="bodyStrong">{t(`change.instructions.${type}`)}</Text>
-      ) : (
-        <DosingComparison before={before} after={after} />
-      )}
+      {type !== 'changed' && <Text variant="bodyMedium">{t(`change.instructions.${type}`)}</Text>}
+      {after.status === 'active' && <DosingComparison before={before} after={after} />}
       {changes.map(change => (
         <View key={change.id} style={styles.reason}>
           <Text variant="secondary">{change.reason}</Text>

@@ -3,7 +3,15 @@ import { MAX_TASK_NOTES_LENGTH, skipReasonSchema, type SkipReason, type Task } f
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnqueueOperation } from '../../features/sync/hooks';
-import { Button, Chip, ChipGroup, FieldMessage, TextField } from '../../shared/ui';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  DiscardSheet,
+  FieldMessage,
+  TextField,
+  useDiscardGuard,
+} from '../../shared/ui';
 import { useAnswerFeedback } from './useAnswerFeedback';
 
 export function SkipForm({ task }: { task: Task }): ReactElement {
@@ -14,11 +22,13 @@ export function SkipForm({ task }: { task: Task }): ReactElement {
   const [reason, setReason] = useState<SkipReason | null>(null);
   const [note, setNote] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const guard = useDiscardGuard(note.trim() !== '');
 
   async function saveSkip(): Promise<void> {
     setIsSubmitted(true);
     if (reason) {
       await enqueueOperation('dose.skip', { taskId: task.id, reason, note: note.trim() });
+      guard.allowLeaving();
       reportAnswer(t('skip.toast'), task.id);
     }
   }
@@ -56,6 +66,7 @@ export function SkipForm({ task }: { task: Task }): ReactElement {
           onPress={saveSkipAndReportSymptom}
         />
       )}
+      <DiscardSheet guard={guard} />
     </>
   );
 }

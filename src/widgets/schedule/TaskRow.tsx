@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDose, isVisitTask, type Task } from '@senda/domain';
+import { formatDose, getLocalDate, isVisitTask, type Task } from '@senda/domain';
 import { spacing } from '@senda/theme';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
@@ -19,6 +19,9 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
   const subject = useTaskSubject(task);
   const status = useTaskStatusLabel(task);
   const time = local.formatTime(task.dueAt);
+  const dateOnPhone = getLocalDate(task.dueAt, local.timeZone);
+  const otherWeekday =
+    dateOnPhone !== task.localDate && local.formatDate(dateOnPhone, 'weekdayShort');
   const homeTime =
     isTravelling && t('timeZone.homeTime', { time: home.formatTime(task.dueAt), city: homeCity });
   const details = task.dose
@@ -49,14 +52,21 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
       onPress={openTask}
       style={styles.row}
     >
-      <Text
-        variant="bodyMedium"
-        color="textMuted"
-        maxFontSizeMultiplier={1.2}
-        style={[styles.time, !local.uses24HourClock && styles.time12Hour]}
-      >
-        {time}
-      </Text>
+      <View style={local.uses24HourClock ? styles.timeColumn : styles.wideTimeColumn}>
+        {otherWeekday && (
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+            {otherWeekday}
+          </Text>
+        )}
+        <Text
+          variant="bodyMedium"
+          color="textMuted"
+          maxFontSizeMultiplier={1.2}
+          style={styles.time}
+        >
+          {time}
+        </Text>
+      </View>
       <View style={styles.text}>
         <View style={styles.status}>
           {task.status === 'done' && <Icon icon={Check} color="success" size={14} />}
@@ -83,8 +93,9 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
-  time: { minWidth: 48, fontVariant: ['tabular-nums'] },
-  time12Hour: { minWidth: 74 },
+  timeColumn: { minWidth: 50 },
+  wideTimeColumn: { minWidth: 78 },
+  time: { fontVariant: ['tabular-nums'] },
   text: { flex: 1, paddingLeft: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.border },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   statusText: { flexShrink: 1 },

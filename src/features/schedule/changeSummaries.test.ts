@@ -1,0 +1,32 @@
+import {
+  changeTreatment,
+  createChangeRecords,
+  createDoseTimes,
+  parseMadridTime,
+  setTreatmentStatus,
+  startTreatment,
+} from '../../../test/schedule';
+import { summarizeChanges } from './changeSummaries';
+
+const now = parseMadridTime('01-12 08:30');
+const original = startTreatment();
+const held = setTreatmentStatus(original, 'held', now);
+const reduced = changeTreatment(held, { doseTimes: createDoseTimes(['09:00'], 2) }, now);
+const resumed = setTreatmentStatus(reduced, 'active', now);
+const changes = [
+  createChangeRecords('held', original, held),
+  createChangeRecords('changed', held, reduced),
+  createChangeRecords('resumed', reduced, resumed),
+].flatMap(records => records.medicationChange);
+
+describe('summarizeChanges', () => {
+  it('presents a dose change during a hold as a hold', () => {
+    expect(summarizeChanges(changes.slice(0, 2))).toMatchObject([{ type: 'held' }]);
+  });
+
+  it('compares a resumed medication with the version that the patient last saw', () => {
+    expect(summarizeChanges(changes)).toMatchObject([
+      { type: 'resumed', before: original.medication, after: resumed.medication },
+    ]);
+  });
+});
