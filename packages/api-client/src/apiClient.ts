@@ -4,7 +4,7 @@ import {
   type AccessTokenHolder,
   type AccessTokenOptions,
 } from './accessTokenHolder';
-import { convertAxiosError } from './apiError';
+import { ApiError, convertAxiosError, NO_RESPONSE_STATUS } from './apiError';
 import type {
   HttpMethod,
   PathOf,
@@ -82,6 +82,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
           timeout: input.timeoutMs ?? REQUEST_TIMEOUT_MS,
           onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
         });
+        // No route answers with text. A Wi-Fi sign-in page does, with status 200.
+        if (typeof response.data === 'string' && response.data !== '') {
+          throw new ApiError(NO_RESPONSE_STATUS, 'network_error', `Expected JSON from ${path}`);
+        }
         if (config.responseType !== 'blob' && typeof response.headers.date === 'string') {
           options.onServerDate?.(response.headers.date);
         }

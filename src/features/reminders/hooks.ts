@@ -41,16 +41,20 @@ export function useReminderNavigation(): void {
 
   useEffect(() => {
     if (!notification) {
-      return;
+      return undefined;
     }
-    reduxStore.dispatch(notificationOpened());
-    if (notification.target) {
-      navigation.navigate('DoseConfirm', { taskId: notification.target.taskId });
-    } else {
-      navigation.popTo('Tabs', {
-        screen: notification.id === MESSAGE_NOTICE_ID ? 'Messages' : 'Schedule',
-      });
-    }
+    // At launch the navigators' own effects run after this one, and would overwrite its route.
+    const timer = setTimeout(() => {
+      reduxStore.dispatch(notificationOpened());
+      if (notification.target) {
+        navigation.navigate('DoseConfirm', { taskId: notification.target.taskId });
+      } else {
+        navigation.popTo('Tabs', {
+          screen: notification.id === MESSAGE_NOTICE_ID ? 'Messages' : 'Schedule',
+        });
+      }
+    });
+    return () => clearTimeout(timer);
   }, [notification, navigation, reduxStore]);
 }
 

@@ -16,8 +16,10 @@ export function prepareListQuery(
     { sql: 'sort_key < ?', value: filter.to },
   ].flatMap(({ sql, value }) => (value === undefined ? [] : [{ sql, value }]));
   const direction = filter.order === 'desc' ? 'DESC' : 'ASC';
+  // Given a group and a range, SQLite's planner would scan the range across every group.
+  const index = filter.groupKey === undefined ? 'records_sort_index' : 'records_group_index';
   return {
-    sql: `SELECT data FROM records
+    sql: `SELECT data FROM records INDEXED BY ${index}
           WHERE ${conditions.map(condition => condition.sql).join(' AND ')}
           ORDER BY sort_key ${direction}, id ${direction} LIMIT ?`,
     params: [...conditions.map(condition => condition.value), filter.limit ?? NO_LIMIT],
