@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import { z } from 'zod';
+import { isKnownTimeZone } from './time';
 
 const MIN_DATE = '1900';
 const MAX_DATE = '2200';
@@ -27,7 +27,7 @@ export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Ex
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(name => moment.tz.names().includes(name), 'Expected an IANA time zone name');
+  .refine(isKnownTimeZone, 'Expected an IANA time zone name');
 
 /** Trimmed user text. Pass `minLength` 0 for a text that may be empty. */
 export function createTextSchema(maxLength: number, minLength = 1): z.ZodString {

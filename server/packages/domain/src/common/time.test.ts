@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { addDays, getIsoWeekday, resolveClientTime } from './time';
+import { addDays, getIsoWeekday, resolveClientTime, toInstant } from './time';
 
 describe('resolveClientTime', () => {
   const receivedAt = new Date('2027-01-12T10:00:00.000Z');
@@ -25,4 +25,10 @@ it('adds calendar days across a leap day', () => {
 
 it('numbers Sunday as weekday 7', () => {
   expect(getIsoWeekday('2027-01-10')).toBe(7);
+});
+
+it('knows summer time two years ahead; otherwise upgrade moment-timezone', () => {
+  const year = new Date().getUTCFullYear() + 2;
+
+  expect(toInstant(`${year}-07-01`, '09:00', 'Europe/Madrid')).toBe(`${year}-07-01T07:00:00.000Z`);
 });

@@ -1,4 +1,6 @@
-import moment from 'moment-timezone';
+// The full zone history would add 0.7 MB to the app. This build ends five years after its release,
+// and a test fails when fewer than two remain.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -19,6 +21,10 @@ export function resolveClientTime(clientTime: string, receivedAt: Date): Resolve
   return isPlausible
     ? { time: clientTime, isTimeUncertain: false }
     : { time: receivedAt.toISOString(), isTimeUncertain: true };
+}
+
+export function isKnownTimeZone(name: string): boolean {
+  return moment.tz.names().includes(name);
 }
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
