@@ -8,8 +8,8 @@ export default defineConfig({
   plugins: [react()],
   // The domain package would otherwise resolve second copies from server/node_modules.
   resolve: { dedupe: ['zod', 'moment', 'moment-timezone', 'uuid'] },
-  // The server's Content-Security-Policy refuses fonts inlined as data: URLs.
-  build: { assetsInlineLimit: 0 },
+  // The time zone table is one large lazy chunk. An end-to-end test limits what the first page loads.
+  build: { chunkSizeWarningLimit: 1000 },
   server: {
     port: 5173,
     strictPort: true,

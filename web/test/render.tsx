@@ -6,6 +6,7 @@ import { render } from '@testing-library/react';
 import type { ReactNode } from 'react';
 import { createMemoryRouter, RouterProvider, type DataRouter } from 'react-router';
 import { queryClient } from '../src/shared/api';
+import { idleLock } from '../src/shared/session';
 import { sessionStore, type Account } from '../src/shared/session/sessionStore';
 import { mantineTheme } from '../src/shared/theme';
 
@@ -48,6 +49,7 @@ export function renderWithProviders(
   element: ReactNode,
   { account = testProfessional, path = '*', url = '/' }: RenderOptions = {},
 ): DataRouter {
+  idleLock.start(account.userId);
   sessionStore.setState({ status: 'signedIn', account, centre: testCentre });
   const router = createMemoryRouter([{ path, element }], { initialEntries: [url] });
   render(

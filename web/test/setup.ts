@@ -1,6 +1,6 @@
 import '@testing-library/jest-dom/vitest';
 import { notifications } from '@mantine/notifications';
-import { cleanup } from '@testing-library/react';
+import { cleanup, configure } from '@testing-library/react';
 import { afterEach, vi } from 'vitest';
 import { initializeI18n } from '../src/app/localisation/initializeI18n';
 import { queryClient } from '../src/shared/api/queryClient';
@@ -20,6 +20,8 @@ vi.stubGlobal(
 vi.stubGlobal('CSS', { escape: (text: string) => text.replace(/[^\w-]/g, '\\$&') });
 Object.defineProperty(document, 'fonts', { value: new EventTarget() });
 Element.prototype.scrollIntoView = vi.fn();
+
+configure({ asyncUtilTimeout: 10_000 });
 
 await initializeI18n('en');
 

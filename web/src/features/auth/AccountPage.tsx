@@ -132,7 +132,7 @@ function DevicesCard(): ReactNode {
   });
 
   return (
-    <SectionCard title={t('account.devices')}>
+    <SectionCard title={t('account.devices')} mb="auto">
       <QueryState query={sessionsQuery}>
         {({ items }) => (
           <Stack component="ul" m={0} p={0}>

@@ -14,7 +14,7 @@ import { formatCode } from '@senda/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../shared/api';
+import { api, queryClient } from '../../shared/api';
 import { reloadAccount } from '../../shared/session';
 import { CopyTextButton, QueryState } from '../../shared/ui';
 import { AuthForm } from './AuthForm';
@@ -97,7 +97,14 @@ function BackupCodesStep({
     initialValues: { isSaved: false },
     validate: { isSaved: isNotEmpty(t('backupCodes.saveFirst')) },
   });
-  const completion = useMutation({ mutationFn: reloadAccount, onSuccess: onFinish });
+  const completion = useMutation({
+    mutationFn: reloadAccount,
+    onSuccess: () => {
+      // They hold the refusals from before the enrolment.
+      queryClient.removeQueries({ type: 'inactive' });
+      onFinish();
+    },
+  });
 
   return (
     <AuthLayout title={t('backupCodes.title')} description={t('backupCodes.description')}>

@@ -2,6 +2,7 @@ import { Button, Group, Modal, Stack, type ModalProps } from '@mantine/core';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
+import classes from './FormModal.module.css';
 
 interface FormModalProps {
   /** Omit it and mount the modal only while it is open, so that its form starts clean each time. */
@@ -53,6 +54,7 @@ export function FormModal({
         onClose={requestClose}
         title={title}
         size={size}
+        classNames={{ content: classes.content }}
         closeOnEscape={!isConfirmingDiscard}
         trapFocus={!isConfirmingDiscard}
       >
@@ -66,7 +68,7 @@ export function FormModal({
           }}
         >
           <Stack gap="md">{children}</Stack>
-          <Group justify="flex-end" gap="sm" mt="xl">
+          <Group justify="flex-end" gap="sm" className={classes.actions}>
             <Button variant="default" onClick={requestClose}>
               {t('actions.cancel')}
             </Button>

@@ -1,15 +1,15 @@
 export const IDLE_TIMEOUT_MS = 30 * 60_000;
 
-const STORAGE_KEY = 'senda.lastActivityAt';
 const CHECK_INTERVAL_MS = 5_000;
 const WRITE_INTERVAL_MS = 1_000;
 // Not `scroll`, which an arriving message causes too.
 const ACTIVITY_EVENTS = ['keydown', 'pointerdown', 'pointermove', 'wheel'];
 
 const listeners = new Set<() => void>();
+let storageKey = '';
 
 function getIdleMs(): number {
-  return Date.now() - Number(localStorage.getItem(STORAGE_KEY));
+  return Date.now() - Number(localStorage.getItem(storageKey));
 }
 
 function isLocked(): boolean {
@@ -18,7 +18,7 @@ function isLocked(): boolean {
 }
 
 function storeActivityTime(timeMs: number): void {
-  localStorage.setItem(STORAGE_KEY, String(timeMs));
+  localStorage.setItem(storageKey, String(timeMs));
   listeners.forEach(listener => listener());
 }
 
@@ -26,6 +26,12 @@ function recordActivity(): void {
   if (!isLocked() && Math.abs(getIdleMs()) >= WRITE_INTERVAL_MS) {
     storeActivityTime(Date.now());
   }
+}
+
+/** Each user has a lock of their own, so that one who signs in does not unlock another's tab. */
+function startLock(userId: string): void {
+  storageKey = `senda.lastActivityAt.${userId}`;
+  storeActivityTime(Number(localStorage.getItem(storageKey) ?? Date.now()));
 }
 
 function subscribeToLock(listener: () => void): () => void {
@@ -47,8 +53,7 @@ function subscribeToLock(listener: () => void): () => void {
 export const idleLock = {
   isLocked,
   subscribe: subscribeToLock,
-  /** Starts the idle period in a browser that has stored no activity. */
-  start: (): void => storeActivityTime(Number(localStorage.getItem(STORAGE_KEY) ?? Date.now())),
+  start: startLock,
   lock: (): void => storeActivityTime(0),
   unlock: (): void => storeActivityTime(Date.now()),
 };

@@ -8,18 +8,18 @@ async function openSession({ accessToken, account }: Schemas['SessionResult']): 
   api.setAccessToken(accessToken);
   const centre = await api.get('/account/centre');
   queryClient.removeQueries();
+  idleLock.start(account.userId);
   sessionStore.setState({ status: 'signedIn', account, centre });
 }
 
 /** Opens the session that a sign-in, an invitation or a recovery returned. */
 export async function startSession(result: Schemas['SessionResult']): Promise<void> {
-  idleLock.unlock();
   await openSession(result);
+  idleLock.unlock();
 }
 
 /** Resumes the refresh cookie's session. It leaves the idle lock as it is: a reload proves nothing. */
 export async function restoreSession(): Promise<void> {
-  idleLock.start();
   sessionStore.setState({ status: 'restoring' });
   try {
     await openSession(await api.post('/auth/refresh', { body: {}, isAnonymous: true }));

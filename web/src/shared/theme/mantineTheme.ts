@@ -135,6 +135,7 @@ export const mantineTheme = createTheme({
       classNames: { description: classes.toastText },
     },
     Paper: { defaultProps: { radius: 'lg' } },
+    Pill: { defaultProps: { bg: 'var(--senda-surface)' } },
     Progress: { defaultProps: { radius: 'xl' }, classNames: { root: classes.progress } },
     Radio: { classNames: { radio: classes.choice } },
     SegmentedControl: {
