@@ -1,5 +1,4 @@
 import { MEASUREMENT_PROTOCOL_KEY } from '@senda/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { starterMeasurementProtocol } from '../server/data/measurementProtocol';
 import { weeklyCheckIn } from '../server/data/questionnaires/weeklyCheckIn';
 import { createTestServices, type TestServices } from './services';
@@ -19,8 +18,4 @@ export async function createMeasurementServices(): Promise<TestServices> {
     { kind: 'questionnaire', key: 'weekly-check-in', version: 1, body: weeklyCheckIn },
   ]);
   return services;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -218,3 +218,13 @@ test('console tabs and editors', async ({ web, centre, pharmacist, patient: newP
   await expect(page.getByText(/could miss an alert/)).toBeVisible();
   await captureWeb(web, 'measurements-editor');
 });
+
+test('a search that finds no monitor', async ({ phone, centre }) => {
+  await phone.signIn(await centre.createPatient({ cardiacGroup: true }));
+  await phone.runCommand('setMonitorsInRange', []);
+  await phone.openTab('Self-control');
+  await pressButton(phone, 'Pair device');
+  await pressButton(phone, 'Search for monitors');
+  await expect(phone.page.getByText('No monitor found')).toBeVisible({ timeout: 30_000 });
+  await capturePhone(phone, 'bluetooth-nothing-found');
+});

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FAKE_CUFF } from '../../../test/bluetooth/fakeBluetooth';
 import { encodeCuffPayload, FAILED_CUFF_PAYLOAD } from '../../../test/bluetooth/payloads';
-import { createMeasurementServices, pressButton } from '../../../test/measurements';
+import { pressButton } from '../../../test/interactions';
+import { createMeasurementServices } from '../../../test/measurements';
 import { navigateTo, renderApp } from '../../../test/render';
 import { signInPatient } from '../../../test/server';
 

@@ -1,10 +1,7 @@
 import type { Measurement, MeasurementType } from '@senda/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  buildMeasurement,
-  createMeasurementServices,
-  pressButton,
-} from '../../../test/measurements';
+import { pressButton } from '../../../test/interactions';
+import { buildMeasurement, createMeasurementServices } from '../../../test/measurements';
 import { navigateTo, renderApp } from '../../../test/render';
 import { signInPatient } from '../../../test/server';
 
