@@ -4,7 +4,7 @@ import {
   confirmNextDose,
   getDoseLogRow,
   getTaskRow,
-  prescribe,
+  addPrescription,
   prescribeInConsole,
 } from './support/schedule';
 
@@ -17,7 +17,7 @@ test('acceptance 5: a dose confirmed in flight mode reaches the professional wit
   pharmacist,
   setClock,
 }) => {
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await phone.signIn(patient);
   await setClock('2027-01-12T09:05:00+01:00');
   await phone.setFlightMode(true);
