@@ -93,4 +93,6 @@ export async function createPatientHistory({ patient, pharmacist, setClock }: Hi
       }),
     ],
   });
+  // Only a pull counts as the phone's last sync.
+  await patient.api.get('/sync');
 }

@@ -6,6 +6,7 @@ import { Outlet } from 'react-router';
 import { useCentre, useSignOut } from '../../shared/session';
 import { LanguageSwitch, Logo } from '../../shared/ui';
 
+const NO_BREAK_SPACE = '\u00a0';
 const CONTAINER_PROPS = { size: '76rem', px: { base: 'sm', sm: 'xl' } };
 
 /** The frame of the patient's own record: no navigation beyond the record's tabs. */
@@ -32,7 +33,10 @@ export function PatientLayout(): ReactNode {
         </Stack>
         <Group component="footer" justify="space-between" mt="xl">
           <Text c="dimmed" flex="1 1 16rem">
-            {t('footer', { centreName: centre.name, phone: centre.urgentPhone })}
+            {t('footer', {
+              centreName: centre.name,
+              phone: centre.urgentPhone.replaceAll(' ', NO_BREAK_SPACE),
+            })}
           </Text>
           <LanguageSwitch />
         </Group>

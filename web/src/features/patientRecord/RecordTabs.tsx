@@ -1,5 +1,5 @@
 import { Group } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMatch } from 'react-router';
 import { useUrlState } from '../../shared/routing';
@@ -27,11 +27,21 @@ export function RecordTabs(): ReactNode {
   const currentPath = useMatch('/patients/:patientId/:tab/*')?.params.tab ?? '.';
   const search = periodName === PERIOD_NAMES[0] ? '' : `?period=${periodName}`;
   // The team opens the thread from the header, which leaves room for the period on a 1280 monitor.
-  const hiddenPaths = isReadOnly ? [] : ['privacy', currentPath === 'messages' ? '' : 'messages'];
-  const tabs = TABS.filter(tab => !hiddenPaths.includes(tab.path));
+  const teamTabs = TABS.filter(
+    ({ path }) => path === currentPath || (path !== 'messages' && path !== 'privacy'),
+  );
+  const tabs = isReadOnly ? TABS : teamTabs;
+  const containerRef = useRef<HTMLDivElement>(null);
+
+  // On a phone the tabs scroll sideways, and the current one may start outside the screen.
+  useEffect(() => {
+    containerRef.current
+      ?.querySelector('[aria-current]')
+      ?.scrollIntoView({ block: 'nearest', inline: 'center' });
+  }, [currentPath]);
 
   return (
-    <Group justify="space-between" gap="sm">
+    <Group ref={containerRef} justify="space-between" gap="sm">
       <TabLinks
         label={t('tabs.label')}
         tabs={tabs.map(({ name, path }) => ({

@@ -10,8 +10,8 @@ import {
 import type { SummaryContext } from './context';
 import { html, type Html } from './html';
 
-const PLOT = { left: 28, right: 314, top: 8, bottom: 108 };
-const VIEW_BOX = '0 0 330 126';
+const PLOT = { left: 28, right: 314, top: 8, bottom: 100 };
+const VIEW_BOX = '0 0 330 118';
 const MAX_DATE_LABELS = 5;
 
 export function getReadingTone(measurement: Measurement): string | null {

@@ -45,7 +45,11 @@ function createSymptomRow(
   report: SymptomReport,
 ): HtmlValue[] {
   const answers = report.answers.map(
-    ({ question, label }) => html`<p><small>${question[language]}</small> ${label[language]}</p>`,
+    ({ question, label, hint }) =>
+      html`<p>
+        <small>${question[language]}</small> ${label[language]}
+        ${hint[language] && html`<small>(${hint[language]})</small>`}
+      </p>`,
   );
   return [
     formatDateTime(report.createdAt),

@@ -49,6 +49,11 @@ export const STYLESHEET = html`<style>
       padding: 24px;
     }
   }
+  @media screen and (max-width: 480px) {
+    body {
+      zoom: 0.45;
+    }
+  }
   header {
     display: flex;
     justify-content: space-between;

@@ -20,6 +20,7 @@ const en = {
   regimen: 'Latest regimen',
   dates: 'Dates',
   adherence: 'Taken in the period',
+  intakes: 'Intakes',
   from: 'From',
   ownDrug: 'Added by the patient',
   phases: {
@@ -81,6 +82,7 @@ const es: typeof en = {
   regimen: 'Última pauta',
   dates: 'Fechas',
   adherence: 'Tomas del periodo',
+  intakes: 'Tomas',
   from: 'Desde el',
   ownDrug: 'Añadido por el paciente',
   phases: {

@@ -48,7 +48,7 @@ function createMedicationRow(context: SummaryContext, medication: Medication): H
       lastDate ? `${startText} – ${formatDate(lastDate)}` : `${texts.from} ${startText}`,
     ),
     medication.regimen.type === 'asNeeded'
-      ? `${doses.filter(dose => dose.status === 'done').length} ×`
+      ? `${texts.intakes}: ${doses.filter(dose => dose.status === 'done').length}`
       : renderAdherence(context, calculateAdherence(doses, context.now)),
   ];
 }

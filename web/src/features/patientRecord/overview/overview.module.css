@@ -4,6 +4,11 @@
   gap: var(--mantine-spacing-md);
 }
 
+/* The marker of a reading taken this evening extends past the end of the axis. */
+.layout :global(.recharts-surface) {
+  overflow: visible;
+}
+
 /* The columns have no gap, so that each spans exactly its share of the charts' time axis. */
 .row {
   display: grid;
