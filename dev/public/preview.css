@@ -16,6 +16,7 @@ body {
 
 #root * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 /* A multiline input grows with its text, as it does on a phone. */

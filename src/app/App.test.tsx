@@ -4,11 +4,12 @@ import { signInPatient, TEST_CENTRE } from '../../test/server';
 import { createTestServices, type TestServices } from '../../test/services';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 
-/** The phone learns of outdated consent from the account that comes with its next token. */
-function publishNewTerms({ server }: TestServices): void {
+/** The phone reads its consent status again each time that it comes online. */
+function publishNewTerms({ server, flightMode }: TestServices): void {
+  flightMode.set(true);
   server.accounts.patient.consentStatus = 'outdated';
-  server.expireAccessTokens();
   server.updateCentre({ consentVersion: 2, consentTerms: { en: 'Second terms', es: 'Segundas' } });
+  flightMode.set(false);
 }
 
 describe('offline banner', () => {

@@ -4,6 +4,8 @@ export const lightColors = {
   background: '#F7F6FB',
   surface: '#FFFFFF',
   surfaceMuted: '#F1F0F9',
+  /** The selected segment of a control: lighter than its track in both colour schemes. */
+  surfaceRaised: '#FFFFFF',
   border: '#E8E7F2',
   /** Outline of a checkbox, radio button or switch: 3:1 against the surface. */
   outline: '#8582A8',
@@ -41,8 +43,8 @@ export const darkColors: Colors = {
   background: '#12102B',
   surface: '#1E1B3F',
   surfaceMuted: '#29264F',
+  surfaceRaised: '#5A5596',
   border: '#363260',
-  outline: '#8582A8',
   primary: '#7DBEFF',
   primaryTint: '#1A3157',
   success: '#A3D65C',

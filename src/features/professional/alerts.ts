@@ -7,6 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { QueryResult } from '../../shared/ui';
 import { useApi } from '../sync/hooks';
 import { getPatientKey, getWorklistKey, useRefetchPatient } from './queryKeys';
 import { useWorklist } from './useWorklist';
@@ -44,9 +45,15 @@ export function usePatientAlerts(patientId: string): UseQueryResult<Alert[]> {
           query: { limit: MAX_PATIENT_ALERT_COUNT },
         })
       ).items,
-    // A cached list would lack a new alert, which would then look closed until the refetch ends.
-    gcTime: 0,
   });
+}
+
+/** The data is null for a closed alert. Only a current list shows that: a cached one may predate it. */
+export function useOpenAlert(patientId: string, alertId: string): QueryResult<Alert | null> {
+  const { data: alerts, error, isFetching, refetch } = usePatientAlerts(patientId);
+  const alert = alerts?.find(({ id }) => id === alertId);
+  const isListCurrent = alerts !== undefined && !isFetching && !error;
+  return { data: alert ?? (isListCurrent ? null : undefined), error, refetch };
 }
 
 export function usePatientCareTeam(

@@ -1,4 +1,4 @@
-import { isTransientError, type Schemas } from '@senda/api-client';
+import type { Schemas } from '@senda/api-client';
 import {
   MAX_MEASUREMENTS_PER_PAGE,
   type Measurement,
@@ -19,6 +19,7 @@ import type { QueryResult } from '../../shared/ui';
 import { listDrugAdherence, type DrugAdherence } from '../patientRecord/drugAdherence';
 import type { TimelinePage } from '../patientRecord/localTimeline';
 import { useApi } from '../sync/hooks';
+import { hideRefusedData } from './hideRefusedData';
 import { getPatientKey, TEAM_QUERY_KEY } from './queryKeys';
 import { useWorklist } from './useWorklist';
 
@@ -35,14 +36,13 @@ export function usePatientList(
   );
 }
 
-/** Once the server refuses access, the result holds the error in place of the earlier data. */
 export function usePatientDetails(patientId: string): QueryResult<PatientDetails> {
   const api = useApi();
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: getPatientKey(patientId, 'details'),
     queryFn: () => api.get('/patients/{patientId}', { params: { patientId } }),
   });
-  return { data: error && !isTransientError(error) ? undefined : data, error, refetch };
+  return hideRefusedData(query);
 }
 
 export function usePatientMedications(patientId: string): UseQueryResult<Medication[]> {

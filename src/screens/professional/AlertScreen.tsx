@@ -4,7 +4,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../features/navigation';
-import { usePatientAlerts, type Alert } from '../../features/professional/alerts';
+import { useOpenAlert, type Alert } from '../../features/professional/alerts';
 import { useFormatter } from '../../shared/localisation';
 import { Card, EmptyState, IconButton, Screen, StackHeader, Text } from '../../shared/ui';
 import { AlertAssignment } from '../../widgets/professional/AlertAssignment';
@@ -54,8 +54,7 @@ function ClosedAlert(): ReactElement {
 export function AlertScreen({ navigation, route }: ScreenProps<'Alert'>): ReactElement {
   const { patientId, alertId } = route.params;
   const { t } = useTranslation('professional');
-  const query = usePatientAlerts(patientId);
-  const alert = query.data?.find(({ id }) => id === alertId);
+  const query = useOpenAlert(patientId, alertId);
   const recordButton = (
     <IconButton
       icon={FolderOpen}
@@ -64,9 +63,17 @@ export function AlertScreen({ navigation, route }: ScreenProps<'Alert'>): ReactE
     />
   );
   return (
-    <Screen header={<StackHeader title={t('alerts.detailTitle')} actions={recordButton} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('alerts.detailTitle')}
+          subtitle={query.data?.patient.name}
+          actions={recordButton}
+        />
+      }
+    >
       <TeamQueryState query={query}>
-        {() => (alert ? <OpenAlert alert={alert} /> : <ClosedAlert />)}
+        {alert => (alert ? <OpenAlert alert={alert} /> : <ClosedAlert />)}
       </TeamQueryState>
     </Screen>
   );

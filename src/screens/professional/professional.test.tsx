@@ -100,6 +100,17 @@ describe('alert', () => {
     expect(screen.getByText('5 min overdue')).toBeOnTheScreen();
   });
 
+  it('is not called closed when it is newer than a list that cannot be refetched', async () => {
+    const { services } = await renderProfessionalApp();
+    navigateTo('ProfessionalPatient', { patientId });
+    await screen.findByText('No current treatment');
+    services.server.dropRequests();
+
+    navigateTo('Alert', { patientId, alertId: 'alert-1' });
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
   it('is assigned to the professional in one tap', async () => {
     await renderProfessionalApp([createAlert()]);
     navigateTo('Alert', { patientId, alertId: 'alert-1' });

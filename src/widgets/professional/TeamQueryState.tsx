@@ -2,6 +2,7 @@ import { isApiError } from '@senda/api-client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hideRefusedData } from '../../features/professional/hideRefusedData';
 import { EmptyState, QueryState, type QueryResult } from '../../shared/ui';
 
 interface TeamQueryStateProps<Data> {
@@ -23,5 +24,5 @@ export function TeamQueryState<Data>({ query, children }: TeamQueryStateProps<Da
       />
     );
   }
-  return <QueryState query={query}>{children}</QueryState>;
+  return <QueryState query={hideRefusedData(query)}>{children}</QueryState>;
 }

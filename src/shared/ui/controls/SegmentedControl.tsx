@@ -72,5 +72,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.banner,
   },
-  selectedThumb: { backgroundColor: colors.surface },
+  selectedThumb: { backgroundColor: colors.surfaceRaised },
 }));
