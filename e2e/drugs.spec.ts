@@ -1,11 +1,6 @@
 import path from 'node:path';
-import {
-  addOwnDrug,
-  CAPECITABINE,
-  finishDrugForm,
-  prescribeDrug,
-  searchDrug,
-} from './support/drugs';
+import { addOwnDrug, finishDrugForm, searchDrug } from './support/drugs';
+import { prescribe } from './support/schedule';
 import { expect, test } from './support/fixtures';
 import { ROOT_DIRECTORY } from './support/locations';
 
@@ -57,7 +52,7 @@ test('brivudine added offline to capecitabine says to call, and alerts in red af
   pharmacist,
 }) => {
   const { page } = phone;
-  await prescribeDrug(pharmacist, patient, CAPECITABINE);
+  await prescribe(pharmacist, patient);
   await phone.signIn(patient);
   await phone.setFlightMode(true);
 
@@ -88,7 +83,7 @@ test("a pharmacist's new text, photograph and PDF leaflet reach the phone", asyn
       .setInputFiles(path.join(ROOT_DIRECTORY, 'server/test/fixtures', fileName));
     await expect(group.getByRole('button', { name: 'Remove' })).toBeVisible();
   };
-  await prescribeDrug(pharmacist, patient, CAPECITABINE);
+  await prescribe(pharmacist, patient);
   await phone.signIn(patient);
   await phone.openTab('Treatment');
   await phone.page.getByRole('button', { name: /^Capecitabine/ }).click();

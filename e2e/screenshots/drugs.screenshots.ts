@@ -1,11 +1,6 @@
 import { createDoseConfirmation } from '@senda/domain';
-import {
-  addOwnDrug,
-  CAPECITABINE,
-  finishDrugForm,
-  prescribeDrug,
-  searchDrug,
-} from '../support/drugs';
+import { addOwnDrug, finishDrugForm, searchDrug } from '../support/drugs';
+import { prescribe } from '../support/schedule';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { capturePhone, captureWeb } from '../support/screenshots';
@@ -18,13 +13,12 @@ function scrollToHeading({ page }: Phone, name: string) {
 
 test('treatment list and drug detail', async ({ phone, patient, pharmacist, setClock }) => {
   const { page } = phone;
-  await prescribeDrug(pharmacist, patient, {
-    ...CAPECITABINE,
+  await prescribe(pharmacist, patient, {
     startDate: '2027-01-04',
     firstCycleNumber: 3,
     notes: 'After breakfast and after dinner.',
   });
-  await prescribeDrug(pharmacist, patient, {
+  await prescribe(pharmacist, patient, {
     drugId: 'ondansetron',
     name: 'Ondansetron',
     strength: '8 mg',
@@ -71,12 +65,14 @@ test('treatment list and drug detail', async ({ phone, patient, pharmacist, setC
 
 test('held, resting and contraindicated drugs', async ({ phone, patient, pharmacist }) => {
   const { page } = phone;
-  await prescribeDrug(pharmacist, patient, { ...CAPECITABINE, startDate: '2026-12-27' });
-  const held = await prescribeDrug(pharmacist, patient, {
+  await prescribe(pharmacist, patient, { startDate: '2026-12-27' });
+  const held = await prescribe(pharmacist, patient, {
     drugId: 'temozolomide',
     name: 'Temozolomide',
     strength: '140 mg',
     form: 'capsule',
+    regimen: { type: 'onOff', daysOn: 5, daysOff: 23 },
+    doseTimes: [{ time: '22:00', quantity: 2 }],
   });
   await pharmacist.api.post(`/patients/${patient.id}/medications/${held.id}/hold`, {
     reason: 'Low platelets',

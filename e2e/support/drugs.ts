@@ -2,17 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { User } from './centre';
 import type { Phone } from './phone';
 
-export const CAPECITABINE = {
-  drugId: 'capecitabine',
-  name: 'Capecitabine',
-  strength: '500 mg',
-  regimen: { type: 'onOff', daysOn: 14, daysOff: 7 },
-  doseTimes: [
-    { time: '09:00', quantity: 4 },
-    { time: '21:00', quantity: 3 },
-  ],
-};
-
 const MEDICATION_DEFAULTS = {
   drugId: null,
   strength: '',
@@ -23,13 +12,6 @@ const MEDICATION_DEFAULTS = {
   endDate: null,
   notes: '',
 };
-
-export function prescribeDrug(professional: User, patient: User, medication: object) {
-  return professional.api.post(`/patients/${patient.id}/medications`, {
-    ...MEDICATION_DEFAULTS,
-    ...medication,
-  });
-}
 
 export function addOwnDrug(patient: User, medication: object) {
   return patient.api.pushOperation('medication.add', {

@@ -15,7 +15,7 @@ import { WARNING_SIGNS } from './texts/warningSigns';
 const PRECAUTIONS = { ...WARNING_SIGNS, ...GENERAL_PRECAUTIONS };
 const NO_TEXT: LocalizedText = { en: '', es: '' };
 
-function joinTexts(texts: LocalizedText[], separator: string): LocalizedText {
+function joinTexts(texts: LocalizedText[], separator = '\n\n'): LocalizedText {
   return createLocalizedText(language =>
     texts
       .map(text => text[language])
@@ -44,16 +44,13 @@ function buildInteractionText(entry: DrugEntry, allEntries: DrugEntry[]): Locali
     .map(({ name }) => name)
     .filter(name => ingredients.includes(name.en.toLowerCase()))
     .sort((first, second) => first.en.localeCompare(second.en));
-  return joinTexts(
-    [
-      classes.length + ingredients.length === 0 ? INTERACTION_TEXTS.noneListed : NO_TEXT,
-      ...descriptions.map(({ text }) => text),
-      describeList(INTERACTION_TEXTS.groupsPrefix, otherClasses.map(getDrugClassLabel)),
-      describeList(INTERACTION_TEXTS.examplesPrefix, examples),
-      INTERACTION_TEXTS.tellPharmacist,
-    ],
-    '\n',
-  );
+  return joinTexts([
+    classes.length + ingredients.length === 0 ? INTERACTION_TEXTS.noneListed : NO_TEXT,
+    ...descriptions.map(({ text }) => text),
+    describeList(INTERACTION_TEXTS.groupsPrefix, otherClasses.map(getDrugClassLabel)),
+    describeList(INTERACTION_TEXTS.examplesPrefix, examples),
+    INTERACTION_TEXTS.tellPharmacist,
+  ]);
 }
 
 function listRecommendations(entry: DrugEntry): LocalizedText[] {
@@ -89,12 +86,9 @@ export function buildDrugBody(entry: DrugEntry, allEntries: DrugEntry[]): DrugBo
     brands: entry.brands ?? [],
     category: entry.category,
     presentations: entry.presentations,
-    leaflet: joinTexts(leafletParagraphs, '\n\n'),
-    recommendations: joinTexts(listRecommendations(entry), '\n'),
-    precautions: joinTexts(
-      entry.precautions.map(key => PRECAUTIONS[key]),
-      '\n',
-    ),
+    leaflet: joinTexts(leafletParagraphs),
+    recommendations: joinTexts(listRecommendations(entry)),
+    precautions: joinTexts(entry.precautions.map(key => PRECAUTIONS[key])),
     usualSchedule,
     intakeAdvice,
     lateDoseAdvice,

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTreatment } from '../../features/medications/useTreatment';
 import { useSyncNow } from '../../features/sync/hooks';
-import { Button, EmptyState, QueryState, Screen, TabHeader } from '../../shared/ui';
+import { EmptyState, QueryState, Screen, TabHeader } from '../../shared/ui';
+import { AddDrugButton } from '../../widgets/medications/AddDrugButton';
 import { MedicationList } from '../../widgets/medications/MedicationList';
 import { MedicationChangeCards } from '../../widgets/schedule/MedicationChangeCards';
 import { EmergencyButton } from '../../widgets/symptoms/EmergencyButton';
@@ -18,13 +19,7 @@ export function MedicationsScreen(): ReactElement {
   const openDrugForm = (): void => navigation.navigate('DrugForm');
   const actions = (
     <>
-      <Button
-        label={t('list.add')}
-        icon={Plus}
-        variant="tinted"
-        size="compact"
-        onPress={openDrugForm}
-      />
+      <AddDrugButton onPress={openDrugForm} />
       <EmergencyButton />
     </>
   );

@@ -31,6 +31,11 @@ export function InteractionBanners({
     ? amberInteractions.map(item => localizeText(item.explanation))
     : [];
   const deliveryText = t(`interactions.delivery.${delivery}`);
+  // "Do not stop" would contradict a red banner, and a drug in the form may not be started yet.
+  const advice =
+    redInteractions.length > 0 || delivery === 'unsaved'
+      ? deliveryText
+      : `${deliveryText} ${t('interactions.doNotStop')}`;
   const formatNames = (medications: InteractionCheck['duplicates']): string =>
     formatList(medications.map(({ name }) => localizeText(name)));
 
@@ -52,13 +57,7 @@ export function InteractionBanners({
           tone="warning"
           icon={TriangleAlert}
           title={t('interactions.amber', { names: formatNames(amberInteractions) })}
-          message={[
-            ...explanations,
-            // "Do not stop" would contradict the red banner's advice.
-            redInteractions.length > 0
-              ? deliveryText
-              : `${deliveryText} ${t('interactions.doNotStop')}`,
-          ].join('\n')}
+          message={[...explanations, advice].join('\n')}
         />
       )}
       {check.duplicates.length > 0 && (

@@ -48,6 +48,7 @@ export function MedicationCard({ entry }: { entry: TreatmentEntry }): ReactEleme
         <View style={styles.fullRow}>
           <MedicationSummary
             medication={{ ...medication, name: localizeText(check.name) }}
+            hidesRegimen={cycleDay !== null}
             trailing={<Icon icon={ChevronRight} color="textMuted" size={20} />}
           />
         </View>

@@ -16,22 +16,36 @@ interface MedicationSummaryProps {
     MedicationInput,
     'drugId' | 'name' | 'strength' | 'form' | 'regimen' | 'doseTimes'
   >;
+  /** Set it when a cycle bar shows the pattern instead. */
+  hidesRegimen?: boolean;
   trailing?: ReactNode;
 }
 
-export function MedicationSummary({ medication, trailing }: MedicationSummaryProps): ReactElement {
+export function MedicationSummary({
+  medication,
+  hidesRegimen = false,
+  trailing,
+}: MedicationSummaryProps): ReactElement {
   const { language, formatLocalTime } = useFormatter();
+  const { regimen, doseTimes } = medication;
+  // One line a dose: a line break inside a joined text would separate an amount from its time.
+  const doseLines =
+    regimen.type === 'asNeeded'
+      ? [formatDoseTimes(medication, language)]
+      : doseTimes.map(doseTime =>
+          formatDoseTimes({ ...medication, doseTimes: [doseTime] }, language, formatLocalTime),
+        );
   return (
     <View style={styles.row}>
       <DrugImage medication={medication} size={52} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{formatMedicationName(medication)}</Text>
         <Text variant="secondary" color="textMuted">
-          {formatDoseTimes(medication, language, formatLocalTime)}
+          {doseLines.join('\n')}
         </Text>
-        {medication.regimen.type !== 'daily' && (
+        {regimen.type !== 'daily' && !hidesRegimen && (
           <Text variant="secondary" color="textMuted">
-            {formatRegimen(medication.regimen, language)}
+            {formatRegimen(regimen, language)}
           </Text>
         )}
       </View>

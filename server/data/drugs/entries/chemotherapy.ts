@@ -35,7 +35,7 @@ export const CHEMOTHERAPY_ENTRIES: DrugEntry[] = [
       'lowBloodCounts',
       'pregnancy',
     ],
-    interactingIngredients: `allopurinol, folic acid, irinotecan, leucovorin, methotrexate,
+    interactingIngredients: `allopurinol, brivudine, folic acid, irinotecan, leucovorin, methotrexate,
       phenytoin`,
     interactingClasses: ['coumarinAnticoagulant', 'cyp2c9Substrate'],
     contraindications: [createBrivudineContraindication('brivudine')],

@@ -22,6 +22,7 @@ await runCommand(async services => {
     isDryRun: values['dry-run'],
     reporter: {
       reportProgress: (path, recordCount) => console.log(`${path}: records read: ${recordCount}`),
+      reportWarning: (location, message) => console.warn(`Warning: ${location}: ${message}`),
       reportSkip: (location, reason) => {
         skippedCount += 1;
         console.log(`Skipped ${location}: ${reason}`);

@@ -19,6 +19,7 @@ describe('getSpellingKey', () => {
     ['citalopram', 'escitalopram'],
     ['prednisone', 'prednisolone'],
     ['quinine', 'quinidine'],
+    ['vitamin C', 'vitamin K'],
   ])('keeps %s and %s apart', (firstName, secondName) => {
     expect(getSpellingKey(firstName)).not.toBe(getSpellingKey(secondName));
   });

@@ -4,7 +4,8 @@ import { normalizeSearchText } from '../common';
 const SPELLING_RULES: [RegExp, string][] = [
   [/ph/g, 'f'],
   [/th/g, 't'],
-  [/ch|qu|k/g, 'c'],
+  // A lone `k` stays, or vitamin K would become vitamin C.
+  [/ch|qu|\Bk|k\B/g, 'c'],
   [/y/g, 'i'],
   [/ou/g, 'u'],
   [/([a-z])\1/g, '$1'],

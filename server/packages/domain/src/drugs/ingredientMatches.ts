@@ -67,8 +67,8 @@ export function explainInteraction(
   }
   if (isNamedInInteractionText(drug, ingredient)) {
     const predicate = {
-      en: 'is listed among the interactions of',
-      es: 'figura entre las interacciones de',
+      en: 'is mentioned in the interactions of',
+      es: 'se menciona en las interacciones de',
     };
     return createLocalizedText(
       language => `${medicationName[language]} ${predicate[language]} ${drug.name[language]}.`,

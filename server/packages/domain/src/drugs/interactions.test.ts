@@ -109,7 +109,7 @@ describe('ingredients studied without effect', () => {
 });
 
 describe('free text', () => {
-  it.each(['warfarina', 'WARFARIN 5mg', 'Warfarina Cinfa 2,5 mg comprimidos EFG'])(
+  it.each(['warfarina sódica', 'WARFARIN 5mg', 'Warfarina Cinfa 2,5 mg comprimidos EFG'])(
     'checks %s',
     name => {
       expect(checkNames(name, 'Xeloda500')).toMatchObject({

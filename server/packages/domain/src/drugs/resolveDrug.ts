@@ -5,15 +5,13 @@ import type { Drug, DrugReference } from './schemas';
 
 const MAX_NAME_WORD_COUNT = 5;
 
-/** Words of a pack that name no ingredient: units, forms, connectors and generics manufacturers. */
-const STOP_WORD_KEYS = new Set(
-  getSpellingKey(`mg mcg µg g ml ui iu tablet tablets tab tabs pill pills capsule capsules caps
-    syrup drops sachet sachets oral juice tea extract comprimido comprimidos pastilla pastillas
-    cápsula cápsulas jarabe gotas sobre sobres zumo jugo infusión extracto forte retard efg and with
-    of y con de accord cinfa kern pharma mylan normon ratiopharm sandoz stada teva viatris`).split(
-    ' ',
-  ),
-);
+/** Words of a pack that name no ingredient: units, forms, salts, connectors and manufacturers. */
+const STOP_WORDS = `mg mcg µg g ml ui iu tablet tablets tab tabs pill pills capsule capsules caps
+  syrup drops sachet sachets oral juice tea extract comprimido comprimidos pastilla pastillas
+  cápsula cápsulas jarabe gotas sobre sobres zumo jugo infusión extracto forte retard efg hcl
+  hydrochloride mesilate mesylate acetato cálcico citrato clorhidrato hidrocloruro magnésico sódico
+  and with of y con de accord cinfa kern pharma mylan normon ratiopharm sandoz stada teva viatris`;
+const STOP_WORD_KEYS = new Set(getSpellingKey(STOP_WORDS).split(' '));
 
 function getReferencedDrug(catalog: DrugCatalog, { drugId }: DrugReference): Drug | undefined {
   return drugId === null ? undefined : catalog.drugById.get(drugId);

@@ -10,6 +10,7 @@ export interface ImportReporter {
   reportProgress: (path: string, recordCount: number) => void;
   /** `location` is the file and the 1-based record number. */
   reportSkip: (location: string, reason: string) => void;
+  reportWarning: (location: string, message: string) => void;
 }
 
 export interface DraftCandidate {

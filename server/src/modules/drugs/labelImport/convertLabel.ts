@@ -11,7 +11,6 @@ import type { LabelRecord } from './labelRecord';
 
 const MAX_COMPONENT_COUNT = 3;
 const MAX_EXCERPT_LENGTH = 2000;
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** The table has one entry an ingredient, and a cream's label omits the tablet's interactions. */
 const LOCAL_ROUTE = /TOPICAL|^CUTANEOUS|OPHTHALMIC|OTIC|DENTAL|NASAL|VAGINAL/i;
@@ -97,9 +96,6 @@ export function convertLabel(label: LabelRecord, setId: string): LabelConversion
   if (!result.success) {
     const issues = result.error.issues.map(({ path, message }) => `${path.join('.')} (${message})`);
     return { skipReason: `the draft would have an invalid ${issues.join(', ')}` };
-  }
-  if (JSON.stringify(result.data).includes(REPLACEMENT_CHARACTER)) {
-    return { skipReason: `the text of ${name} has undecodable characters; save the file as UTF-8` };
   }
   return { body: result.data };
 }

@@ -5,6 +5,8 @@ import { listPublishedContent } from '../../content/publishedContent';
 import { collectDrafts, type ImportReporter } from './collectDrafts';
 import { getIngredientIdentity } from './ingredientNames';
 
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export interface ImportOptions {
   centreId: string;
   paths: string[];
@@ -48,6 +50,13 @@ export async function importLabels(
     if (skipReason !== undefined) {
       reporter.reportSkip(location, skipReason);
       return [];
+    }
+    // Not a reason to skip: some labels come from openFDA with this character.
+    if (JSON.stringify(body).includes(REPLACEMENT_CHARACTER)) {
+      reporter.reportWarning(
+        location,
+        `${key} has undecodable characters; check that the file is UTF-8`,
+      );
     }
     return [{ centreId, kind: 'drug', key, body, updatedAt: services.clock.now() }];
   });

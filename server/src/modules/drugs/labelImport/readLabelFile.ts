@@ -3,9 +3,11 @@ import { pipeline } from 'node:stream/promises';
 import { DecodeStream } from 'encoding-sniffer';
 import { Assembler } from 'stream-json/assembler.js';
 import { parser, type Token } from 'stream-json/parser.js';
+import { verifier } from 'stream-json/utils/verifier.js';
 import { z } from 'zod';
 
 const envelopeSchema = z.object({ results: z.array(z.unknown()) });
+const syntaxErrorSchema = z.object({ line: z.number(), pos: z.number() });
 
 function unwrapEnvelope(value: unknown): unknown[] {
   return envelopeSchema.safeParse(value).data?.results ?? [value];
@@ -21,14 +23,33 @@ function takeCompleteRecords(assembler: Assembler): unknown[] {
   return assembler.done ? unwrapEnvelope(current) : [];
 }
 
+/** Unlike the parser, the verifier reports the line and position of a syntax error. */
+async function verifySyntax(path: string): Promise<void> {
+  try {
+    await pipeline(
+      createReadStream(path),
+      new DecodeStream({ defaultEncoding: 'utf-8' }),
+      verifier.asStream({ jsonStreaming: true }),
+    );
+  } catch (error) {
+    const location = syntaxErrorSchema.safeParse(error).data;
+    throw location
+      ? new Error(`invalid or truncated JSON at line ${location.line}, column ${location.pos}`, {
+          cause: error,
+        })
+      : error;
+  }
+}
+
 /**
  * Streams the records of an openFDA envelope, an array, a single record or JSON Lines.
- * Rejects when the file is unreadable or is not JSON, possibly after some calls of `onRecord`.
+ * Rejects before the first record when the file is unreadable or is not JSON.
  */
 export async function readLabelFile(
   path: string,
   onRecord: (record: unknown) => void,
 ): Promise<void> {
+  await verifySyntax(path);
   const assembler = new Assembler();
   await pipeline(
     createReadStream(path),
