@@ -68,6 +68,7 @@ test('messages written on both sides during an outage arrive once, in order', as
   await phone.openTab('Messages');
   await expect(phone.page.getByText('Waiting to send')).toHaveCount(2);
   await expect(web.page.getByText('Waiting to send')).toHaveCount(2);
+  expect((await patient.api.get('/messages')).items).toHaveLength(1);
   await Promise.all([phone.setFlightMode(false), setWebOffline(false)]);
 
   for (const messages of [getPhoneMessages(phone), getWebMessages(web)]) {

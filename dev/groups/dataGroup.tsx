@@ -1,6 +1,7 @@
 import { createRealtimeClient } from '@senda/api-client';
 import axios from 'axios';
 import type { ReactElement } from 'react';
+import { WebSocket as WebSocketTransport } from 'socket.io-client';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { DataServices } from '../../src/shared/services/dataServices';
@@ -14,6 +15,13 @@ import { createSetting, createStoredSetting } from '../preview/setting';
 
 export interface DataCommands {
   setDiskFull: (isDiskFull: boolean) => void;
+}
+
+/** Socket.IO reads the WebSocket constructor when it loads, before flight mode has replaced it. */
+class PreviewTransport extends WebSocketTransport {
+  createSocket(url: string): WebSocket {
+    return new window.WebSocket(url);
+  }
 }
 
 export async function createDataGroup(
@@ -39,7 +47,11 @@ export async function createDataGroup(
       secureStorage: new FakeSecureStorage(createStoredSetting('keychain', {})),
       sqlDriver,
       connectivity: createFakeConnectivity(environment.flightMode),
-      network: { httpAdapter: axios.getAdapter('xhr'), connectRealtime: createRealtimeClient },
+      network: {
+        httpAdapter: axios.getAdapter('xhr'),
+        connectRealtime: options =>
+          createRealtimeClient({ ...options, transports: [PreviewTransport] }),
+      },
     },
     commands: { setDiskFull: diskFull.set } satisfies DataCommands,
     Controls: StorageControls,

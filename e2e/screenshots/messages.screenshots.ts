@@ -71,6 +71,8 @@ test('messages', async ({
     'I only have tablets left until Friday. When can I collect the next box?',
   );
   await writeMessage(phone, 'Done, thank you.');
+  // A web session does not last overnight.
+  await web.signIn(pharmacist, '/messages');
   await web.page.getByRole('link', { name: /Carmen Ortega/ }).click();
   await web.page
     .locator('input[type=file]')

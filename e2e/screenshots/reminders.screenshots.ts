@@ -1,13 +1,13 @@
 import { expect, START_TIME, test } from '../support/fixtures';
 import { writeMessage } from '../support/messages';
-import { confirmNextDose, prescribe } from '../support/schedule';
+import { confirmNextDose, addPrescription } from '../support/schedule';
 import { capturePhone } from '../support/screenshots';
 
 test('reminder banners and refused entries', async ({ phone, patient, pharmacist, setClock }) => {
   test.slow();
   const { page } = phone;
   await page.routeWebSocket(/socket\.io/, socket => socket.close());
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await phone.signIn(patient);
 
   for (const [name, title, command, ...parameters] of [

@@ -197,6 +197,19 @@ describe('deletion', () => {
   });
 });
 
+it('reports a sign-out that the storage interrupts, and completes it on retry', async () => {
+  const { services, server, runtime } = await setUpPatient();
+  jest.spyOn(services.secureStorage, 'removeItem').mockRejectedValueOnce(new Error('Failed'));
+  server.erasePatient();
+  await runtime.sync.syncNow();
+  expect(getStage(runtime)).toBe('storageError');
+
+  await runtime.session.restore();
+  await runtime.sync.syncNow();
+
+  expect(runtime.reduxStore.getState().session.signOutReason).toBe('erased');
+});
+
 describe('renewed consent terms', () => {
   it('do not stop the queue', async () => {
     const { server, runtime } = await setUpUnsentFever();

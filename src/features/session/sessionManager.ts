@@ -4,7 +4,7 @@ import { createMutex } from '../../shared/async/mutex';
 import type { Core, CoreDependencies } from '../runtime/core';
 import {
   profileLoaded,
-  restoreFailed,
+  storageFailed,
   signedOut,
   type Account,
   type Profile,
@@ -50,7 +50,7 @@ export class SessionManager {
         }
       } catch {
         // A keychain that is still locked is not a sign-out: the next call tries again.
-        this.dependencies.reduxStore.dispatch(restoreFailed());
+        this.dependencies.reduxStore.dispatch(storageFailed());
       }
     });
   }
@@ -157,7 +157,7 @@ export class SessionManager {
       api.setAccessToken(tokens.accessToken);
       await this.openProfile(profile);
     } else if (profile) {
-      // The app was killed during a sign-out.
+      // A sign-out was interrupted.
       await this.closeAccount(profile.account, 'expired');
     } else {
       reduxStore.dispatch(signedOut(null));
@@ -186,19 +186,28 @@ export class SessionManager {
   private endSession(reason: SignOutReason | null): Promise<void> {
     return this.runExclusive(async () => {
       const { account } = this.getState();
-      if (account) {
-        await this.closeAccount(account, reason);
+      try {
+        if (account) {
+          await this.closeAccount(account, reason);
+        }
+      } catch {
+        // The user must not take an unfinished wipe for a finished one. `restore` resumes it.
+        this.dependencies.reduxStore.dispatch(storageFailed());
       }
     });
   }
 
   private async closeAccount(account: Account, reason: SignOutReason | null): Promise<void> {
     const { api, reduxStore } = this.dependencies;
-    await this.storage.deleteTokens();
     api.setAccessToken(null);
     // The screens that require a patient unmount before their data is deleted.
     reduxStore.dispatch(signedOut(reason));
-    await this.clearUserData(account.userId, reason === 'expired');
+    try {
+      await this.clearUserData(account.userId, reason === 'expired');
+    } finally {
+      // The tokens go last: an app that is killed before this learns of an erasure again.
+      await this.storage.deleteTokens();
+    }
     await this.storage.saveProfile(null);
   }
 

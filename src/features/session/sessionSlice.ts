@@ -42,10 +42,10 @@ export const sessionSlice = createSlice({
     signedOut(_state, action: PayloadAction<SignOutReason | null>) {
       return { ...initialState, status: 'ready', signOutReason: action.payload };
     },
-    restoreFailed(state) {
+    storageFailed(state) {
       state.status = 'storageError';
     },
   },
 });
 
-export const { profileLoaded, consentPostponed, signedOut, restoreFailed } = sessionSlice.actions;
+export const { profileLoaded, consentPostponed, signedOut, storageFailed } = sessionSlice.actions;

@@ -91,7 +91,7 @@ export class SyncEngine {
       await this.exchangeChanges(signal);
     } catch (error) {
       outcome = getFailureOutcome(error);
-      if (isApiError(error) && !isTransientError(error) && !signal.aborted) {
+      if (isApiError(error) && !isTransientError(error)) {
         await onRefusal(error).catch((refusalError: unknown) => {
           outcome = getFailureOutcome(refusalError);
         });

@@ -50,7 +50,13 @@ export function ThreadLayout({ thread, header, notice }: ThreadLayoutProps): Rea
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingHorizontal: 0 },
-  notice: { paddingHorizontal: spacing.gutter },
+  // On a small screen with the keyboard open, the notice gives way to the composer.
+  notice: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
   messages: { flex: 1 },
   empty: { flexGrow: 1 },
 });

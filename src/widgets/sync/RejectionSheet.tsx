@@ -17,6 +17,7 @@ function RejectedEntry({ entry: { operation, errorCode } }: { entry: QueueEntry 
   const { data: subject } = useRecordQuery(['operationSubject', operation.id, language], store =>
     queryOperationSubject(store, operation, language),
   );
+  const isIntake = operation.type === 'dose.confirm' || operation.type === 'dose.logAsNeeded';
   return (
     <Banner tone="warning" icon={CloudAlert}>
       <View accessible style={styles.text}>
@@ -29,6 +30,7 @@ function RejectedEntry({ entry: { operation, errorCode } }: { entry: QueueEntry 
           {t(`operations.${operation.type}`)} · {formatDateTime(operation.occurredAt)}
         </Text>
         <Text variant="secondary">{getErrorMessage(errorCode)}</Text>
+        {isIntake && <Text variant="secondaryStrong">{t('rejection.intakeWarning')}</Text>}
       </View>
     </Banner>
   );

@@ -13,6 +13,7 @@ import { showErrorToast } from '../../shared/ui';
 import { AttachButton } from '../attachments/AttachButton';
 import { AttachmentTray } from '../attachments/AttachmentTray';
 import { useAttachmentDraft } from '../attachments/useAttachmentDraft';
+import classes from './Thread.module.css';
 import { useMessageOutbox } from './useMessageOutbox';
 
 interface MessageComposerProps {
@@ -77,6 +78,7 @@ export function MessageComposer({
           maxRows={6}
           maxLength={MAX_MESSAGE_LENGTH}
           flex={1}
+          classNames={{ input: classes.composerInput }}
           readOnly={attachments.isUploading}
           value={text}
           onChange={event => setText(event.currentTarget.value)}

@@ -101,3 +101,8 @@
 .bubble[data-status='failed'] .footer {
   color: var(--senda-danger);
 }
+
+.thread .composerInput {
+  padding: 10px 16px;
+  border-radius: 22px;
+}
