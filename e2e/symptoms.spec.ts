@@ -1,6 +1,6 @@
 import type { User } from './support/centre';
 import { expect, test } from './support/fixtures';
-import { getTaskRow, prescribe } from './support/schedule';
+import { addPrescription, getTaskRow } from './support/schedule';
 import {
   answerSymptomQuestions,
   attachFixtureFiles,
@@ -106,7 +106,7 @@ test('five extra stools stop capecitabine until the team decides, and not withou
   await expect(stopRuleBanner).toBeHidden();
   await page.getByRole('button', { name: 'Done', exact: true }).click();
 
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await phone.openTab('Schedule');
   await expect(getTaskRow(phone, '09:00', 'Capecitabine')).toBeVisible();
   await openSymptomWizard(phone, 'Diarrhoea');

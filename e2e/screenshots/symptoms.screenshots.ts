@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { prescribe } from '../support/schedule';
+import { addPrescription } from '../support/schedule';
 import { capturePhone, captureWeb } from '../support/screenshots';
 import {
   answerSymptomQuestions,
@@ -75,7 +75,7 @@ test('stop rule, urgent result and history', async ({ phone, patient, pharmacist
   await pharmacist.api.post(`/patients/${patient.id}/symptom-reports/${rash.reportId}/close`, {
     teamNote: 'Use the cream twice a day, and send a new photo on Thursday.',
   });
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await setClock('2027-01-12T20:35:00+01:00');
   await phone.signIn(patient);
 
@@ -124,7 +124,7 @@ test('alert queue', async ({ web, centre, patient, pharmacist, setClock }) => {
 
   const secondPatient = await centre.createPatient({ name: 'Andrés Molina Ferrer' });
   const thirdPatient = await centre.createPatient({ name: 'Rosa Ibáñez' });
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await patient.api.pushOperation('symptom.report', createSymptomPayload('fiveExtraStools'));
   await secondPatient.api.pushOperation('symptom.report', createSymptomPayload('gradeTwoRash'));
   await setClock('2027-01-12T08:42:00+01:00');

@@ -5,6 +5,7 @@ import {
   findRedFlagAnswer,
   requiresEmergencyServices,
   type ContentOf,
+  type StopRule,
   type SymptomAnswer,
   type SymptomReport,
   type SymptomReportPayload,
@@ -69,7 +70,11 @@ export function useSymptomSubmission(
     return report;
   }
 
-  function showUrgentResult(report: SymptomReport): void {
+  function showUrgentResult(report: SymptomReport, unsavedStopRules: StopRule[] = []): void {
+    const stopRuleTexts = unsavedStopRules.map(
+      rule => `${localizeText(rule.drugName)}: ${localizeText(rule.text)}`,
+    );
+    const advice = localizeText(report.concurrentSymptom?.advice ?? report.advice);
     const symptom = localizeText(report.title);
     const redFlagAnswer = findRedFlagAnswer(report);
     const result: UrgentResult = {
@@ -78,7 +83,7 @@ export function useSymptomSubmission(
       summary: redFlagAnswer
         ? t('urgent.reportedWithSign', { symptom, sign: localizeText(redFlagAnswer.label) })
         : t('urgent.reported', { symptom }),
-      advice: localizeText(report.concurrentSymptom?.advice ?? report.advice),
+      advice: [advice, ...stopRuleTexts].join('\n'),
       isEmergency: requiresEmergencyServices(report),
     };
     haptics.playEffect('warning');
@@ -94,7 +99,7 @@ export function useSymptomSubmission(
       if (report.action === 'selfcare') {
         throw error;
       }
-      showUrgentResult(report);
+      showUrgentResult(report, report.stopRules);
       return;
     }
     await attachments.enqueue(reportId);

@@ -7,7 +7,9 @@ let audioContext: AudioContext | undefined;
 
 /** Browsers play no sound until the user has interacted with the page since it loaded. */
 export function isSoundAllowed(): boolean {
-  return navigator.userActivation.hasBeenActive;
+  // An older browser cannot tell, so the sound is attempted.
+  const { userActivation }: Partial<Navigator> = navigator;
+  return userActivation?.hasBeenActive ?? true;
 }
 
 export function subscribeToSoundPermission(listener: () => void): () => void {
@@ -18,11 +20,7 @@ export function subscribeToSoundPermission(listener: () => void): () => void {
   return () => controller.abort();
 }
 
-export function playAlarmSound(): void {
-  // A suspended context would queue the beeps and play them all at the first click.
-  if (!isSoundAllowed()) {
-    return;
-  }
+function scheduleBeeps(): void {
   const context = (audioContext ??= new AudioContext());
   void context.resume();
   BEEP_FREQUENCIES_HZ.forEach((frequency, index) => {
@@ -35,4 +33,17 @@ export function playAlarmSound(): void {
     oscillator.start(startTime);
     oscillator.stop(startTime + BEEP_SECONDS);
   });
+}
+
+/** Never throws: a fault of the audio device must not take the alerts off the screen. */
+export function playAlarmSound(): void {
+  // A suspended context would queue the beeps and play them all at the first click.
+  if (!isSoundAllowed()) {
+    return;
+  }
+  try {
+    scheduleBeeps();
+  } catch (error) {
+    reportError(error);
+  }
 }
