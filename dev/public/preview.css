@@ -24,6 +24,11 @@ body {
   field-sizing: content;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on, and paints this teal instead. */
+#root div[style*='rgb(0, 150, 136)'] {
+  background-color: #ffffff !important;
+}
+
 /* react-native-safe-area-context measures this element: give it a status bar and a home bar. */
 div[style*='safe-area-inset-top'] {
   padding-top: 40px !important;

@@ -1,4 +1,5 @@
-import { expect, test } from '../support/fixtures';
+import { createTotpCode } from '../support/console';
+import { expect, START_TIME, test } from '../support/fixtures';
 import { acceptConsent, createAccount, fillBirthDate } from '../support/onboarding';
 import { capturePhone } from '../support/screenshots';
 
@@ -61,4 +62,23 @@ test('sign-in', async ({ phone, patient }) => {
 
   await page.getByRole('button', { name: 'Forgot password' }).click();
   await capturePhone(phone, 'auth-recovery');
+});
+
+test('authenticator', async ({ phone, pharmacist }) => {
+  const { page, pressButton } = phone;
+  await pharmacist.api.patch('/centre/settings', { isTotpRequired: true });
+  await phone.submitSignIn(pharmacist);
+  await expect(page.getByText('One more step')).toBeVisible();
+  await capturePhone(phone, 'auth-authenticator-missing');
+  await pressButton('Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('Enter access code')).toBeVisible();
+
+  const { secret } = await pharmacist.api.post('/account/totp');
+  await pharmacist.api.post('/account/totp/confirm', {
+    totpCode: createTotpCode(secret, Date.parse(START_TIME)),
+  });
+  await phone.submitSignIn(pharmacist);
+  await expect(page.getByLabel('Authenticator code')).toBeVisible();
+  await capturePhone(phone, 'auth-authenticator-code');
 });

@@ -34,12 +34,16 @@ export async function createPhone(
     await page.waitForFunction(() => window.sendaPreview);
   }
 
-  async function signIn({ email, password }: Login) {
+  async function submitSignIn({ email, password }: Login) {
     await openApp();
     await page.getByRole('button', { name: 'Sign in' }).click();
     await page.getByLabel('E-mail', { exact: true }).fill(email);
     await page.getByLabel('Password', { exact: true }).fill(password);
     await page.getByRole('button', { name: 'Sign in' }).click();
+  }
+
+  async function signIn(login: Login) {
+    await submitSignIn(login);
     await expect(page.getByRole('tab').first()).toBeVisible();
   }
 
@@ -47,6 +51,7 @@ export async function createPhone(
     page,
     runCommand,
     openApp,
+    submitSignIn,
     signIn,
     restartApp: openApp,
     pressButton: (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click(),

@@ -29,8 +29,6 @@ export interface Formatter extends Locale {
   formatDateTime: (instant: Instant) => string;
   /** "25 min", "1 h 25 min" or "3 days". */
   formatDuration: (durationMs: number) => string;
-  /** "Just now" or "4 min ago"; from 24 h on, the relative day. */
-  formatElapsedTime: (instant: Instant, now: Date) => string;
   /** Without `fractionDigits`, shows the decimals that the value has, up to three. */
   formatNumber: (value: number, fractionDigits?: number) => string;
   /** Formats 0.97 as "97%". */
@@ -113,22 +111,6 @@ export function createFormatter({ locale, timeZone, today, t }: FormatterOptions
     return minutes === 0 ? t('time.hours', { hours }) : t('time.hoursMinutes', { hours, minutes });
   }
 
-  function formatElapsedTime(instant: Instant, now: Date): string {
-    const elapsedMs = now.getTime() - new Date(instant).getTime();
-    if (elapsedMs < MINUTE_MS) {
-      return t('time.justNow');
-    }
-    if (elapsedMs >= DAY_MS) {
-      return formatRelativeDay(getLocalDate(instant, timeZone));
-    }
-    const minutes = Math.floor(elapsedMs / MINUTE_MS);
-    const duration =
-      minutes < 60
-        ? t('time.minutes', { minutes })
-        : t('time.hours', { hours: Math.floor(minutes / 60) });
-    return t('time.ago', { duration });
-  }
-
   function formatNumber(value: number, fractionDigits?: number): string {
     return formatIntlNumber(value, locale.tag, {
       minimumFractionDigits: fractionDigits ?? 0,
@@ -178,7 +160,6 @@ export function createFormatter({ locale, timeZone, today, t }: FormatterOptions
     formatRelativeDay,
     formatDateTime,
     formatDuration,
-    formatElapsedTime,
     formatNumber,
     formatPercent,
     formatList,

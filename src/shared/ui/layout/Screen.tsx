@@ -114,12 +114,12 @@ export function ListScreen<Item>({
   header,
   footer,
   onRefresh,
-  isRefreshing,
+
   contentContainerStyle,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
   const styles = useStyles();
-  const refreshControl = useRefreshControl({ onRefresh, isRefreshing });
+  const refreshControl = useRefreshControl({ onRefresh });
   const contentPadding = useContentPadding(Boolean(footer));
   return (
     <FixedScreen header={header} footer={footer} contentStyle={styles.unpadded}>

@@ -6,12 +6,10 @@ import { useTheme } from '../theme';
 export interface RefreshProps {
   /** Enables pull to refresh. A returned promise keeps the indicator until it settles. */
   onRefresh?: () => unknown;
-  isRefreshing?: boolean;
 }
 
 export function useRefreshControl({
   onRefresh,
-  isRefreshing = false,
 }: RefreshProps): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const { isPending, handlePress } = useAsyncPress(() => onRefresh?.());
@@ -20,7 +18,7 @@ export function useRefreshControl({
   }
   return (
     <RefreshControl
-      refreshing={isRefreshing || isPending}
+      refreshing={isPending}
       onRefresh={handlePress}
       tintColor={colors.primary}
       colors={[colors.primary]}

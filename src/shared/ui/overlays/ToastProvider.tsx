@@ -29,6 +29,10 @@ const LONG_DURATION_MS = 9000;
 /** Clears the tab bar, or a footer with one button. */
 const BOTTOM_OFFSET = 76;
 
+function isSuccess({ tone = 'success' }: Toast): boolean {
+  return tone === 'success';
+}
+
 interface ToastCardProps {
   toast: Toast;
   onDismiss: () => void;
@@ -65,6 +69,7 @@ function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const [toast, setToast] = useState<Toast | null>(null);
 
@@ -73,7 +78,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const isPlainSuccess = (toast.tone ?? 'success') === 'success' && !toast.action;
+    const isPlainSuccess = isSuccess(toast) && !toast.action;
     const timer = setTimeout(
       () => setToast(null),
       isPlainSuccess ? SHORT_DURATION_MS : LONG_DURATION_MS,
@@ -89,15 +94,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     [getErrorMessage],
   );
 
+  /** An "Undo" must not stay over the controls of whatever the user goes on to do. */
+  function handleTouchOutside(): false {
+    if (toast?.action && isSuccess(toast)) {
+      setToast(null);
+    }
+    return false;
+  }
+
   return (
     <ToastContext value={actions}>
-      {children}
+      <View onStartShouldSetResponderCapture={handleTouchOutside} style={styles.app}>
+        {children}
+      </View>
       {toast && <ToastCard toast={toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  app: { flex: 1 },
   container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
   card: {
     flexDirection: 'row',

@@ -1,0 +1,37 @@
+import type { Tone } from '@senda/theme';
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { renderWithProviders } from '../../../../test/render';
+import { Button } from '../controls/Button';
+import { useToast } from './toastContext';
+
+function ToastButton({ tone }: { tone: Tone }): ReactElement {
+  const { showToast } = useToast();
+  return (
+    <Button
+      label="Show"
+      onPress={() =>
+        showToast({ message: 'Message', tone, action: { label: 'Action', onPress: jest.fn() } })
+      }
+    />
+  );
+}
+
+async function showToastAndTouchOutside(tone: Tone): Promise<void> {
+  await renderWithProviders(<ToastButton tone={tone} />);
+  fireEvent.press(screen.getByText('Show'));
+  await screen.findByText('Action');
+  fireEvent(screen.getByText('Show'), 'startShouldSetResponderCapture');
+}
+
+it('withdraws a success’s action when the user touches something else', async () => {
+  await showToastAndTouchOutside('success');
+
+  expect(screen.queryByText('Action')).not.toBeOnTheScreen();
+});
+
+it('keeps an alert’s action when the user touches something else', async () => {
+  await showToastAndTouchOutside('danger');
+
+  expect(screen.getByText('Action')).toBeOnTheScreen();
+});
