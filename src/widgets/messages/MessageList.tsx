@@ -41,6 +41,9 @@ export function MessageList({ thread, entries, listRef }: MessageListProps): Rea
   const nextUnreadIndex = rows.findIndex(row => hiddenUnreadIds.includes(row.message.id));
   const firstViewableIndex = rows.findIndex(row => viewableIds.includes(row.message.id));
 
+  // A message that has just arrived below the visible ones is already scrolling into view.
+  const isUnreadArriving = nextUnreadIndex === 0 && firstViewableIndex === 1;
+
   const handleViewableItemsChange = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }) =>
       setViewableIds(viewableItems.map(token => token.key)),
@@ -78,7 +81,7 @@ export function MessageList({ thread, entries, listRef }: MessageListProps): Rea
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {nextUnreadIndex !== -1 && firstViewableIndex !== -1 && (
+      {nextUnreadIndex !== -1 && firstViewableIndex !== -1 && !isUnreadArriving && (
         <Button
           label={t('unreadCount', { count: hiddenUnreadIds.length })}
           icon={nextUnreadIndex > firstViewableIndex ? ArrowUp : ArrowDown}
