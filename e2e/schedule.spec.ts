@@ -8,7 +8,7 @@ import {
   getDoseLogRow,
   getTaskRow,
   pickValue,
-  prescribe,
+  addPrescription,
   prescribeInConsole,
 } from './support/schedule';
 
@@ -59,7 +59,7 @@ test('acceptance 4: a 09:00 dose left unconfirmed is missed at 12:01, with a red
   pharmacist,
   setClock,
 }) => {
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await phone.signIn(patient);
   await setClock('2027-01-12T11:59:00+01:00');
   await expect(getTaskRow(phone, '09:00', 'Capecitabine')).toContainText('Due now');
@@ -107,7 +107,7 @@ test('a hold removes the reminders, and the console shows it as not seen until a
   patient,
   pharmacist,
 }) => {
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await phone.signIn(patient);
   await phone.runCommand('setPermission', 'notifications', 'granted');
   await phone.restartApp();
@@ -133,7 +133,7 @@ test('a dose confirmed offline while the team moved and reduced it is kept and n
   pharmacist,
   setClock,
 }) => {
-  const { id, revision } = await prescribe(pharmacist, patient);
+  const { id, revision } = await addPrescription(pharmacist, patient);
   await phone.signIn(patient);
   await phone.setFlightMode(true);
   const doseTimes = [

@@ -6,7 +6,7 @@ import {
   startTreatment,
   type Treatment,
 } from '../server/packages/domain/src/schedule/test/factories';
-import { pressButton } from './medications';
+import { pressButton } from './interactions';
 import { renderApp } from './render';
 import { signInPatient } from './server';
 import { createTestServices } from './services';

@@ -7,7 +7,7 @@ import {
   fillPrescriptionForm,
   getDayCell,
   getTaskRow,
-  prescribe,
+  addPrescription,
 } from '../support/schedule';
 import { capturePhone, captureWeb } from '../support/screenshots';
 import { createSymptomPayload } from '../support/symptoms';
@@ -46,8 +46,8 @@ const UNCONFIRMED_DOSES = ['2027-01-14 21:00', '2027-01-16 21:00', '2027-01-21 2
 const test = baseTest.extend<{ treatmentPath: string }>({
   treatmentPath: async ({ patient, pharmacist, setClock }, provide) => {
     const patientPath = `/patients/${patient.id}`;
-    const { id } = await prescribe(pharmacist, patient);
-    await prescribe(pharmacist, patient, ONDANSETRON);
+    const { id } = await addPrescription(pharmacist, patient);
+    await addPrescription(pharmacist, patient, ONDANSETRON);
     const { items: tasks } = await pharmacist.api.get(
       `${patientPath}/tasks?fromDate=2027-01-12&toDate=2027-01-21`,
     );
@@ -177,7 +177,7 @@ test('schedule with a stop rule and a hold', async ({
 });
 
 test('schedule in another time zone', async ({ addPhone, patient, pharmacist, setClock }) => {
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await setClock('2027-01-12T10:00:00+01:00');
   const phone = await addPhone({ timezoneId: 'Asia/Tokyo' });
   await phone.signIn(patient);

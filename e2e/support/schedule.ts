@@ -41,7 +41,11 @@ export const CAPECITABINE_ENTRY: PrescriptionEntry = {
 };
 
 /** Prescribes through the API. */
-export function prescribe(professional: User, patient: { id: string }, overrides: object = {}) {
+export function addPrescription(
+  professional: User,
+  patient: { id: string },
+  overrides: object = {},
+) {
   return professional.api.post(`/patients/${patient.id}/medications`, {
     ...CAPECITABINE,
     ...overrides,
@@ -107,3 +111,5 @@ export async function confirmNextDose({ page }: Phone) {
   await page.getByRole('button', { name: 'Taken', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
+
+export { addPrescription as prescribe };

@@ -28,10 +28,6 @@ export function useMedications(): UseQueryResult<Medication[]> {
   return useRecordQuery(['medications'], queryMedications);
 }
 
-export function useMedication(id: string): UseQueryResult<Medication | null> {
-  return useRecordQuery(['medication', id], store => store.getRecord('medication', id));
-}
-
 export function useTask(id: string): UseQueryResult<Task | null> {
   return useRecordQuery(['task', id], store => store.getRecord('task', id));
 }

@@ -3,7 +3,7 @@ import {
   createReport,
   createText,
 } from '../../../server/packages/domain/src/symptoms/test/factories';
-import { pressButton } from '../../../test/medications';
+import { pressButton } from '../../../test/interactions';
 import {
   findButton,
   findTask,

@@ -1,7 +1,7 @@
 import { createAppointmentTask, type AppointmentInput } from '@senda/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { pressButton } from '../../../test/medications';
+import { pressButton } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/render';
 import {
   changeTreatment,

@@ -1,5 +1,5 @@
 import {
-  formatDoseTimes,
+  formatDoseLines,
   formatRegimen,
   getMedicationName,
   type Medication,
@@ -35,19 +35,13 @@ function DosingComparison({
   const { language, formatLocalTime, formatDate } = useFormatter();
 
   function listLines(medication: Medication): string[] {
-    const { strength, regimen, doseTimes, startDate, endDate, notes } = medication;
-    const doseLines =
-      regimen.type === 'asNeeded'
-        ? [formatDoseTimes(medication, language)]
-        : doseTimes.map(doseTime =>
-            formatDoseTimes({ ...medication, doseTimes: [doseTime] }, language, formatLocalTime),
-          );
+    const { strength, regimen, startDate, endDate, notes } = medication;
     const endText = endDate
       ? t('change.until', { date: formatDate(endDate, 'long') })
       : t('change.noEnd');
     return [
       before.strength === after.strength ? '' : t('change.strength', { strength }),
-      ...doseLines,
+      ...formatDoseLines(medication, language, formatLocalTime),
       formatRegimen(regimen, language),
       before.startDate === after.startDate
         ? ''

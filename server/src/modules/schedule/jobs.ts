@@ -25,7 +25,8 @@ function listWorkItems(
   return services.prisma.$queryRaw<WorkItem[]>`
     SELECT due_at AS "dueAt", patient_id AS "patientId" FROM (${workQuery}) AS work(due_at, patient_id)
     WHERE (due_at, patient_id) > (${after.dueAt}::timestamptz, ${after.patientId}::uuid)
-      AND (SELECT deletion_requested_at FROM patients WHERE id = patient_id) IS NULL
+      AND NOT EXISTS (
+        SELECT FROM patients WHERE id = patient_id AND deletion_requested_at IS NOT NULL)
     ORDER BY due_at, patient_id LIMIT ${PAGE_SIZE}`;
 }
 

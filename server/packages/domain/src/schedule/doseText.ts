@@ -128,21 +128,31 @@ export function formatRegimen(regimen: Regimen, language: Language): string {
   }
 }
 
-/** Returns `4 tablets at 09:00 · 3 tablets at 21:00`, or `1 tablet each time` when as needed. */
-export function formatDoseTimes(
-  medication: Pick<MedicationInput, 'form' | 'strength' | 'regimen' | 'doseTimes'>,
+type Dosing = Pick<MedicationInput, 'form' | 'strength' | 'regimen' | 'doseTimes'>;
+type TimeFormatter = (localTime: string) => string;
+
+/** Returns `4 tablets at 09:00` for each time of day, or `1 tablet each time` when as needed. */
+export function formatDoseLines(
+  medication: Dosing,
   language: Language,
-  formatTime: (localTime: string) => string = localTime => localTime,
-): string {
+  formatTime: TimeFormatter = localTime => localTime,
+): string[] {
   if (medication.regimen.type === 'asNeeded') {
     const quantity = formatDoseQuantity(getScheduledDose(medication, medication.regimen), language);
-    return { en: `${quantity} each time`, es: `${quantity} cada vez` }[language];
+    return [{ en: `${quantity} each time`, es: `${quantity} cada vez` }[language]];
   }
-  return medication.doseTimes
-    .map(doseTime => {
-      const quantity = formatDoseQuantity(getScheduledDose(medication, doseTime), language);
-      const time = formatTime(doseTime.time);
-      return { en: `${quantity} at ${time}`, es: `${quantity} a las ${time}` }[language];
-    })
-    .join(' · ');
+  return medication.doseTimes.map(doseTime => {
+    const quantity = formatDoseQuantity(getScheduledDose(medication, doseTime), language);
+    const time = formatTime(doseTime.time);
+    return { en: `${quantity} at ${time}`, es: `${quantity} a las ${time}` }[language];
+  });
+}
+
+/** Returns `4 tablets at 09:00 · 3 tablets at 21:00`. */
+export function formatDoseTimes(
+  medication: Dosing,
+  language: Language,
+  formatTime?: TimeFormatter,
+): string {
+  return formatDoseLines(medication, language, formatTime).join(' · ');
 }

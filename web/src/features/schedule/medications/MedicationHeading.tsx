@@ -1,6 +1,6 @@
 import { Box, Group, Text } from '@mantine/core';
 import {
-  formatDoseTimes,
+  formatDoseLines,
   formatMedicationName,
   getMedicationName,
   getMedicationPhase,
@@ -63,7 +63,11 @@ export function MedicationHeading({ medication }: { medication: Medication }): R
             </StatusBadge>
           )}
         </Group>
-        <Text c="dimmed">{formatDoseTimes(medication, language)}</Text>
+        {formatDoseLines(medication, language).map(line => (
+          <Text key={line} c="dimmed">
+            {line}
+          </Text>
+        ))}
       </Box>
     </Group>
   );

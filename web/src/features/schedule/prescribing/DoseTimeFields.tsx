@@ -36,7 +36,7 @@ export function DoseTimeFields({ form, strengths }: DoseTimeFieldsProps): ReactN
         const doseName = t('form.doseName', { number: index + 1 });
         return (
           <Stack key={key} role="group" aria-label={doseName} gap="xs">
-            <Group gap="sm" align="flex-start">
+            <Group gap="0 12px" align="flex-start">
               <TextInput
                 type="time"
                 label={t('form.time')}
@@ -49,7 +49,12 @@ export function DoseTimeFields({ form, strengths }: DoseTimeFieldsProps): ReactN
                 flex="1 1 8rem"
                 {...form.getInputProps(`${path}.quantity`)}
               />
-              <Group gap="xs" mt={LABEL_HEIGHT}>
+              <Group
+                gap="xs"
+                justify="space-between"
+                w={{ base: '100%', md: 'auto' }}
+                mt={{ md: LABEL_HEIGHT }}
+              >
                 <Checkbox
                   label={t('form.hasExtraUnits')}
                   checked={extraUnits !== null}
@@ -70,7 +75,7 @@ export function DoseTimeFields({ form, strengths }: DoseTimeFieldsProps): ReactN
               </Group>
             </Group>
             {extraUnits && (
-              <Group gap="sm" align="flex-start" grow pl={{ xs: 142 }}>
+              <Group gap="sm" align="flex-start" grow pl={{ md: 142 }}>
                 <TextInput
                   label={t('form.extraQuantity', { unit })}
                   inputMode="decimal"

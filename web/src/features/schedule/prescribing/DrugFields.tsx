@@ -48,7 +48,7 @@ export function DrugFields({ form, catalog, isDrugLocked }: DrugFieldsProps): Re
   return (
     <div>
       <Grid gap="sm">
-        <Grid.Col span={{ base: 12, xs: 5 }}>
+        <Grid.Col span={{ base: 12, md: 5 }}>
           <Autocomplete
             label={t('form.drug')}
             placeholder={t('form.drugPlaceholder')}
@@ -61,7 +61,7 @@ export function DrugFields({ form, catalog, isDrugLocked }: DrugFieldsProps): Re
             onChange={changeName}
           />
         </Grid.Col>
-        <Grid.Col span={{ base: 6, xs: 3.5 }}>
+        <Grid.Col span={{ base: 6, md: 3.5 }}>
           <Autocomplete
             label={t('form.strength')}
             data={listStrengths(drug)}
@@ -69,7 +69,7 @@ export function DrugFields({ form, catalog, isDrugLocked }: DrugFieldsProps): Re
             {...form.getInputProps('strength')}
           />
         </Grid.Col>
-        <Grid.Col span={{ base: 6, xs: 3.5 }}>
+        <Grid.Col span={{ base: 6, md: 3.5 }}>
           <NativeSelect
             label={t('form.form')}
             data={drugFormSchema.options.map(value => ({ value, label: t(`form.forms.${value}`) }))}

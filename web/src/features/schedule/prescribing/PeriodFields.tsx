@@ -1,4 +1,4 @@
-import { Group, NativeSelect, Radio, Stack, TextInput } from '@mantine/core';
+import { Group, NativeSelect, Radio, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCycles, needsFirstDose, type PrescriptionForm } from './prescriptionValues';
@@ -19,7 +19,7 @@ export function PeriodFields({
 
   return (
     <Stack gap="sm">
-      <Group gap="sm" align="flex-start" grow>
+      <SimpleGrid cols={{ base: 2, md: 3 }} spacing="sm">
         <TextInput
           type="date"
           label={t(isCyclic ? 'form.cycleStartDate' : 'form.startDate')}
@@ -39,7 +39,7 @@ export function PeriodFields({
             {...form.getInputProps('firstCycleNumber')}
           />
         )}
-      </Group>
+      </SimpleGrid>
       <Radio.Group label={t('form.end')} {...form.getInputProps('endType')}>
         <Group gap="10px 20px" my={4}>
           <Radio value="date" label={t('form.endTypes.date')} />

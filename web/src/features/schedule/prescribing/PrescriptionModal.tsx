@@ -139,7 +139,7 @@ export function PrescriptionModal({
     >
       {isOutdated && <Banner tone="warning">{t('errors.medication_outdated')}</Banner>}
       <Grid gap="xl">
-        <Grid.Col span={{ base: 12, md: 7 }}>
+        <Grid.Col span={{ base: 12, sm: 6, md: 7 }}>
           <Stack gap="md">
             <DrugFields form={form} catalog={catalog} isDrugLocked={stored !== null} />
             <RegimenFields form={form} />
@@ -162,7 +162,7 @@ export function PrescriptionModal({
             )}
           </Stack>
         </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 5 }}>
+        <Grid.Col span={{ base: 12, sm: 6, md: 5 }}>
           <Stack gap="sm">
             {patient.allergies && (
               <Banner tone="neutral">
