@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { addOwnDrug, finishDrugForm, searchDrug } from './support/drugs';
-import { prescribe } from './support/schedule';
+import { addPrescription } from './support/schedule';
 import { expect, test } from './support/fixtures';
 import { ROOT_DIRECTORY } from './support/locations';
 
@@ -52,7 +52,7 @@ test('brivudine added offline to capecitabine says to call, and alerts in red af
   pharmacist,
 }) => {
   const { page } = phone;
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await phone.signIn(patient);
   await phone.setFlightMode(true);
 
@@ -83,7 +83,7 @@ test("a pharmacist's new text, photograph and PDF leaflet reach the phone", asyn
       .setInputFiles(path.join(ROOT_DIRECTORY, 'server/test/fixtures', fileName));
     await expect(group.getByRole('button', { name: 'Remove' })).toBeVisible();
   };
-  await prescribe(pharmacist, patient);
+  await addPrescription(pharmacist, patient);
   await phone.signIn(patient);
   await phone.openTab('Treatment');
   await phone.page.getByRole('button', { name: /^Capecitabine/ }).click();

@@ -1,6 +1,6 @@
 import { createDoseConfirmation } from '@senda/domain';
 import { addOwnDrug, finishDrugForm, searchDrug } from '../support/drugs';
-import { prescribe } from '../support/schedule';
+import { addPrescription } from '../support/schedule';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { capturePhone, captureWeb } from '../support/screenshots';
@@ -13,12 +13,12 @@ function scrollToHeading({ page }: Phone, name: string) {
 
 test('treatment list and drug detail', async ({ phone, patient, pharmacist, setClock }) => {
   const { page } = phone;
-  await prescribe(pharmacist, patient, {
+  await addPrescription(pharmacist, patient, {
     startDate: '2027-01-04',
     firstCycleNumber: 3,
     notes: 'After breakfast and after dinner.',
   });
-  await prescribe(pharmacist, patient, {
+  await addPrescription(pharmacist, patient, {
     drugId: 'ondansetron',
     name: 'Ondansetron',
     strength: '8 mg',
@@ -65,8 +65,8 @@ test('treatment list and drug detail', async ({ phone, patient, pharmacist, setC
 
 test('held, resting and contraindicated drugs', async ({ phone, patient, pharmacist }) => {
   const { page } = phone;
-  await prescribe(pharmacist, patient, { startDate: '2026-12-27' });
-  const held = await prescribe(pharmacist, patient, {
+  await addPrescription(pharmacist, patient, { startDate: '2026-12-27' });
+  const held = await addPrescription(pharmacist, patient, {
     drugId: 'temozolomide',
     name: 'Temozolomide',
     strength: '140 mg',

@@ -111,5 +111,3 @@ export async function confirmNextDose({ page }: Phone) {
   await page.getByRole('button', { name: 'Taken', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
-
-export { addPrescription as prescribe };
