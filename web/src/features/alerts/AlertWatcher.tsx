@@ -88,7 +88,7 @@ export function AlertWatcher(): ReactNode {
   return (
     <Affix
       withinPortal={false}
-      position={{ top: 16, left: 16 }}
+      position={{ bottom: 16, left: 16 }}
       zIndex="var(--mantine-z-index-max)"
     >
       <Stack component="aside" aria-label={t('title')} gap="xs" align="flex-start">
