@@ -6,8 +6,8 @@ import type { Prisma } from '../../generated/prisma/client';
 import { listTreatmentSummaries } from '../schedule/treatmentSummaries';
 import { COLLEAGUE_SELECTION } from '../staff/queries';
 import { toPatientDetails } from './patientDetails';
-import { createAccessCondition, findPatientIds, IS_IN_FOLLOW_UP } from './patientListPaging';
-import type { PatientCounts, PatientListItem, PatientListQuery } from './schemas';
+import { findPatientIds } from './patientListPaging';
+import type { PatientListItem, PatientListQuery } from './schemas';
 
 const OPEN_ALERT_QUERY = {
   where: { status: 'open' },
@@ -78,28 +78,4 @@ export async function listPatients(
     };
   });
   return { items, hasMore };
-}
-
-export async function countPatients(
-  database: Database,
-  actor: ProfessionalActor,
-): Promise<PatientCounts> {
-  const hasAccess = createAccessCondition(actor);
-  const [counts] = await database.$queryRaw<[PatientCounts]>`
-    SELECT * FROM
-      (SELECT count(*)::int AS "patientCount"
-        FROM patients p WHERE ${hasAccess} AND ${IS_IN_FOLLOW_UP}) patients,
-      (SELECT count(DISTINCT p.id)::int AS "patientWithAlertsCount",
-          count(*) FILTER (WHERE a.level = 'red')::int AS "redAlertCount",
-          count(*) FILTER (WHERE a.level = 'amber')::int AS "amberAlertCount"
-        FROM alerts a JOIN patients p ON p.id = a.patient_id
-        WHERE a.status = 'open' AND ${hasAccess}) alerts,
-      (SELECT count(DISTINCT p.id)::int AS "patientWithUnreadCount",
-          count(*)::int AS "unreadMessageCount"
-        FROM messages m JOIN patients p ON p.id = m.patient_id
-        WHERE m.sender_role = 'patient' AND m.read_at IS NULL AND ${hasAccess}) messages,
-      (SELECT count(*)::int AS "unseenChangeCount"
-        FROM medication_changes c JOIN patients p ON p.id = c.patient_id
-        WHERE c.acknowledged_at IS NULL AND p.status <> 'discharged' AND ${hasAccess}) changes`;
-  return counts;
 }

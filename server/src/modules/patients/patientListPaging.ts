@@ -14,9 +14,9 @@ const { sql } = Prisma;
 const HAS_OPEN_ALERT = sql`EXISTS (SELECT FROM alerts WHERE patient_id = p.id AND status = 'open')`;
 
 /** A discharged patient stays in the list until their last alert is closed. */
-export const IS_IN_FOLLOW_UP = sql`(p.status <> 'discharged' OR ${HAS_OPEN_ALERT})`;
+const IS_IN_FOLLOW_UP = sql`(p.status <> 'discharged' OR ${HAS_OPEN_ALERT})`;
 
-export function createAccessCondition(actor: ProfessionalActor): Prisma.Sql {
+function createAccessCondition(actor: ProfessionalActor): Prisma.Sql {
   return sql`p.centre_id = ${actor.centreId}::uuid AND p.deletion_requested_at IS NULL
     AND EXISTS (
       SELECT FROM care_links

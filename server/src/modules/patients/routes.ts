@@ -6,7 +6,8 @@ import { issuedCodeSchema } from '../accessCodes/schemas';
 import { writePatientData } from '../sync/patientWrite';
 import { changePatientStatus, createPatient, updatePatient } from './patientChanges';
 import { getPatientDetails } from './patientDetails';
-import { countPatients, listPatients } from './patientList';
+import { countPatients } from './patientCounts';
+import { listPatients } from './patientList';
 import {
   patientCountsSchema,
   patientDetailsSchema,

@@ -12,7 +12,7 @@ import {
 import { isNotEmpty, useForm } from '@mantine/form';
 import { formatCode } from '@senda/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, queryClient } from '../../shared/api';
 import { reloadAccount } from '../../shared/session';
