@@ -186,6 +186,19 @@ describe('deletion', () => {
     expect(relaunchedRuntime.reduxStore.getState().session.centre).toEqual(TEST_CENTRE);
   });
 
+  it('signs out a locked phone that stays open during the erasure', async () => {
+    const { services, server, runtime } = await setUpPatient();
+    const stopConnection = runtime.connection.start();
+    await runtime.session.refreshAccount();
+    await runtime.session.requestDeletion(TEST_PASSWORD);
+    server.erasePatient();
+
+    services.clock.advanceBy(60_000);
+
+    await waitFor(() => expect(runtime.reduxStore.getState().session.signOutReason).toBe('erased'));
+    stopConnection();
+  });
+
   it('wipes the queue too when the phone learns of the erasure', async () => {
     const { server, runtime } = await setUpUnsentFever();
     server.erasePatient();

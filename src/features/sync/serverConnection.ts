@@ -69,16 +69,25 @@ export function createServerConnection({
     setSocketOpen(stage === 'patient' || stage === 'professional');
   }
 
+  /** After a failure the stored profile stays in force. */
+  function requestProfile(): void {
+    refreshProfile().catch(() => undefined);
+  }
+
   function handleConnectivityChange(isOnline: boolean): void {
     reduxStore.dispatch(syncActions.connectivityChanged({ isOnline }));
     if (isOnline) {
       sync.requestSync();
-      // The stored profile stays in force until the server can be asked.
-      refreshProfile().catch(() => undefined);
+      requestProfile();
     }
   }
 
   function handleClockTick(): void {
+    // A locked phone has neither sync nor socket to tell it of the erasure.
+    if (selectSessionStage(reduxStore.getState()) === 'locked') {
+      requestProfile();
+      return;
+    }
     const { lastSyncedAt } = reduxStore.getState().sync.snapshot;
     const elapsedMs = services.clock.now().getTime() - new Date(lastSyncedAt ?? 0).getTime();
     if (!socket?.isConnected() || Math.abs(elapsedMs) >= MAX_SYNC_INTERVAL_MS) {
