@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@senda/domain';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { ApiError } from '../http/ApiError';
 import type { Services } from '../services';
@@ -6,7 +7,10 @@ import { readSignedToken, signToken } from './signedTokens';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
-const claimsSchema = z.object({ sessionId: z.string() });
+const claimsSchema = z.object({ sessionId: z.string(), exp: z.number() });
+
+/** Spares a repeated signature check. Expiry and the session are still checked on every request. */
+const claimsByToken = new LRUCache<string, z.infer<typeof claimsSchema>>({ max: 10_000 });
 
 export function createAccessToken(services: Services, sessionId: string): Promise<string> {
   const expiresAt = new Date(services.clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS);
@@ -15,14 +19,13 @@ export function createAccessToken(services: Services, sessionId: string): Promis
 
 /** Returns the session id of a valid access token, or throws a 401. */
 export async function verifyAccessToken(services: Services, token: string): Promise<string> {
-  const claims = await readSignedToken(
-    token,
-    services.config.keys.accessToken,
-    claimsSchema,
-    services.clock.now(),
-  );
-  if (!claims) {
+  const now = services.clock.now();
+  const claims =
+    claimsByToken.get(token) ??
+    (await readSignedToken(token, services.config.keys.accessToken, claimsSchema, now));
+  if (!claims || claims.exp * 1000 <= now.getTime()) {
     throw new ApiError(401, 'unauthenticated', 'The access token is missing, invalid or expired');
   }
+  claimsByToken.set(token, claims);
   return claims.sessionId;
 }

@@ -33,30 +33,39 @@ export interface ProfessionalActor extends BaseActor {
 
 export type Actor = PatientActor | ProfessionalActor;
 
+const ACTOR_QUERY = `
+  SELECT coalesce(
+    (SELECT json_build_object(
+        'kind', 'patient', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
+        'centreId', c.id, 'contentVersion', c.content_version, 'syncEpoch', c.sync_epoch,
+        'patientId', p.id, 'version', p.version, 'lastSyncAt', p.last_sync_at,
+        'hasConsented', p.consent_at IS NOT NULL,
+        'isLocked', p.deletion_requested_at IS NOT NULL)
+      FROM patients p JOIN centres c ON c.id = p.centre_id
+      WHERE p.user_id = s.user_id),
+    (SELECT json_build_object(
+        'kind', 'professional', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
+        'centreId', c.id, 'contentVersion', c.content_version,
+        'professionalId', p.id, 'role', p.role, 'isAdministrator', p.is_administrator,
+        'needsTotpEnrolment', c.is_totp_required AND u.totp_enabled_at IS NULL)
+      FROM professionals p JOIN centres c ON c.id = p.centre_id JOIN users u ON u.id = p.user_id
+      WHERE p.user_id = s.user_id AND p.deactivated_at IS NULL)
+  ) AS actor
+  FROM sessions s WHERE s.id = $1`;
+
 /**
  * Loads the user of a session. It runs on every request, so that a sign-out, a deactivation or a
- * lock takes effect at once instead of when the access token expires.
+ * lock takes effect at once instead of when the access token expires. That frequency is
+ * also why it uses the driver directly.
  */
 export async function loadActor(services: Services, sessionId: string): Promise<Actor> {
-  const [row] = await services.prisma.$queryRaw<{ actor: Actor | null }[]>`
-    SELECT coalesce(
-      (SELECT json_build_object(
-          'kind', 'patient', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
-          'centreId', c.id, 'contentVersion', c.content_version, 'syncEpoch', c.sync_epoch,
-          'patientId', p.id, 'version', p.version, 'lastSyncAt', p.last_sync_at,
-          'hasConsented', p.consent_at IS NOT NULL,
-          'isLocked', p.deletion_requested_at IS NOT NULL)
-        FROM patients p JOIN centres c ON c.id = p.centre_id
-        WHERE p.user_id = s.user_id),
-      (SELECT json_build_object(
-          'kind', 'professional', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
-          'centreId', c.id, 'contentVersion', c.content_version,
-          'professionalId', p.id, 'role', p.role, 'isAdministrator', p.is_administrator,
-          'needsTotpEnrolment', c.is_totp_required AND u.totp_enabled_at IS NULL)
-        FROM professionals p JOIN centres c ON c.id = p.centre_id JOIN users u ON u.id = p.user_id
-        WHERE p.user_id = s.user_id AND p.deactivated_at IS NULL)
-    ) AS actor
-    FROM sessions s WHERE s.id = ${sessionId}::uuid`;
+  const {
+    rows: [row],
+  } = await services.pool.query<{ actor: Actor | null }>({
+    name: 'loadActor',
+    text: ACTOR_QUERY,
+    values: [sessionId],
+  });
   if (!row?.actor) {
     throw new ApiError(401, 'unauthenticated', 'The session has ended');
   }
