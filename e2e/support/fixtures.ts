@@ -1,10 +1,10 @@
-import { test as baseTest, type BrowserContextOptions } from '@playwright/test';
+import { test as baseTest, expect, type BrowserContextOptions } from '@playwright/test';
 import { createCentre, type Centre, type User } from './centre';
 import { createPhone, type Phone } from './phone';
 import { startServer, type Server } from './server';
 import { createWeb, type Web } from './web';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 /** Tuesday, 08:00 in Madrid. Each test starts with the server and its phones frozen here. */
 export const START_TIME = '2027-01-12T08:00:00+01:00';
@@ -30,6 +30,7 @@ export const test = baseTest.extend<TestFixtures, { server: Server }>({
       const server = await startServer();
       await provide(server);
       await server.stop();
+      expect(server.confidentialLogLines, "the server's log").toEqual([]);
     },
     { scope: 'worker' },
   ],

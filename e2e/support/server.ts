@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { SERVER_DIRECTORY, WEB_BUILD_DIRECTORY } from './locations';
+import { isConfidentialLine, isErrorLine } from './serverLog';
 
 export interface Login {
   email: string;
@@ -44,11 +45,21 @@ export async function startServer() {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exit = once(serverProcess, 'exit');
-  const [url] = await Promise.race([once(createInterface(serverProcess.stdout), 'line'), exit]);
+  const output = createInterface(serverProcess.stdout);
+  const [url] = await Promise.race([once(output, 'line'), exit]);
   if (typeof url !== 'string') {
     throw new Error(`The server exited at start with status ${url}`);
   }
   const api = createJsonClient(url);
+  const confidentialLogLines: string[] = [];
+  output.on('line', line => {
+    if (isErrorLine(line)) {
+      console.error(line);
+    }
+    if (isConfidentialLine(line)) {
+      confidentialLogLines.push(line);
+    }
+  });
 
   /** Signs in for each request, so that moving the clock never leaves it with an expired token. */
   function createApi({ email, password }: Login) {
@@ -79,7 +90,7 @@ export async function startServer() {
     await exit;
   }
 
-  return { url, api, createApi, stop: stopServer };
+  return { url, api, createApi, confidentialLogLines, stop: stopServer };
 }
 
 export type Server = Awaited<ReturnType<typeof startServer>>;

@@ -1,6 +1,8 @@
-// The entry point of the end-to-end tests. It prints its URL and runs until its input closes.
+// The entry point of the end-to-end tests. It prints its URL, then the production log, and
+// runs until its input closes.
 import { once } from 'node:events';
 import { Router, type Request } from 'express';
+import { createLogger } from '../src/logger';
 import type { Services } from '../src/services';
 import { createDevApp } from './devApp';
 import {
@@ -44,6 +46,7 @@ function createFixtureRouter(services: Services): Router {
 }
 
 const server = await startTemporaryServer({
+  logger: createLogger('info'),
   environment: { WEB_DIRECTORY: process.env.WEB_DIRECTORY },
   createListener: (services, clock) => createDevApp(services, clock, createFixtureRouter(services)),
 });
