@@ -11,9 +11,9 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useToday } from '../../shared/services';
 import { queryDrugCatalog } from '../medications/queryDrugCatalog';
-import { queryActiveStopRules } from '../symptoms/stopRules';
 import { usePatient, useRecordQuery } from '../sync/hooks';
 import type { RecordStore } from '../sync/recordStore';
+import { queryDoseStopRules, type PatientDay } from './doseStopRules';
 import { queryDoseTasks } from './queries';
 
 const MIN_LOOKBACK_DAYS = 30;
@@ -35,13 +35,14 @@ async function queryIntakeDetails(
   store: RecordStore,
   medicationId: string,
   localDate: string,
+  day: PatientDay,
 ): Promise<IntakeDetails | null> {
   const medication = await store.getRecord('medication', medicationId);
   if (!medication) {
     return null;
   }
   const drug = findDrug(await queryDrugCatalog(store), medication);
-  const stopRules = await queryActiveStopRules(store);
+  const stopRules = await queryDoseStopRules(store, day);
   const lookbackDays = Math.max(MIN_LOOKBACK_DAYS, getPatternLengthDays(medication.regimen));
   // A prescription that replaces another of the same drug must know of this morning's intake.
   const predecessors = (await store.listRecords('medication')).filter(
@@ -64,18 +65,23 @@ async function queryIntakeDetails(
 }
 
 export function useIntakeDetails(medicationId: string): UseQueryResult<IntakeDetails | null> {
-  const today = useToday(usePatient().timeZone);
+  const { timeZone } = usePatient();
+  const day = { today: useToday(timeZone), timeZone };
   return useRecordQuery(
-    ['intakeDetails', medicationId, today],
-    store => queryIntakeDetails(store, medicationId, today),
+    ['intakeDetails', medicationId, day],
+    store => queryIntakeDetails(store, medicationId, day.today, day),
     { keepPreviousData: true },
   );
 }
 
 export function useDoseDetails(taskId: string): UseQueryResult<DoseDetails | null> {
+  const { timeZone } = usePatient();
+  const day = { today: useToday(timeZone), timeZone };
+  // `day` is not in the key: reloading at midnight would discard the time being entered.
   return useRecordQuery(['doseDetails', taskId], async store => {
     const task = await store.getRecord('task', taskId);
-    const details = task?.refId && (await queryIntakeDetails(store, task.refId, task.localDate));
+    const details =
+      task?.refId && (await queryIntakeDetails(store, task.refId, task.localDate, day));
     return task && details ? { ...details, task } : null;
   });
 }

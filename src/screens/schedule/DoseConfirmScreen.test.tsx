@@ -151,6 +151,21 @@ describe('warnings', () => {
     expect(await screen.findByText('Too close to another dose')).toBeOnTheScreen();
   });
 
+  it('does not invite a capecitabine dose within four weeks of brivudine', async () => {
+    const { medication } = startTreatment({
+      drugId: 'brivudine',
+      name: 'Brivudine',
+      startDate: '2026-12-24',
+      endDate: '2026-12-30',
+    });
+    await renderSchedule({ records: { medication: [{ ...medication, id: crypto.randomUUID() }] } });
+
+    await pressButton('Open');
+
+    expect(await findButton('I have already taken it')).toBeOnTheScreen();
+    expect(screen.getByText(/brivudine/i)).toBeOnTheScreen();
+  });
+
   it('shows the centre’s stop rule in place of an invitation to take the dose', async () => {
     const stopRules = [
       {

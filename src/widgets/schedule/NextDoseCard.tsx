@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { useNextDoses } from '../../features/schedule/useNextDoses';
 import { useScheduleZones } from '../../features/schedule/useScheduleZones';
 import { useTaskSubject } from '../../features/schedule/useTaskSubject';
-import { useActiveStopRules } from '../../features/symptoms/hooks';
+import { useDoseStopRules } from '../../features/schedule/doseStopRules';
 import { usePatient } from '../../features/sync/hooks';
 import { useNow } from '../../shared/services';
 import { Button, createThemedStyles, Text } from '../../shared/ui';
@@ -27,7 +27,7 @@ function NextDose({ task, otherCount }: { task: Task; otherCount: number }): Rea
   const now = useNow();
   const { local } = useScheduleZones();
   const { title, product } = useTaskSubject(task);
-  const hasStopRule = useActiveStopRules().data?.some(rule => rule.drugId === product?.drugId);
+  const hasStopRule = useDoseStopRules().some(rule => rule.drugId === product?.drugId);
   const remindAt = getReminderTime(task);
   // Offering "Confirm" for tonight's dose right after the morning's would invite a double dose.
   const isConfirmable = !isLongBeforeDue(task, now);

@@ -1,10 +1,11 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDoseStopRules } from '../../features/schedule/doseStopRules';
 import { usePatient } from '../../features/sync/hooks';
 import { Banner } from '../../shared/ui';
 import { ReminderBanners } from '../reminders/ReminderBanners';
-import { ActiveStopRuleBanners } from '../symptoms/ActiveStopRuleBanners';
+import { StopRuleBanner } from '../symptoms/StopRuleBanner';
 import { MedicationChangeCards } from './MedicationChangeCards';
 import { TimeZonePrompt } from './TimeZonePrompt';
 
@@ -12,9 +13,12 @@ import { TimeZonePrompt } from './TimeZonePrompt';
 export function ScheduleNotices(): ReactElement {
   const { t } = useTranslation('schedule');
   const { status } = usePatient();
+  const stopRules = useDoseStopRules();
   return (
     <>
-      <ActiveStopRuleBanners hasCallButton />
+      {stopRules.map(rule => (
+        <StopRuleBanner key={rule.drugId} rule={rule} />
+      ))}
       <MedicationChangeCards />
       {status === 'active' ? (
         <>
