@@ -8,7 +8,7 @@ import {
   isVisitTask,
   MISSED_AFTER_MS,
   sortTasks,
-  type ActiveStopRule,
+  type StopRule,
   type Medication,
   type MedicationChange,
   type PostponeMinutes,
@@ -33,7 +33,7 @@ export interface Reminder {
   expiresAtMs: number;
   tasks: Task[];
   actions: NotificationAction[];
-  stopRule: ActiveStopRule | null;
+  stopRule: StopRule | null;
   hasUnacknowledgedChange: boolean;
 }
 
@@ -42,7 +42,7 @@ export interface ReminderInput {
   tasks: Task[];
   medications: Medication[];
   unacknowledgedChanges: MedicationChange[];
-  stopRules: ActiveStopRule[];
+  stopRules: StopRule[];
   horizon: Date;
   now: Date;
 }

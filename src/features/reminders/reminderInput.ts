@@ -1,6 +1,6 @@
 import { addDays, DAY_MS, getLocalDate, toInstant, type Patient } from '@senda/domain';
 import { queryMedications, queryUnacknowledgedChanges } from '../schedule/queries';
-import { queryActiveStopRules } from '../symptoms/stopRules';
+import { queryDoseStopRules } from '../schedule/doseStopRules';
 import type { RecordStore } from '../sync/recordStore';
 import type { ReminderInput } from './planReminders';
 
@@ -15,7 +15,8 @@ export async function queryReminderInput(
   patient: Patient,
   now: Date,
 ): Promise<ReminderInput> {
-  const horizonDate = addDays(getLocalDate(now, patient.timeZone), HORIZON_DAYS);
+  const today = getLocalDate(now, patient.timeZone);
+  const horizonDate = addDays(today, HORIZON_DAYS);
   const to = toInstant(horizonDate, HORIZON_LOCAL_TIME, patient.timeZone);
   const from = new Date(now.getTime() - LOOKBACK_MS).toISOString();
   const isActive = patient.status === 'active';
@@ -23,7 +24,7 @@ export async function queryReminderInput(
     tasks: isActive ? await store.listRecords('task', { from, to }) : [],
     medications: isActive ? await queryMedications(store) : [],
     unacknowledgedChanges: await queryUnacknowledgedChanges(store),
-    stopRules: await queryActiveStopRules(store),
+    stopRules: await queryDoseStopRules(store, { today, timeZone: patient.timeZone }),
     horizon: new Date(to),
     now,
   };

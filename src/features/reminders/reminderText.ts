@@ -3,7 +3,7 @@ import {
   getLocalDate,
   getMedicationName,
   normalizeSearchText,
-  type ActiveStopRule,
+  type StopRule,
   type DrugCatalog,
   type Language,
   type Medication,
@@ -67,7 +67,7 @@ function describeTask(task: Task, { medications, catalog, locale }: ReminderText
 }
 
 function getStopRuleText(
-  rule: ActiveStopRule,
+  rule: StopRule,
   showsDetails: boolean,
   { language, localizeText }: Formatter,
 ): NotificationText {
