@@ -10,7 +10,6 @@ export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 export const GRANTED_PERMISSIONS: PermissionStatuses = {
   notifications: 'granted',
   camera: 'granted',
-  microphone: 'granted',
   bluetooth: 'granted',
 };
 

@@ -21,7 +21,7 @@ export interface CoreCommands extends Pick<PreviewClock, 'refreshClock' | 'setCl
   reinstallApp: () => Promise<void>;
 }
 
-const PERMISSION_NAMES: PermissionName[] = ['notifications', 'camera', 'microphone', 'bluetooth'];
+const PERMISSION_NAMES: PermissionName[] = ['notifications', 'camera', 'bluetooth'];
 const PERMISSION_STATUSES: PermissionStatus[] = ['granted', 'requestable', 'denied', 'unavailable'];
 
 function restartApp(): void {

@@ -1,4 +1,4 @@
-import { BleError, BleErrorCode, BleManager, State } from 'react-native-ble-plx';
+import { BleError, BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx';
 import { createNativeBluetoothServices } from './bluetoothServices';
 
 jest.mock('react-native-ble-plx', () => ({
@@ -67,6 +67,18 @@ describe('the native Bluetooth service', () => {
     emitState(state);
 
     await expect(readiness).rejects.toMatchObject({ code });
+  });
+
+  it('scans continuously instead of in Android’s low-power mode', () => {
+    const { bluetooth, manager, observer } = createScenario();
+
+    bluetooth.scanForDevices(['0000180d'], observer);
+
+    expect(manager.startDeviceScan).toHaveBeenCalledWith(
+      ['0000180d'],
+      { scanMode: ScanMode.LowLatency },
+      expect.any(Function),
+    );
   });
 
   it('reports a device by its advertised name, with lower-case service ids', () => {

@@ -1,4 +1,4 @@
-import { BleError, BleErrorCode, BleManager, State } from 'react-native-ble-plx';
+import { BleError, BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx';
 import {
   BluetoothError,
   type Bluetooth,
@@ -11,6 +11,8 @@ import {
 
 /** Android gives up a direct connection after about 30 s; iOS would wait indefinitely. */
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** Android's default mode listens for a tenth of the time, and a cuff advertises only briefly. */
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency };
 
 const ERROR_CODES_BY_STATE: Partial<Record<State, BluetoothErrorCode>> = {
   [State.PoweredOff]: 'powered_off',
@@ -61,7 +63,7 @@ class NativeBluetooth implements Bluetooth {
   scanForDevices(serviceUuids: string[], observer: BluetoothObserver<BluetoothDevice>): () => void {
     const manager = this.getManager();
     manager
-      .startDeviceScan(serviceUuids, null, (error, device) => {
+      .startDeviceScan(serviceUuids, SCAN_OPTIONS, (error, device) => {
         if (device) {
           observer.onValue({
             id: device.id,

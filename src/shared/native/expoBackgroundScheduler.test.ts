@@ -1,5 +1,6 @@
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { readFileSync } from 'node:fs';
 import { expoBackgroundScheduler } from './expoBackgroundScheduler';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -21,4 +22,13 @@ it('reports a rejection to the system as a failed run', async () => {
   const [, runTask] = (defineTask as jest.Mock).mock.lastCall;
 
   expect(await runTask()).toBe(2);
+});
+
+it('uses a copy of Expo that leaves React Native running for Notifee after an Android task', () => {
+  const source = readFileSync(
+    'node_modules/expo-modules-core/android/src/main/java/expo/modules/adapters/react/apploader/RNHeadlessAppLoader.kt',
+    'utf8',
+  );
+
+  expect(source).not.toContain('reactHost.destroy(');
 });

@@ -16,14 +16,11 @@ const ANDROID_12_API_LEVEL = 31;
 function listNativePermissions(name: Exclude<PermissionName, 'notifications'>): Permission[] {
   const { ANDROID, IOS } = PERMISSIONS;
   if (Platform.OS !== 'android') {
-    return [{ camera: IOS.CAMERA, microphone: IOS.MICROPHONE, bluetooth: IOS.BLUETOOTH }[name]];
+    return [{ camera: IOS.CAMERA, bluetooth: IOS.BLUETOOTH }[name]];
   }
   switch (name) {
     case 'camera':
       return [ANDROID.CAMERA];
-    case 'microphone':
-      // The system's camera app records the sound, under its own permission.
-      return [];
     case 'bluetooth':
       return Platform.Version >= ANDROID_12_API_LEVEL
         ? [ANDROID.BLUETOOTH_SCAN, ANDROID.BLUETOOTH_CONNECT]

@@ -1,4 +1,4 @@
-export type PermissionName = 'notifications' | 'camera' | 'microphone' | 'bluetooth';
+export type PermissionName = 'notifications' | 'camera' | 'bluetooth';
 
 /** `requestable`: the system may still prompt. `denied`: only the system settings can grant it. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied' | 'unavailable';
