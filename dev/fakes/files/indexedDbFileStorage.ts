@@ -1,30 +1,14 @@
 import { ApiError, NO_RESPONSE_STATUS } from '@senda/api-client';
 import type { FileLocation, FileStorage } from '../../../src/shared/services/fileServices';
+import { openIndexedDb, runStoreRequest } from '../indexedDb';
 
 const DATABASE_NAME = 'senda.preview.files';
-const STORE_NAME = 'files';
 
-function openDatabase(): Promise<IDBDatabase> {
-  return new Promise((resolve, reject) => {
-    const request = indexedDB.open(DATABASE_NAME);
-    request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(new Error(`Cannot open ${DATABASE_NAME}`));
-  });
-}
-
-/** Closes the database after each request, so that "Fresh install" can delete it. */
 async function runRequest<Result>(
   createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
 ): Promise<Result> {
-  const database = await openDatabase();
-  const transaction = database.transaction(STORE_NAME, 'readwrite');
-  const request = createRequest(transaction.objectStore(STORE_NAME));
-  database.close();
-  return new Promise((resolve, reject) => {
-    transaction.oncomplete = () => resolve(request.result);
-    transaction.onabort = () => reject(new Error(`Transaction on ${DATABASE_NAME} aborted`));
-  });
+  const database = await openIndexedDb(DATABASE_NAME);
+  return runStoreRequest(database, createRequest).finally(() => database.close());
 }
 
 function getKey({ directory, name }: FileLocation): string {

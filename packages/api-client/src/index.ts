@@ -1,6 +1,7 @@
 export * from './apiClient';
 export { ApiError, isApiError, isTransientError, NO_RESPONSE_STATUS } from './apiError';
 export type * from './apiTypes';
+export * from './attachments';
 export * from './backoff';
 export type { components, paths } from './generated/schema';
 export * from './messageOutbox';

@@ -1,4 +1,5 @@
 import {
+  createEmptyText,
   createLocalizedText,
   getMinimumAction,
   type LocalizedText,
@@ -29,8 +30,6 @@ interface ProtocolDefinition extends Pick<SymptomProtocol, 'title' | 'icon' | 'g
 
 export type StarterProtocol = Omit<SymptomProtocol, 'sortOrder'>;
 
-const EMPTY_TEXT = { en: '', es: '' };
-
 const STOP_RULE_TEXT = {
   en: 'Call your team before your next dose. Do not take it until they tell you to.',
   es: 'Llama a tu equipo antes de la próxima toma. No la tomes hasta que te lo indiquen.',
@@ -57,7 +56,7 @@ function createOption(definition: OptionDefinition, nextQuestionId: string | nul
   const { grade = 1, redFlag = null } = definition;
   const action = definition.action ?? getMinimumAction({ grade, redFlag });
   return {
-    hint: EMPTY_TEXT,
+    hint: createEmptyText(),
     grade,
     action,
     redFlag,
@@ -74,7 +73,7 @@ function createQuestion(
   nextQuestionId: string | null,
 ): SymptomQuestion {
   return {
-    hint: EMPTY_TEXT,
+    hint: createEmptyText(),
     ...definition,
     options: definition.options.map(option => createOption(option, nextQuestionId)),
   };

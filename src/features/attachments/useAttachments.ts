@@ -1,4 +1,4 @@
-import { isApiError } from '@senda/api-client';
+import { fetchAttachment } from '@senda/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -26,22 +26,11 @@ export function useAttachments(ids: string[]): AttachmentState[] | null {
     ),
   );
 
-  async function fetchFile(id: string): Promise<LocalFile | null> {
-    try {
-      return await api.get('/attachments/{id}', { params: { id } });
-    } catch (error) {
-      if (isApiError(error, 'not_found')) {
-        return null;
-      }
-      throw error;
-    }
-  }
-
   // A professional's phone has no synced records.
   const unknownIds = (localStates ?? []).filter(({ file }) => file === null).map(({ id }) => id);
   const remoteQuery = useQuery({
     queryKey: ['attachments', unknownIds],
-    queryFn: () => Promise.all(unknownIds.map(fetchFile)),
+    queryFn: () => Promise.all(unknownIds.map(id => fetchAttachment(api, id))),
     enabled: unknownIds.length > 0,
   });
   useSocketEvent('patient:changed', () => {

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ResponseOf, Schemas } from '@senda/api-client';
-import { patientInputSchema, type CodeStatus, type NewPatient } from '@senda/domain';
+import {
+  getNextCodeKind,
+  patientInputSchema,
+  type CodeStatus,
+  type NewPatient,
+} from '@senda/domain';
 import {
   useMutation,
   type UseInfiniteQueryResult,
@@ -15,11 +20,6 @@ export type AccessCode = Schemas['AccessCode'];
 type CodeOwner = Pick<AccessCode['patient'], 'id' | 'name' | 'isActivated'>;
 
 export const newPatientFormSchema = patientInputSchema.extend({ birthDate: typedDateSchema });
-
-/** An access code creates the account; after that, only a recovery code applies. */
-export function getNextCodeKind(patient: CodeOwner): Schemas['PatientCodeKind'] {
-  return patient.isActivated ? 'recovery' : 'access';
-}
 
 export function useAccessCodes(
   status: CodeStatus | undefined,

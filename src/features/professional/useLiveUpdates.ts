@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ALERT_TONES } from '@senda/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../shared/services';
@@ -24,7 +25,7 @@ export function useLiveUpdates(): void {
     haptics.playEffect('warning');
     showToast({
       message: t(`alerts.announcement.${level}`),
-      tone: level === 'red' ? 'danger' : 'warning',
+      tone: ALERT_TONES[level],
       action: {
         label: t('alerts.announcement.open'),
         onPress: () => navigation.navigate('Alert', { patientId, alertId }),

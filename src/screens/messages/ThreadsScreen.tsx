@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { MAX_SEARCH_LENGTH } from '@senda/domain';
 import { spacing } from '@senda/theme';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -15,8 +16,6 @@ import {
   TabHeader,
 } from '../../shared/ui';
 import { ThreadSummaryRow } from '../../widgets/messages/ThreadSummaryRow';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export function ThreadsScreen(): ReactElement {
   const { t } = useTranslation(['messages', 'common']);

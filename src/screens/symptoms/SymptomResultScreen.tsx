@@ -1,4 +1,4 @@
-import { requiresImmediateCall } from '@senda/domain';
+import { ACTION_TONES, requiresImmediateCall } from '@senda/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../features/navigation';
@@ -12,7 +12,6 @@ import { DeliveryStatus } from '../../widgets/symptoms/DeliveryStatus';
 import { ReportFallback } from '../../widgets/symptoms/ReportFallback';
 import { ResultCard } from '../../widgets/symptoms/ResultCard';
 import { StepListCard } from '../../widgets/symptoms/StepListCard';
-import { ACTION_TONES } from '../../widgets/symptoms/symptomAppearance';
 
 /** Shows a self-care or contact result. An urgent result is the Urgent screen. */
 export function SymptomResultScreen({

@@ -2,8 +2,10 @@ import {
   addDays,
   countDaysBetween,
   DAY_MS,
+  formatFileSize,
   getLocalDate,
   getLocalTime,
+  getTranslation,
   MINUTE_MS,
   type LocalizedText,
   type TeamHours,
@@ -48,8 +50,6 @@ interface FormatterOptions {
 
 const REFERENCE_MONDAY = '2024-01-01';
 const WEEKDAY_STYLES = { narrow: 'weekdayNarrow', short: 'weekdayShort', long: 'weekday' } as const;
-const KILOBYTE = 1000;
-const MEGABYTE = 1000 * KILOBYTE;
 
 /** For a month or weekday that starts a title: Spanish writes them in lower case. */
 export function capitalizeText(text: string): string {
@@ -58,7 +58,7 @@ export function capitalizeText(text: string): string {
 
 export function createFormatter({ locale, timeZone, today, t }: FormatterOptions): Formatter {
   function localizeText(text: LocalizedText): string {
-    return text[locale.language] || text.en || text.es;
+    return getTranslation(text, locale.language);
   }
 
   function formatLocalTime(localTime: string): string {
@@ -127,12 +127,6 @@ export function createFormatter({ locale, timeZone, today, t }: FormatterOptions
     return items.length < 2 ? last : t('list', { first: items.slice(0, -1).join(', '), last });
   }
 
-  function formatFileSize(sizeBytes: number): string {
-    return sizeBytes < MEGABYTE
-      ? `${formatNumber(Math.ceil(sizeBytes / KILOBYTE))} kB`
-      : `${formatNumber(sizeBytes / MEGABYTE, 1)} MB`;
-  }
-
   function formatTeamHours({ weekdays, opensAt, closesAt }: TeamHours): string {
     const sortedWeekdays = [...new Set(weekdays)].sort((left, right) => left - right);
     const firstWeekday = Math.min(...weekdays);
@@ -163,7 +157,7 @@ export function createFormatter({ locale, timeZone, today, t }: FormatterOptions
     formatNumber,
     formatPercent,
     formatList,
-    formatFileSize,
+    formatFileSize: sizeBytes => formatFileSize(sizeBytes, locale.language),
     formatTeamHours,
   };
 }

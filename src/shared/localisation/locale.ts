@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@senda/domain';
+import { DEFAULT_LOCALE_TAGS, LANGUAGES, type Language } from '@senda/domain';
 import type { DeviceLocale } from '../services/device';
 
 export interface Locale {
@@ -9,8 +9,6 @@ export interface Locale {
   /** ISO weekday that starts a calendar row: 1 is Monday, 7 is Sunday. */
   firstWeekday: number;
 }
-
-const DEFAULT_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
 
 const SUNDAY_FIRST_COUNTRIES = new Set(
   'BR BZ CA CO DO GT HK HN IL IN JM JP KR MX NI PA PE PH PR PY SG SV TW US VE ZA'.split(' '),
@@ -29,7 +27,7 @@ export function resolveLocale(language: Language, deviceLocale: DeviceLocale): L
   const deviceTag = deviceLocale.languageTags.find(tag => tag.startsWith(`${language}-`));
   return {
     language,
-    tag: deviceTag ?? DEFAULT_TAGS[language],
+    tag: deviceTag ?? DEFAULT_LOCALE_TAGS[language],
     uses24HourClock: deviceLocale.uses24HourClock,
     firstWeekday: SUNDAY_FIRST_COUNTRIES.has(deviceLocale.countryCode) ? 7 : 1,
   };

@@ -1,8 +1,8 @@
+import { LANGUAGE_NAMES } from '@senda/domain';
 import { sizes, spacing } from '@senda/theme';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { LANGUAGE_NAMES } from '../../features/localisation/languageNames';
 import { useLanguagePreference } from '../../features/settings/preferences';
 import { Icon, PressableSurface, Text, useToast } from '../../shared/ui';
 

@@ -1,11 +1,8 @@
+import { getNextCodeKind } from '@senda/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  getNextCodeKind,
-  useIssueCode,
-  type AccessCode,
-} from '../../features/professional/accessCodes';
+import { useIssueCode, type AccessCode } from '../../features/professional/accessCodes';
 import { Button, ConfirmSheet } from '../../shared/ui';
 
 interface IssueCodeButtonProps {

@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@senda/domain';
 import { spacing } from '@senda/theme';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,8 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import type { SearchText } from '../../features/professional/useSearchText';
 import { ErrorBanner, ListScreen, SearchField, SkeletonCard } from '../../shared/ui';
 import { TeamQueryState } from './TeamQueryState';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface WorklistProps<Item> {
   header: ReactNode;

@@ -1,7 +1,6 @@
-import { LANGUAGES } from '@senda/domain';
+import { LANGUAGE_NAMES, LANGUAGES } from '@senda/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGE_NAMES } from '../../features/localisation/languageNames';
 import { useChangeLanguage } from '../../features/settings/account';
 import {
   themePreferenceSchema,

@@ -1,4 +1,9 @@
-import { findRedFlagAnswer, type SymptomReport, type SymptomReportStatus } from '@senda/domain';
+import {
+  ACTION_TONES,
+  findRedFlagAnswer,
+  type SymptomReport,
+  type SymptomReportStatus,
+} from '@senda/domain';
 import { spacing, type Tone } from '@senda/theme';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,7 +15,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type IconComponent } from '../../shared/ui';
-import { ACTION_TONES } from './symptomAppearance';
 
 type DisplayStatus = SymptomReportStatus | 'notReceived' | 'retracted';
 

@@ -1,4 +1,4 @@
-import type { SymptomReport } from '@senda/domain';
+import { ACTION_TONES, type SymptomReport } from '@senda/domain';
 import { spacing } from '@senda/theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../shared/localisation';
 import { Card, Icon, IconCircle, Text } from '../../shared/ui';
 import { ReportBadges } from './ReportBadges';
-import { ACTION_TONES, SYMPTOM_ICONS } from './symptomAppearance';
+import { SYMPTOM_ICONS } from './symptomAppearance';
 
 interface ReportCardProps {
   report: SymptomReport;

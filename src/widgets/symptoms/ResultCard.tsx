@@ -1,4 +1,9 @@
-import { requiresImmediateCall, type SymptomAction, type SymptomReport } from '@senda/domain';
+import {
+  ACTION_TONES,
+  requiresImmediateCall,
+  type SymptomAction,
+  type SymptomReport,
+} from '@senda/domain';
 import { spacing } from '@senda/theme';
 import HouseHeart from 'lucide-react-native/icons/house-heart';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
@@ -8,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../shared/localisation';
 import { Card, IconCircle, Text, type IconComponent } from '../../shared/ui';
-import { ACTION_TONES, getHeadlineKey } from './symptomAppearance';
+import { getHeadlineKey } from './symptomAppearance';
 
 const ACTION_ICONS: Record<SymptomAction, IconComponent> = {
   selfcare: HouseHeart,

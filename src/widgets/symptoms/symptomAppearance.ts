@@ -5,7 +5,6 @@ import {
   type SymptomIconName,
   type SymptomReport,
 } from '@senda/domain';
-import type { Tone } from '@senda/theme';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -41,12 +40,6 @@ export const SYMPTOM_ICONS: Record<SymptomIconName, IconComponent> = {
   droplet: Droplet,
   heart: HeartPulse,
   clipboard: ClipboardPen,
-};
-
-export const ACTION_TONES: Record<SymptomAction, Tone> = {
-  selfcare: 'success',
-  contact24h: 'warning',
-  urgent: 'danger',
 };
 
 /** Picks the earliest deadline, so that "within 24 hours" never heads advice to call sooner. */

@@ -1,4 +1,4 @@
-import { createTextSchema, messageSchema, uuidSchema } from '@senda/domain';
+import { createTextSchema, MAX_SEARCH_LENGTH, messageSchema, uuidSchema } from '@senda/domain';
 import { z } from 'zod';
 import { pageQuerySchema } from '../../http/route';
 
@@ -7,12 +7,10 @@ const counterSchema = z.coerce.number().int().min(0).max(MAX_INTEGER);
 
 export const messageQuerySchema = z.object({
   patientId: uuidSchema.optional().meta({ description: 'Required for a professional.' }),
-  since: counterSchema
-    .optional()
-    .meta({
-      description:
-        'A `cursor`: returns the messages sent or read after it. Overrides `before` and `limit`.',
-    }),
+  since: counterSchema.optional().meta({
+    description:
+      'A `cursor`: returns the messages sent or read after it. Overrides `before` and `limit`.',
+  }),
   before: counterSchema
     .optional()
     .meta({ description: 'A `sequence`: returns the page before it.' }),
@@ -32,7 +30,7 @@ export const messagePageSchema = z
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
 export const threadQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(100, 0)
+  search: createTextSchema(MAX_SEARCH_LENGTH, 0)
     .default('')
     .meta({ description: 'Name or record number. A search also lists patients without messages.' }),
 });

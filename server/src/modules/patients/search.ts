@@ -1,12 +1,10 @@
-import { createTextSchema, normalizeSearchText } from '@senda/domain';
+import { createTextSchema, MAX_SEARCH_LENGTH, normalizeSearchText } from '@senda/domain';
 import type { Prisma } from '../../generated/prisma/client';
 import { pageQuerySchema } from '../../http/route';
 
-export const searchTextSchema = createTextSchema(100, 0)
-  .default('')
-  .meta({
-    description: "Words of a patient's name or record number, in any order, case or accent.",
-  });
+export const searchTextSchema = createTextSchema(MAX_SEARCH_LENGTH, 0).default('').meta({
+  description: "Words of a patient's name or record number, in any order, case or accent.",
+});
 
 export const patientSearchQuerySchema = pageQuerySchema.extend({ q: searchTextSchema });
 

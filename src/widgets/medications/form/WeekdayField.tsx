@@ -1,11 +1,10 @@
+import { DAYS_PER_WEEK } from '@senda/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DrugFormControl } from '../../../features/medications/drugFormValues';
 import { capitalizeText, useFormatter } from '../../../shared/localisation';
 import { Card, Chip, ChipGroup, FieldMessage, Text } from '../../../shared/ui';
-
-const DAYS_PER_WEEK = 7;
 
 export function WeekdayField({ control }: { control: DrugFormControl }): ReactElement {
   const { t } = useTranslation('medications');

@@ -1,7 +1,6 @@
-import type { Language } from '@senda/domain';
+import { LANGUAGES, type Language } from '@senda/domain';
 import i18next, { type BackendModule, type ResourceLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { SUPPORTED_LANGUAGES } from '../../shared/format';
 import type * as englishResources from './en';
 
 declare module 'i18next' {
@@ -42,7 +41,7 @@ export async function initializeI18n(language: Language): Promise<void> {
     .use(initReactI18next)
     .init({
       lng: language,
-      supportedLngs: SUPPORTED_LANGUAGES,
+      supportedLngs: LANGUAGES,
       fallbackLng: false,
       ns: 'common',
       defaultNS: 'common',

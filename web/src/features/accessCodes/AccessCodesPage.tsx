@@ -1,5 +1,6 @@
 import { SegmentedControl, Table } from '@mantine/core';
 import type { Schemas } from '@senda/api-client';
+import { getNextCodeKind } from '@senda/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Ban, KeyRound } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
@@ -21,7 +22,7 @@ import {
 } from '../../shared/ui';
 import { SetupNotice } from '../centre/SetupNotice';
 import { NewPatientButton } from '../patients/NewPatientButton';
-import { CodeActionDialog, getCodeKind, type CodeAction } from './CodeActionDialog';
+import { CodeActionDialog, type CodeAction } from './CodeActionDialog';
 import { CodeStatus } from './CodeStatus';
 
 const STATUSES = ['all', 'issued', 'used', 'expired', 'revoked'] as const;
@@ -138,7 +139,7 @@ function CodeRow({ code, onSelectAction }: CodeRowProps): ReactNode {
           name={patient.name}
           actions={[
             {
-              label: t(`issue.actions.${getCodeKind(patient)}`),
+              label: t(`issue.actions.${getNextCodeKind(patient)}`),
               icon: KeyRound,
               isAvailable: true,
               onSelect: () => onSelectAction({ type: 'issue', patient }),

@@ -1,12 +1,13 @@
 import { Button, Group, Skeleton, Stack, Text } from '@mantine/core';
 import type { Schemas } from '@senda/api-client';
+import { getNextCodeKind } from '@senda/domain';
 import { useQuery } from '@tanstack/react-query';
 import { KeyRound } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, queryKeys } from '../../shared/api';
 import { QueryState, SectionCard } from '../../shared/ui';
-import { CodeActionDialog, getCodeKind, type CodeAction } from './CodeActionDialog';
+import { CodeActionDialog, type CodeAction } from './CodeActionDialog';
 import { CodeStatus } from './CodeStatus';
 
 export function AppAccessCard({ patient }: { patient: Schemas['PatientDetails'] }): ReactNode {
@@ -20,7 +21,7 @@ export function AppAccessCard({ patient }: { patient: Schemas['PatientDetails'] 
         query: { limit: 1 },
       }),
   });
-  const kind = getCodeKind(patient);
+  const kind = getNextCodeKind(patient);
 
   return (
     <SectionCard title={t('appAccess.title')} description={t(`appAccess.descriptions.${kind}`)}>

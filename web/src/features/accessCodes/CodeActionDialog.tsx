@@ -1,4 +1,5 @@
 import type { Schemas } from '@senda/api-client';
+import { getNextCodeKind } from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, useApiMutation } from '../../shared/api';
@@ -13,11 +14,6 @@ export type CodeAction =
 interface DialogProps {
   patient: CodeOwner;
   onClose: () => void;
-}
-
-/** The kind of code that a patient can use: one to create the account, or one to recover it. */
-export function getCodeKind(patient: CodeOwner): Schemas['PatientCodeKind'] {
-  return patient.isActivated ? 'recovery' : 'access';
 }
 
 export function CodeActionDialog({
@@ -37,7 +33,7 @@ export function CodeActionDialog({
 function IssueCodeDialog({ patient, onClose }: DialogProps): ReactNode {
   const { t } = useTranslation('accessCodes');
   const { id: patientId, name, language } = patient;
-  const kind = getCodeKind(patient);
+  const kind = getNextCodeKind(patient);
   const issuing = useApiMutation({
     mutationFn: () =>
       api.post('/patients/{patientId}/codes', { params: { patientId }, body: { kind } }),

@@ -1,6 +1,5 @@
 import { Group, Skeleton, Text, UnstyledButton } from '@mantine/core';
-import { isApiError } from '@senda/api-client';
-import type { Attachment } from '@senda/domain';
+import { fetchAttachment } from '@senda/api-client';
 import { queryOptions, useQueries } from '@tanstack/react-query';
 import { CloudOff, RotateCw } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
@@ -10,18 +9,6 @@ import { IconCircle } from '../../shared/ui';
 import classes from './attachments.module.css';
 import { FileItem } from './FileItem';
 import { FileViewer } from './FileViewer';
-
-/** Resolves to null while the file is still on the sender's phone. */
-async function fetchAttachment(id: string): Promise<Attachment | null> {
-  try {
-    return await api.get('/attachments/{id}', { params: { id } });
-  } catch (error) {
-    if (isApiError(error, 'not_found')) {
-      return null;
-    }
-    throw error;
-  }
-}
 
 interface AttachmentListProps {
   ids: string[];
@@ -36,7 +23,7 @@ export function AttachmentList({ ids, size = 112 }: AttachmentListProps): ReactN
     queries: ids.map(id =>
       queryOptions({
         queryKey: queryKeys.worklist('attachment', id),
-        queryFn: () => fetchAttachment(id),
+        queryFn: () => fetchAttachment(api, id),
         staleTime: query => (query.state.data ? 'static' : 0),
       }),
     ),

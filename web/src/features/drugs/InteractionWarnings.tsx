@@ -1,5 +1,5 @@
 import { Stack } from '@mantine/core';
-import type { InteractionCheck, NamedMedication } from '@senda/domain';
+import { ALERT_TONES, type InteractionCheck, type NamedMedication } from '@senda/domain';
 import { CircleHelp, Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ export function InteractionWarnings({ check }: { check: InteractionCheck }): Rea
       {interactions.map(({ medicationId, name, level, explanation }) => (
         <Banner
           key={medicationId}
-          tone={level === 'red' ? 'danger' : 'warning'}
+          tone={ALERT_TONES[level]}
           title={t(`warnings.${level}`, { name: localize(name) })}
         >
           {level === 'red'

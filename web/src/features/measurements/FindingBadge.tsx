@@ -1,4 +1,5 @@
 import {
+  ALERT_TONES,
   getMeasurementAlertLevel,
   MEASUREMENT_FINDING_LABELS,
   type Measurement,
@@ -8,7 +9,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../shared/format';
 import { StatusBadge } from '../../shared/ui';
-import { TONES_BY_LEVEL } from './measurementAppearance';
 
 /** Renders nothing for a value in range. */
 export function FindingBadge({ measurement }: { measurement: Measurement }): ReactNode {
@@ -21,7 +21,7 @@ export function FindingBadge({ measurement }: { measurement: Measurement }): Rea
   return (
     measurement.finding && (
       <StatusBadge
-        tone={level ? TONES_BY_LEVEL[level] : 'primary'}
+        tone={level ? ALERT_TONES[level] : 'primary'}
         icon={level ? TriangleAlert : undefined}
       >
         {localize(MEASUREMENT_FINDING_LABELS[measurement.finding])}

@@ -1,4 +1,5 @@
 import {
+  ALERT_TONES,
   DECIMAL_THRESHOLD_NAMES,
   DEFAULT_THRESHOLDS,
   FINDING_ACTIONS,
@@ -15,13 +16,12 @@ import type { ContentFieldsProps } from '../../shared/content';
 import { useFormat } from '../../shared/format';
 import { LocalizedTextInput } from '../../shared/forms';
 import { SectionCard, StatusBadge, type Tone } from '../../shared/ui';
-import { TONES_BY_LEVEL } from './measurementAppearance';
 import { PROTOCOL_SECTIONS } from './protocolLayout';
 
 type ProtocolFormProps = Pick<ContentFieldsProps<'measurementProtocol'>, 'form'>;
 
 export const TONES_BY_ACTION: Record<FindingAction, Tone> = {
-  ...TONES_BY_LEVEL,
+  ...ALERT_TONES,
   follow_up: 'primary',
   advice: 'primary',
 };

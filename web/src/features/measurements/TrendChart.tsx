@@ -1,4 +1,10 @@
-import { listDayTicks, type AlertLevel, type ThresholdLine, type ValueAxis } from '@senda/domain';
+import {
+  ALERT_TONES,
+  listDayTicks,
+  type AlertLevel,
+  type ThresholdLine,
+  type ValueAxis,
+} from '@senda/domain';
 import { Paper, Text } from '@mantine/core';
 import { useElementSize } from '@mantine/hooks';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,7 +21,6 @@ import {
 } from 'recharts';
 import { useFormat } from '../../shared/format';
 import { getToneColor, getToneTint } from '../../shared/theme';
-import { TONES_BY_LEVEL } from './measurementAppearance';
 
 export interface TrendPoint {
   /** Epoch milliseconds. */
@@ -87,7 +92,7 @@ export function TrendChart({
           cx={cx}
           cy={cy}
           r={6}
-          fill={getToneColor(TONES_BY_LEVEL[level])}
+          fill={getToneColor(ALERT_TONES[level])}
           stroke={SURFACE_COLOR}
           strokeWidth={2}
         />
@@ -147,7 +152,7 @@ export function TrendChart({
           tickFormatter={formatTick}
         />
         {thresholdLines.flatMap(({ value, level, shadedSide, label }) => {
-          const color = getToneColor(TONES_BY_LEVEL[level]);
+          const color = getToneColor(ALERT_TONES[level]);
           const isBelow = shadedSide !== 'above';
           return [
             shadedSide && (
@@ -155,7 +160,7 @@ export function TrendChart({
                 key={`${label}/area`}
                 y1={value}
                 y2={isBelow ? valueAxis.min : valueAxis.max}
-                fill={getToneTint(TONES_BY_LEVEL[level])}
+                fill={getToneTint(ALERT_TONES[level])}
                 fillOpacity={0.75}
               />
             ),

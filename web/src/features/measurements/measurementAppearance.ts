@@ -1,6 +1,5 @@
-import type { AlertLevel, MeasurementType } from '@senda/domain';
+import type { MeasurementType } from '@senda/domain';
 import { Gauge, Heart, Smile, Thermometer, Weight, Zap, type LucideIcon } from 'lucide-react';
-import type { Tone } from '../../shared/ui';
 
 export const MEASUREMENT_ICONS: Record<MeasurementType, LucideIcon> = {
   temperature: Thermometer,
@@ -10,5 +9,3 @@ export const MEASUREMENT_ICONS: Record<MeasurementType, LucideIcon> = {
   pain: Zap,
   general_condition: Smile,
 };
-
-export const TONES_BY_LEVEL: Record<AlertLevel, Tone> = { red: 'danger', amber: 'warning' };

@@ -1,15 +1,14 @@
-import type { AlertLevel, QuestionnaireResponse } from '@senda/domain';
+import { ALERT_TONES, type AlertLevel, type QuestionnaireResponse } from '@senda/domain';
 import { TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../shared/ui';
-import { TONES_BY_LEVEL } from '../measurements/measurementAppearance';
 
 export function LevelBadge({ level }: { level: AlertLevel | null }): ReactNode {
   const { t } = useTranslation('questionnaires');
   return (
     level && (
-      <StatusBadge tone={TONES_BY_LEVEL[level]} icon={TriangleAlert}>
+      <StatusBadge tone={ALERT_TONES[level]} icon={TriangleAlert}>
         {t(`levels.${level}`)}
       </StatusBadge>
     )

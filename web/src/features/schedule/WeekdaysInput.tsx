@@ -1,8 +1,7 @@
 import { Checkbox, Group, type CheckboxGroupProps } from '@mantine/core';
+import { ISO_WEEKDAYS } from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../shared/format';
-
-export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Its values are ISO weekday numbers as strings. */
 export function WeekdaysInput(props: Omit<CheckboxGroupProps, 'children'>): ReactNode {

@@ -1,5 +1,6 @@
 import { List, Stack } from '@mantine/core';
 import {
+  ACTION_TONES,
   requiresEmergencyServices,
   splitSteps,
   type Language,
@@ -9,7 +10,6 @@ import { OctagonPause } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../shared/ui';
-import { ACTION_TONES } from './symptomAppearance';
 
 interface AdviceSummaryProps {
   evaluation: SymptomEvaluation;

@@ -1,9 +1,13 @@
 import { Group } from '@mantine/core';
-import { findRedFlagAnswer, type SymptomReport, type SymptomReportStatus } from '@senda/domain';
+import {
+  ACTION_TONES,
+  findRedFlagAnswer,
+  type SymptomReport,
+  type SymptomReportStatus,
+} from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge, type Tone } from '../../shared/ui';
-import { ACTION_TONES } from './symptomAppearance';
 
 const STATUS_TONES: Record<SymptomReportStatus, Tone> = {
   open: 'primary',

@@ -1,5 +1,5 @@
 import { Divider, Group, Stack, Text } from '@mantine/core';
-import type { SymptomReport } from '@senda/domain';
+import { ACTION_TONES, type SymptomReport } from '@senda/domain';
 import { useQuery } from '@tanstack/react-query';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { usePatientRecord } from '../patientRecord/usePatientRecord';
 import { AdviceSummary } from './AdviceSummary';
 import { AttachmentComparison } from './AttachmentComparison';
 import { ReportHeader } from './ReportHeader';
-import { ACTION_TONES } from './symptomAppearance';
 
 function AnswerList({ report }: { report: SymptomReport }): ReactNode {
   const { t } = useTranslation('symptoms');

@@ -1,5 +1,5 @@
 import { Box, Button, Stack, Text } from '@mantine/core';
-import type { SymptomReport } from '@senda/domain';
+import { ACTION_TONES, type SymptomReport } from '@senda/domain';
 import { useQuery } from '@tanstack/react-query';
 import { ChevronLeft, ClipboardPlus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { EmptyState, IconCircle, Pager, QueryState, SectionCard } from '../../sh
 import { usePatientRecord } from '../patientRecord/usePatientRecord';
 import { ReportBadges } from './ReportBadges';
 import { ReportView } from './ReportView';
-import { ACTION_TONES, SYMPTOM_ICONS } from './symptomAppearance';
+import { SYMPTOM_ICONS } from './symptomAppearance';
 import classes from './SymptomsTab.module.css';
 
 const PAGE_SIZE = 12;

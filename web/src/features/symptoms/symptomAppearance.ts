@@ -1,4 +1,4 @@
-import type { SymptomAction, SymptomIconName } from '@senda/domain';
+import type { SymptomIconName } from '@senda/domain';
 import {
   BatteryLow,
   ClipboardPen,
@@ -18,7 +18,6 @@ import {
   Zap,
   type LucideIcon,
 } from 'lucide-react';
-import type { Tone } from '../../shared/ui';
 
 export const SYMPTOM_ICONS: Record<SymptomIconName, LucideIcon> = {
   thermometer: Thermometer,
@@ -37,10 +36,4 @@ export const SYMPTOM_ICONS: Record<SymptomIconName, LucideIcon> = {
   droplet: Droplet,
   heart: HeartPulse,
   clipboard: ClipboardPen,
-};
-
-export const ACTION_TONES: Record<SymptomAction, Tone> = {
-  selfcare: 'success',
-  contact24h: 'warning',
-  urgent: 'danger',
 };

@@ -1,12 +1,17 @@
-import type { Language, LocalizedText } from '@senda/domain';
+import {
+  DAY_MS,
+  DEFAULT_LOCALE_TAGS,
+  getTranslation,
+  MINUTE_MS,
+  type Language,
+  type LocalizedText,
+} from '@senda/domain';
 import type { TFunction } from 'i18next';
 
 /** An instant, or a `YYYY-MM-DD` calendar date, which no time zone shifts. */
 type DateValue = Date | string;
 
-const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 24 * 60;
 
 const DATE_STYLES = {
@@ -68,7 +73,7 @@ function getDateFormat(locale: string, options: Intl.DateTimeFormatOptions): Int
 
 /** Uses Intl rather than the domain's moment-timezone, which is too large for the first page. */
 export function createFormatter({ language, timeZone, now, t }: FormatterOptions): Formatter {
-  const locale = LOCALES[language];
+  const locale = DEFAULT_LOCALE_TAGS[language];
   const today = toLocalDate(now);
 
   function toLocalDate(value: DateValue): string {
@@ -94,7 +99,7 @@ export function createFormatter({ language, timeZone, now, t }: FormatterOptions
 
   function formatDay(value: DateValue): string {
     const localDate = toLocalDate(value);
-    const dayOffset = (Date.parse(localDate) - Date.parse(today)) / (MINUTES_PER_DAY * MINUTE_MS);
+    const dayOffset = (Date.parse(localDate) - Date.parse(today)) / DAY_MS;
     const dayName = (['yesterday', 'today', 'tomorrow'] as const)[dayOffset + 1];
     if (dayName) {
       return t(`time.${dayName}`);
@@ -128,7 +133,7 @@ export function createFormatter({ language, timeZone, now, t }: FormatterOptions
     language,
     locale,
     today,
-    localize: text => text[language] || text.en || text.es,
+    localize: text => getTranslation(text, language),
     formatDate,
     formatTime,
     formatDateTime: instant => `${formatDate(instant)}, ${formatTime(instant)}`,

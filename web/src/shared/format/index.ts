@@ -1,6 +1,6 @@
 export { createFormatter, type Formatter } from './createFormatter';
 export { formatTimeZone } from './formatTimeZone';
-export { getLanguage, LANGUAGE_NAMES, setLanguage, SUPPORTED_LANGUAGES } from './language';
+export { getLanguage, setLanguage } from './language';
 export { serverClock } from './serverClock';
 export { useFormat } from './useFormat';
 export { useNow } from './useNow';

@@ -1,11 +1,7 @@
-import type { Language } from '@senda/domain';
+import { LANGUAGE_NAMES, type Language } from '@senda/domain';
 import i18next from 'i18next';
 
 const STORAGE_KEY = 'senda.language';
-
-/** Each language is named in itself, so that a reader of either can find their own. */
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
-export const SUPPORTED_LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
 function findLanguage(tags: (string | null | undefined)[]): Language {
   const codes = tags.map(tag => tag?.slice(0, 2));

@@ -1,10 +1,13 @@
 import { Input, Text, Textarea, TextInput } from '@mantine/core';
-import type { LocalizedText } from '@senda/domain';
+import {
+  createEmptyText,
+  findMissingLanguages,
+  LANGUAGE_NAMES,
+  LANGUAGES,
+  type LocalizedText,
+} from '@senda/domain';
 import { useId, type ChangeEvent, type ReactNode } from 'react';
-import { LANGUAGE_NAMES, SUPPORTED_LANGUAGES } from '../format';
 import classes from './LocalizedTextInput.module.css';
-
-const EMPTY_TEXT: LocalizedText = { en: '', es: '' };
 
 interface LocalizedTextInputProps {
   label: string;
@@ -27,13 +30,13 @@ export function LocalizedTextInput({
   minRows = 2,
   maxLength,
   disabled,
-  value = EMPTY_TEXT,
+  value = createEmptyText(),
   error,
   'data-path': path,
   onChange,
 }: LocalizedTextInputProps): ReactNode {
   const errorId = useId();
-  const isComplete = SUPPORTED_LANGUAGES.every(language => value[language].trim() !== '');
+  const isComplete = findMissingLanguages(value).length === 0;
 
   return (
     <fieldset
@@ -46,7 +49,7 @@ export function LocalizedTextInput({
       </Input.Label>
       {description && <Input.Description mb={6}>{description}</Input.Description>}
       <div className={classes.fields}>
-        {SUPPORTED_LANGUAGES.map(language => {
+        {LANGUAGES.map(language => {
           const inputProps = {
             'aria-label': `${label} (${LANGUAGE_NAMES[language]})`,
             lang: language,

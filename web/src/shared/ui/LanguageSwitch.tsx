@@ -1,7 +1,8 @@
 import { SegmentedControl } from '@mantine/core';
+import { LANGUAGE_NAMES, LANGUAGES } from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLanguage, LANGUAGE_NAMES, setLanguage, SUPPORTED_LANGUAGES } from '../format';
+import { getLanguage, setLanguage } from '../format';
 
 export function LanguageSwitch(): ReactNode {
   const { t } = useTranslation();
@@ -10,7 +11,7 @@ export function LanguageSwitch(): ReactNode {
     <SegmentedControl
       aria-label={t('language.label')}
       value={getLanguage()}
-      data={SUPPORTED_LANGUAGES.map(language => ({
+      data={LANGUAGES.map(language => ({
         value: language,
         label: <span lang={language}>{LANGUAGE_NAMES[language]}</span>,
       }))}

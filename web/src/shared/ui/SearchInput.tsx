@@ -1,11 +1,11 @@
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
+import { MAX_SEARCH_LENGTH } from '@senda/domain';
 import { Search } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import classes from './SearchInput.module.css';
 
 const DEBOUNCE_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
 
 interface SearchInputProps {
   label: string;

@@ -1,4 +1,6 @@
+export * from './languages';
 export * from './localisation';
 export * from './schemas';
 export * from './textInput';
 export * from './time';
+export * from './timeUnits';

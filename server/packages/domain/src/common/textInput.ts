@@ -1,3 +1,5 @@
+export const MAX_SEARCH_LENGTH = 100;
+
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 

@@ -1,10 +1,7 @@
 // The full zone history would add 0.7 MB to the app. This build ends five years after its release,
 // and a test fails when fewer than two remain.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, MINUTE_MS } from './timeUnits';
 
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 const MAX_CLOCK_LAG_MS = 365 * DAY_MS;

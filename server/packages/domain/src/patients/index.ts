@@ -1,3 +1,4 @@
 export * from './age';
+export * from './codeKind';
 export * from './inputs';
 export * from './schemas';

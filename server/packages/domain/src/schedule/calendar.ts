@@ -1,7 +1,5 @@
-import { addDays, getIsoWeekday } from '../common';
+import { addDays, DAYS_PER_WEEK, getIsoWeekday } from '../common';
 import { listDatesInRange, type LocalDateRange } from './occurrences';
-
-export const DAYS_PER_WEEK = 7;
 
 /** `firstWeekday` is an ISO weekday: 1 is Monday. */
 export function getWeekRange(localDate: string, firstWeekday: number): LocalDateRange {

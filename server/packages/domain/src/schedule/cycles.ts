@@ -1,5 +1,4 @@
-import { addDays, countDaysBetween } from '../common';
-import { DAYS_PER_WEEK } from './calendar';
+import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../common';
 import { MAX_CYCLE_LENGTH_DAYS, type MedicationInput, type Regimen } from './medicationSchemas';
 import { isDoseDate, listDatesInRange, type DoseCycle, type DoseSchedule } from './occurrences';
 

@@ -2,6 +2,12 @@ import { symptomActionSchema, type SymptomAction, type SymptomOption } from './p
 
 export const SYMPTOM_ACTIONS = symptomActionSchema.options;
 
+export const ACTION_TONES: Record<SymptomAction, 'success' | 'warning' | 'danger'> = {
+  selfcare: 'success',
+  contact24h: 'warning',
+  urgent: 'danger',
+};
+
 export function isMilderAction(action: SymptomAction, otherAction: SymptomAction): boolean {
   return SYMPTOM_ACTIONS.indexOf(action) < SYMPTOM_ACTIONS.indexOf(otherAction);
 }

@@ -1,8 +1,6 @@
-import { getLocalDate, getLocalTime, type RecordPeriod } from '@senda/domain';
+import { DEFAULT_LOCALE_TAGS, getLocalDate, getLocalTime, type RecordPeriod } from '@senda/domain';
 import type { ExportData } from '../exportData';
 import { SUMMARY_TEXTS, type SummaryTexts } from './texts';
-
-const LOCALES = { en: 'en-GB', es: 'es-ES' };
 
 /** The records of `period` without the retracted ones, and the means to word them. */
 export interface SummaryContext extends ExportData {
@@ -21,8 +19,8 @@ function omitRetracted<Item extends { retractedAt: string | null }>(items: Item[
 export function createSummaryContext(data: ExportData, period: RecordPeriod): SummaryContext {
   const { timeZone } = data.patient;
   const options = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
-  const shortDateFormat = new Intl.DateTimeFormat(LOCALES[data.language], options);
-  const dateFormat = new Intl.DateTimeFormat(LOCALES[data.language], {
+  const shortDateFormat = new Intl.DateTimeFormat(DEFAULT_LOCALE_TAGS[data.language], options);
+  const dateFormat = new Intl.DateTimeFormat(DEFAULT_LOCALE_TAGS[data.language], {
     ...options,
     year: 'numeric',
   });

@@ -1,4 +1,5 @@
 import {
+  ALERT_TONES,
   buildTimeline,
   getSymptomReportSummary,
   isVisitTask,
@@ -94,10 +95,7 @@ export function renderAlerts({
     ],
     rows: alerts.map(({ raisedAt, level, title, outcome }) => [
       formatDateTime(raisedAt),
-      [
-        renderEmphasis(texts.alertLevels[level], level === 'red' ? 'danger' : 'warning'),
-        ` · ${title[language]}`,
-      ],
+      [renderEmphasis(texts.alertLevels[level], ALERT_TONES[level]), ` · ${title[language]}`],
       outcome ? texts.alertOutcomes[outcome] : renderEmphasis(texts.alertOpen, 'warning'),
     ]),
   });

@@ -9,7 +9,13 @@ import {
   TextInput,
 } from '@mantine/core';
 import { useForm, type UseFormReturnType } from '@mantine/form';
-import { centreSettingsInputSchema, LANGUAGES, languageSchema, MINUTE_MS } from '@senda/domain';
+import {
+  centreSettingsInputSchema,
+  ISO_WEEKDAYS,
+  LANGUAGES,
+  languageSchema,
+  MINUTE_MS,
+} from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -18,7 +24,6 @@ import { formatTimeZone, useFormat } from '../../../shared/format';
 import { useSchemaValidator } from '../../../shared/forms';
 import { SettingsForm, type SectionProps } from './SettingsForm';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DUE_MINUTE_OPTIONS = {
   redAlertDueMinutes: [10, 15, 30, 60, 120],
   amberAlertDueMinutes: [120, 240, 480, 720, 1440],

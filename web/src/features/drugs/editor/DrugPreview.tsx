@@ -1,9 +1,9 @@
 import { Box, Group, List, SegmentedControl, Stack, Text, Title } from '@mantine/core';
-import { getDrugTextSections, LANGUAGES, type DrugBody } from '@senda/domain';
+import { getDrugTextSections, LANGUAGE_NAMES, LANGUAGES, type DrugBody } from '@senda/domain';
 import { FileText } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLanguage, LANGUAGE_NAMES } from '../../../shared/format';
+import { getLanguage } from '../../../shared/format';
 import { SectionCard, StatusBadge } from '../../../shared/ui';
 import { DrugPicture } from '../DrugPicture';
 

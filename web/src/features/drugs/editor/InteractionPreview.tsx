@@ -1,5 +1,5 @@
 import { Group, Text } from '@mantine/core';
-import { getLocalDate, type DrugBody } from '@senda/domain';
+import { ALERT_TONES, getLocalDate, type DrugBody } from '@senda/domain';
 import { TriangleAlert } from 'lucide-react';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export function InteractionPreview({ drugId, body }: InteractionPreviewProps): R
             {interactions.map(({ medicationId, name, level }) => (
               <StatusBadge
                 key={medicationId}
-                tone={level === 'red' ? 'danger' : 'warning'}
+                tone={ALERT_TONES[level]}
                 icon={level === 'red' ? TriangleAlert : undefined}
               >
                 {localize(name)}

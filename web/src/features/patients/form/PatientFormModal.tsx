@@ -1,8 +1,8 @@
 import { NativeSelect, SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
-import { localDateSchema } from '@senda/domain';
+import { LANGUAGES, localDateSchema } from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SUPPORTED_LANGUAGES, useFormat } from '../../../shared/format';
+import { useFormat } from '../../../shared/format';
 import { FormModal } from '../../../shared/forms';
 import { Banner } from '../../../shared/ui';
 import type { PatientForm } from './usePatientForm';
@@ -70,7 +70,7 @@ export function PatientFormModal({
         />
         <NativeSelect
           label={t('fields.language')}
-          data={SUPPORTED_LANGUAGES.map(value => ({ value, label: t(`common:language.${value}`) }))}
+          data={LANGUAGES.map(value => ({ value, label: t(`common:language.${value}`) }))}
           {...form.getInputProps('language')}
         />
         <Textarea

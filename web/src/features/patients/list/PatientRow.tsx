@@ -1,23 +1,19 @@
 import { Group, Table, Text, VisuallyHidden } from '@mantine/core';
 import type { Schemas } from '@senda/api-client';
 import { calculateAge } from '@senda/domain';
-import { CircleAlert, CloudOff, MessageCircle, TriangleAlert } from 'lucide-react';
+import { CloudOff, MessageCircle } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormat, useNow } from '../../../shared/format';
 import { useProfessional } from '../../../shared/session';
 import { AdherenceBar, LinkRow, PersonSummary, StatusBadge } from '../../../shared/ui';
+import { LEVEL_APPEARANCES } from '../../alerts/alertAppearance';
 import classes from './PatientList.module.css';
 import { TreatmentCell } from './TreatmentCell';
 
 type PatientListItem = Schemas['PatientListItem'];
 type UrgentAlert = NonNullable<PatientListItem['mostUrgentAlert']>;
-
-const ALERT_APPEARANCES = {
-  red: { tone: 'danger', icon: TriangleAlert },
-  amber: { tone: 'warning', icon: CircleAlert },
-} as const;
 
 export function PatientRow({ patient }: { patient: PatientListItem }): ReactNode {
   const { t } = useTranslation('patients');
@@ -41,7 +37,7 @@ export function PatientRow({ patient }: { patient: PatientListItem }): ReactNode
         {alert ? (
           <Group gap={4} wrap="nowrap">
             <VisuallyHidden>{t(`alertLevels.${alert.level}`)}</VisuallyHidden>
-            <StatusBadge {...ALERT_APPEARANCES[alert.level]}>{localize(alert.title)}</StatusBadge>
+            <StatusBadge {...LEVEL_APPEARANCES[alert.level]}>{localize(alert.title)}</StatusBadge>
             {openAlertCount > 1 && <StatusBadge tone="neutral">+{openAlertCount - 1}</StatusBadge>}
           </Group>
         ) : (

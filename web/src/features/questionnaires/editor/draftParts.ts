@@ -1,18 +1,14 @@
-import type {
-  AnswerTrigger,
-  LocalizedText,
-  Questionnaire,
-  QuestionnaireItem,
-  QuestionnaireItemKind,
-  QuestionnaireOption,
-  ScoreBand,
+import {
+  createEmptyText,
+  type AnswerTrigger,
+  type Questionnaire,
+  type QuestionnaireItem,
+  type QuestionnaireItemKind,
+  type QuestionnaireOption,
+  type ScoreBand,
 } from '@senda/domain';
 
 const NO_OUTCOME = { alertLevel: null, symptomKey: null };
-
-function createEmptyText(): LocalizedText {
-  return { en: '', es: '' };
-}
 
 function findUnusedId(prefix: string, entries: { id: string }[]): string {
   let number = entries.length + 1;

@@ -1,10 +1,15 @@
 import { ActionIcon, Group, Text, VisuallyHidden } from '@mantine/core';
-import { addDays, DAYS_PER_WEEK, getWeekRange, listDatesInRange } from '@senda/domain';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekRange,
+  ISO_WEEKDAYS,
+  listDatesInRange,
+} from '@senda/domain';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
-import { ISO_WEEKDAYS } from '../WeekdaysInput';
 import classes from './PreviewCalendar.module.css';
 import type { PrescriptionPreview } from './previewPrescription';
 

@@ -1,11 +1,10 @@
 import { Divider, Group, Stack, Text } from '@mantine/core';
-import type { SymptomOption, SymptomQuestion } from '@senda/domain';
+import { ACTION_TONES, type SymptomOption, type SymptomQuestion } from '@senda/domain';
 import { Flag, Pill } from 'lucide-react';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { StatusBadge } from '../../../shared/ui';
-import { ACTION_TONES } from '../symptomAppearance';
 
 interface OptionSummariesProps {
   question: SymptomQuestion;

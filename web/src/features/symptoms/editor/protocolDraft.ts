@@ -1,4 +1,5 @@
 import {
+  createEmptyText,
   createLocalizedText,
   type SymptomDrugRule,
   type SymptomOption,
@@ -6,7 +7,6 @@ import {
   type SymptomQuestion,
 } from '@senda/domain';
 
-const EMPTY_TEXT = createLocalizedText(() => '');
 /** After the starter symptoms, and before "Something else". */
 const NEW_PROTOCOL_SORT_ORDER = 155;
 
@@ -18,8 +18,8 @@ function createItemId(): string {
 export function createEmptyOption(): SymptomOption {
   return {
     id: createItemId(),
-    label: EMPTY_TEXT,
-    hint: EMPTY_TEXT,
+    label: createEmptyText(),
+    hint: createEmptyText(),
     grade: 1,
     action: 'selfcare',
     redFlag: null,
@@ -32,8 +32,8 @@ export function createEmptyOption(): SymptomOption {
 export function createEmptyQuestion(): SymptomQuestion {
   return {
     id: createItemId(),
-    text: EMPTY_TEXT,
-    hint: EMPTY_TEXT,
+    text: createEmptyText(),
+    hint: createEmptyText(),
     options: [createEmptyOption(), createEmptyOption()],
   };
 }
@@ -55,9 +55,13 @@ export function createEmptyProtocol(name: string): SymptomProtocol {
     gradingSource: '',
     isNoteRequired: false,
     questions: [createEmptyQuestion()],
-    advice: { selfcare: EMPTY_TEXT, contact24h: EMPTY_TEXT, urgent: EMPTY_TEXT },
-    selfCareSteps: EMPTY_TEXT,
-    stopRuleText: EMPTY_TEXT,
-    concurrentSymptomAdvice: EMPTY_TEXT,
+    advice: {
+      selfcare: createEmptyText(),
+      contact24h: createEmptyText(),
+      urgent: createEmptyText(),
+    },
+    selfCareSteps: createEmptyText(),
+    stopRuleText: createEmptyText(),
+    concurrentSymptomAdvice: createEmptyText(),
   };
 }
