@@ -3,6 +3,7 @@ import {
   getLocalDate,
   getMedicationName,
   normalizeSearchText,
+  type ActiveStopRule,
   type StopRule,
   type DrugCatalog,
   type Language,
@@ -67,7 +68,7 @@ function describeTask(task: Task, { medications, catalog, locale }: ReminderText
 }
 
 function getStopRuleText(
-  rule: StopRule,
+  rule: StopRule | ActiveStopRule,
   showsDetails: boolean,
   { language, localizeText }: Formatter,
 ): NotificationText {
@@ -76,9 +77,12 @@ function getStopRuleText(
   if (showsDetails) {
     return { title: t('stopRule.detailedTitle', { name: localizeText(rule.drugName) }), body };
   }
-  const revealsDetails = [rule.drugName, rule.symptomTitle].some(name =>
-    normalizeSearchText(body).includes(normalizeSearchText(localizeText(name))),
-  );
+  // A rule without a symptom comes from an interaction, whose text names the other drug.
+  const revealsDetails =
+    !('symptomTitle' in rule) ||
+    [rule.drugName, rule.symptomTitle].some(name =>
+      normalizeSearchText(body).includes(normalizeSearchText(localizeText(name))),
+    );
   return { title: t('stopRule.title'), body: revealsDetails ? t('stopRule.body') : body };
 }
 
