@@ -150,6 +150,7 @@ export const ACCESS_EXPECTATIONS = [
       'listMessageThreads',
       'countUnreadMessages',
       'listColleagues',
+      'arrangeCover',
       'getCentreSettings',
       'uploadCentreFile',
       ...listForKinds('list*Entries'),

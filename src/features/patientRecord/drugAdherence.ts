@@ -2,6 +2,7 @@ import {
   createAdherence,
   type Adherence,
   type DoseCell,
+  type DrugReference,
   type PatientOverview,
 } from '@senda/domain';
 
@@ -18,12 +19,15 @@ function sumCells(cells: DoseCell[], getCount: (cell: DoseCell) => number): numb
 }
 
 /** Totals each medication's cells over the overview's whole period. */
-export function listDrugAdherence(overview: PatientOverview): DrugAdherence[] {
-  return overview.medications.map(({ id, name, isAsNeeded, rows }) => {
+export function listDrugAdherence(
+  overview: PatientOverview,
+  getDrugName: (medication: DrugReference) => string,
+): DrugAdherence[] {
+  return overview.medications.map(({ id, drugId, name, isAsNeeded, rows }) => {
     const cells = rows.flatMap(row => row.cells);
     return {
       id,
-      name,
+      name: getDrugName({ drugId, name }),
       isAsNeeded,
       adherence: createAdherence(
         sumCells(cells, cell => cell.adherence.takenCount),

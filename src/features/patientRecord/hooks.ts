@@ -1,12 +1,20 @@
 import type { Schemas } from '@senda/api-client';
-import { buildPatientOverview, type RecordPeriod, type TimelineCategory } from '@senda/domain';
+import {
+  buildPatientOverview,
+  getMedicationName,
+  getMedicationNamesById,
+  type RecordPeriod,
+  type TimelineCategory,
+} from '@senda/domain';
 import {
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useFormatter } from '../../shared/localisation';
 import { useNow } from '../../shared/services';
+import { queryDrugCatalog } from '../medications/queryDrugCatalog';
 import { queryMedications, queryTasks } from '../schedule/queries';
 import { useApi, usePatient, useRecordQuery } from '../sync/hooks';
 import { listDrugAdherence, type DrugAdherence } from './drugAdherence';
@@ -19,21 +27,32 @@ export function useOwnTimeline(
   entryCount: number,
 ): UseQueryResult<TimelinePage> {
   const request = { category, entryCount, now: useNow() };
-  return useRecordQuery(['timeline', request], store => queryTimeline(store, request), {
-    keepPreviousData: true,
-  });
+  return useRecordQuery(
+    ['timeline', request],
+    async store => {
+      const medicationNames = getMedicationNamesById(
+        await queryDrugCatalog(store),
+        await queryMedications(store),
+      );
+      return queryTimeline(store, { ...request, medicationNames });
+    },
+    { keepPreviousData: true },
+  );
 }
 
 export function useOwnAdherence(period: RecordPeriod): UseQueryResult<DrugAdherence[]> {
   const now = useNow();
   const { timeZone } = usePatient();
+  const { language } = useFormatter();
   return useRecordQuery(
-    ['drugAdherence', period, now],
+    ['drugAdherence', period, now, language],
     async store => {
+      const catalog = await queryDrugCatalog(store);
       const medications = await queryMedications(store);
       const tasks = await queryTasks(store, period);
       return listDrugAdherence(
         buildPatientOverview({ period, timeZone, now, medications, tasks, symptomReports: [] }),
+        medication => getMedicationName(catalog, medication, language),
       );
     },
     { keepPreviousData: true },

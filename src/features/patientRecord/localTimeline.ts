@@ -4,6 +4,7 @@ import {
   type RecordsByType,
   type TimelineCategory,
   type TimelineEntry,
+  type TimelineOptions,
 } from '@senda/domain';
 import type { RecordReader } from '../sync/recordStore';
 
@@ -12,11 +13,10 @@ export interface TimelinePage {
   hasMore: boolean;
 }
 
-interface TimelineRequest {
+interface TimelineRequest extends Pick<TimelineOptions, 'now' | 'medicationNames'> {
   /** Null for every category. */
   category: TimelineCategory | null;
   entryCount: number;
-  now: Date;
 }
 
 interface NewestRecords {
@@ -57,12 +57,13 @@ async function readNewestRecords(
 /** Returns the newest `entryCount` entries, reading only as far back as they require. */
 export async function queryTimeline(
   store: RecordReader,
-  { category, entryCount, now }: TimelineRequest,
+  { category, entryCount, now, medicationNames }: TimelineRequest,
 ): Promise<TimelinePage> {
   for (let limit = 2 * entryCount; ; limit *= 4) {
     const { records, completeAfter } = await readNewestRecords(store, limit, now);
     const entries = buildTimeline(records, {
       now,
+      medicationNames,
       categories: category ? [category] : undefined,
     }).filter(entry => completeAfter === null || entry.occurredAt > completeAfter);
     const hasMore = entries.length > entryCount;

@@ -21,6 +21,7 @@ import type { TimelinePage } from '../patientRecord/localTimeline';
 import { useApi } from '../sync/hooks';
 import { hideRefusedData } from './hideRefusedData';
 import { getPatientKey, TEAM_QUERY_KEY } from './queryKeys';
+import { useDrugName } from './useDrugName';
 import { useWorklist } from './useWorklist';
 
 export type PatientListItem = Schemas['PatientListItem'];
@@ -57,12 +58,13 @@ export function usePatientMedications(patientId: string): UseQueryResult<Medicat
 /** Names the medications that have a change which the patient has not acknowledged. */
 export function useUnseenChangeNames(patientId: string): string[] {
   const api = useApi();
+  const getDrugName = useDrugName();
   const { data } = useQuery({
     queryKey: getPatientKey(patientId, 'medicationChanges'),
     queryFn: () => api.get('/patients/{patientId}/medication-changes', { params: { patientId } }),
   });
   const unseenChanges = data?.items.filter(change => change.acknowledgedAt === null) ?? [];
-  return [...new Set(unseenChanges.map(change => change.after.name))];
+  return [...new Set(unseenChanges.map(change => getDrugName(change.after)))];
 }
 
 export function usePatientAdherence(
@@ -70,11 +72,12 @@ export function usePatientAdherence(
   period: RecordPeriod,
 ): UseQueryResult<DrugAdherence[]> {
   const api = useApi();
+  const getDrugName = useDrugName();
   return useQuery({
     queryKey: getPatientKey(patientId, 'overview', period),
     queryFn: () =>
       api.get('/patients/{patientId}/overview', { params: { patientId }, query: period }),
-    select: listDrugAdherence,
+    select: overview => listDrugAdherence(overview, getDrugName),
   });
 }
 

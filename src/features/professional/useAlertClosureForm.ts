@@ -12,6 +12,11 @@ export function useAlertClosureForm(alert: Alert): UseFormReturn<AlertClosure> {
   );
   return useForm({
     resolver: zodResolver(schema),
-    defaultValues: { note: '', teamNote: '', occurrenceCount: alert.occurrences.length },
+    defaultValues: {
+      note: '',
+      teamNote: '',
+      pausesFollowUp: true,
+      occurrenceCount: alert.occurrences.length,
+    },
   });
 }

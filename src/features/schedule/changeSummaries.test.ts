@@ -6,7 +6,7 @@ import {
   setTreatmentStatus,
   startTreatment,
 } from '../../../test/schedule';
-import { summarizeChanges } from './changeSummaries';
+import { hasDosingChanged, summarizeChanges } from './changeSummaries';
 
 const now = parseMadridTime('01-12 08:30');
 const original = startTreatment();
@@ -28,5 +28,15 @@ describe('summarizeChanges', () => {
     expect(summarizeChanges(changes)).toMatchObject([
       { type: 'resumed', before: original.medication, after: resumed.medication },
     ]);
+  });
+});
+
+describe('hasDosingChanged', () => {
+  it('ignores a hold', () => {
+    expect(hasDosingChanged(original.medication, held.medication)).toBe(false);
+  });
+
+  it('detects a lower dose', () => {
+    expect(hasDosingChanged(held.medication, resumed.medication)).toBe(true);
   });
 });

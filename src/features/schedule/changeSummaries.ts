@@ -1,4 +1,9 @@
-import type { Medication, MedicationChange } from '@senda/domain';
+import {
+  formatDoseTimes,
+  formatRegimen,
+  type Medication,
+  type MedicationChange,
+} from '@senda/domain';
 
 /** The net effect of one medication's unacknowledged changes. */
 export interface ChangeSummary {
@@ -25,4 +30,13 @@ export function summarizeChanges(changes: MedicationChange[]): ChangeSummary[] {
     });
   }
   return [...summaries.values()];
+}
+
+/** Compares the texts that the patient reads; any one language gives the same result. */
+export function hasDosingChanged(before: Medication, after: Medication): boolean {
+  return (
+    before.strength !== after.strength ||
+    formatDoseTimes(before, 'en') !== formatDoseTimes(after, 'en') ||
+    formatRegimen(before.regimen, 'en') !== formatRegimen(after.regimen, 'en')
+  );
 }

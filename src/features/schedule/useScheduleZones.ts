@@ -28,5 +28,5 @@ export function useScheduleZones(): ScheduleZones {
   const isTravelling =
     isOtherKnownZone && getWallClock(now, deviceTimeZone) !== getWallClock(now, home.timeZone);
   const local = useFormatter(isTravelling ? deviceTimeZone : home.timeZone);
-  return { isTravelling, local, home, homeCity: getTimeZoneCity(home.timeZone) };
+  return { isTravelling, local, home, homeCity: getTimeZoneCity(home.timeZone, home.language) };
 }

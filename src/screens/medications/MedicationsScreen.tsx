@@ -9,6 +9,7 @@ import { EmptyState, QueryState, Screen, TabHeader } from '../../shared/ui';
 import { AddDrugButton } from '../../widgets/medications/AddDrugButton';
 import { MedicationList } from '../../widgets/medications/MedicationList';
 import { MedicationChangeCards } from '../../widgets/schedule/MedicationChangeCards';
+import { PatientStatusBanner } from '../../widgets/schedule/PatientStatusBanner';
 import { EmergencyButton } from '../../widgets/symptoms/EmergencyButton';
 
 export function MedicationsScreen(): ReactElement {
@@ -29,6 +30,7 @@ export function MedicationsScreen(): ReactElement {
       onRefresh={syncNow}
     >
       <MedicationChangeCards />
+      <PatientStatusBanner />
       <QueryState query={treatmentQuery}>
         {({ entries }) => (
           <>

@@ -142,6 +142,18 @@ describe('alert', () => {
     expect(closures).toEqual([]);
   });
 
+  it('can record an admission without pausing follow-up', async () => {
+    const { closures } = await renderProfessionalApp([createAlert()]);
+    await fillClosureForm();
+    fireEvent.press(screen.getByRole('radio', { name: 'Admitted' }));
+    fireEvent.press(await screen.findByRole('switch', { name: /Pause follow-up/ }));
+
+    submitClosure();
+    await screen.findByText('Alert closed');
+
+    expect(closures).toMatchObject([{ outcome: 'admitted', pausesFollowUp: false }]);
+  });
+
   it('sends the decision on its stop rule', async () => {
     const { closures } = await renderProfessionalApp([createAlert(STOP_RULE)]);
     await fillClosureForm();

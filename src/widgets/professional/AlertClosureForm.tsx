@@ -20,6 +20,7 @@ import {
   FormTextField,
   OptionCard,
   SectionHeader,
+  Switch,
   useDiscardGuard,
   useToast,
 } from '../../shared/ui';
@@ -32,6 +33,7 @@ export function AlertClosureForm({ alert }: { alert: Alert }): ReactElement {
   const { control, formState, handleSubmit, setValue } = useAlertClosureForm(alert);
   const guard = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
   const unseenOccurrences = alert.occurrences.slice(useWatch({ control, name: 'occurrenceCount' }));
+  const isAdmitted = useWatch({ control, name: 'outcome' }) === 'admitted';
   const closure = useCloseAlert(alert, () => {
     showToast({ message: t('closure.done') });
     guard.allowLeaving();
@@ -68,6 +70,20 @@ export function AlertClosureForm({ alert }: { alert: Alert }): ReactElement {
             </>
           )}
         />
+        {isAdmitted && (
+          <Controller
+            control={control}
+            name="pausesFollowUp"
+            render={({ field }) => (
+              <Switch
+                label={t('closure.pauseFollowUp')}
+                description={t('closure.pauseFollowUpHint')}
+                value={field.value ?? false}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        )}
         <FormTextField
           control={control}
           name="note"

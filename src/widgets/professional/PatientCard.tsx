@@ -48,11 +48,11 @@ function usePatientBadges(patient: PatientListItem): BadgeProps[] {
 export function PatientCard({ patient }: { patient: PatientListItem }): ReactElement {
   const { t } = useTranslation('professional');
   const navigation = useNavigation();
-  const { formatPercent } = useFormatter();
+  const { localizeText, formatPercent } = useFormatter();
   const identity = usePatientIdentity(patient);
   const badges = usePatientBadges(patient);
   const { percent } = patient.adherence;
-  const treatmentNames = patient.treatments.map(treatment => treatment.name).join(', ');
+  const treatmentNames = patient.treatments.map(({ name }) => localizeText(name)).join(', ');
   return (
     <Card onPress={() => navigation.navigate('ProfessionalPatient', { patientId: patient.id })}>
       <View style={styles.row}>

@@ -8,6 +8,7 @@ import {
   useUnseenChangeNames,
   type PatientDetails,
 } from '../../features/professional/patients';
+import { useDrugName } from '../../features/professional/useDrugName';
 import { useFormatter } from '../../shared/localisation';
 import {
   Badge,
@@ -22,6 +23,7 @@ import {
 export function TreatmentSection({ patient }: { patient: PatientDetails }): ReactElement {
   const { t } = useTranslation('professional');
   const { language, today, formatList, formatLocalTime } = useFormatter(patient.timeZone);
+  const getDrugName = useDrugName();
   const query = usePatientMedications(patient.id);
   const unseenChangeNames = useUnseenChangeNames(patient.id);
   const medications =
@@ -45,7 +47,7 @@ export function TreatmentSection({ patient }: { patient: PatientDetails }): Reac
                 key={medication.id}
                 icon={Pill}
                 tone={medication.origin === 'prescribed' ? 'accent' : 'neutral'}
-                title={`${medication.name} ${medication.strength}`}
+                title={`${getDrugName(medication)} ${medication.strength}`}
                 subtitle={joinTextParts([
                   formatDoseTimes(medication, language, formatLocalTime),
                   formatRegimen(medication.regimen, language),

@@ -14,7 +14,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDrugCatalog } from '../../features/medications/useDrugCatalog';
-import { summarizeChanges, type ChangeSummary } from '../../features/schedule/changeSummaries';
+import {
+  hasDosingChanged,
+  summarizeChanges,
+  type ChangeSummary,
+} from '../../features/schedule/changeSummaries';
 import { useUnacknowledgedChanges } from '../../features/schedule/hooks';
 import { useEnqueueOperation } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
@@ -81,6 +85,7 @@ function MedicationChangeCard({ type, before, after, changes }: ChangeSummary): 
   const styles = useStyles();
   const enqueueOperation = useEnqueueOperation();
   const name = getMedicationName(useDrugCatalog(), after, language);
+  const titleKey = type === 'resumed' && hasDosingChanged(before, after) ? 'resumedChanged' : type;
 
   async function acknowledgeChanges(): Promise<void> {
     for (const change of changes) {
@@ -93,7 +98,7 @@ function MedicationChangeCard({ type, before, after, changes }: ChangeSummary): 
       <View accessible role="alert" style={styles.titleRow}>
         <Icon icon={CHANGE_ICONS[type]} color="warning" size={26} />
         <Text variant="heading" style={styles.title}>
-          {t(`change.titles.${type}`, { name })}
+          {t(`change.titles.${titleKey}`, { name })}
         </Text>
       </View>
       {type !== 'changed' && <Text variant="bodyMedium">{t(`change.instructions.${type}`)}</Text>}

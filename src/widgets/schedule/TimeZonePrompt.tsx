@@ -1,4 +1,5 @@
 import {
+  getMedicationNamesById,
   getReconciliationRange,
   getTimeZoneCity,
   MINUTE_MS,
@@ -9,7 +10,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useTasks } from '../../features/schedule/hooks';
+import { useDrugCatalog } from '../../features/medications/useDrugCatalog';
+import { useMedications, useTasks } from '../../features/schedule/hooks';
 import { useScheduleZones } from '../../features/schedule/useScheduleZones';
 import { useEnqueueOperation, useStoredValue } from '../../features/sync/hooks';
 import { useNow } from '../../shared/services';
@@ -31,6 +33,7 @@ function ShortenedGapWarnings(): ReactElement {
   const now = useNow();
   const { local, home } = useScheduleZones();
   const tasksQuery = useTasks(getReconciliationRange(home.timeZone, now));
+  const drugNames = getMedicationNamesById(useDrugCatalog(), useMedications().data ?? []);
   return (
     <QueryState query={tasksQuery} skeleton={<Skeleton />}>
       {tasks =>
@@ -39,7 +42,9 @@ function ShortenedGapWarnings(): ReactElement {
             key={gap.medicationId}
             tone="warning"
             icon={TriangleAlert}
-            title={t('timeZone.gapTitle', { name: gap.medicationName })}
+            title={t('timeZone.gapTitle', {
+              name: drugNames.get(gap.medicationId)?.[local.language] ?? gap.medicationName,
+            })}
             message={t('timeZone.gapMessage', {
               gap: local.formatDuration(gap.gapMinutes * MINUTE_MS),
               previousGap: local.formatDuration(gap.previousGapMinutes * MINUTE_MS),
@@ -62,7 +67,7 @@ export function TimeZonePrompt(): ReactElement | null {
     return null;
   }
   const moveKey = `${home.timeZone} ${local.timeZone}`;
-  const cities = { homeCity, localCity: getTimeZoneCity(local.timeZone) };
+  const cities = { homeCity, localCity: getTimeZoneCity(local.timeZone, local.language) };
 
   async function moveSchedule(): Promise<void> {
     await enqueueOperation('patient.setTimeZone', { timeZone: local.timeZone });

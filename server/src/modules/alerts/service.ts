@@ -1,6 +1,7 @@
 import type { AlertClosure } from '@senda/domain';
 import type { ProfessionalActor } from '../../access/actor';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
+import { changePatientStatus } from '../patients/patientChanges';
 import { closeSymptomReports } from '../symptoms/reportStatus';
 import type { PatientWrite } from '../sync/patientWrite';
 
@@ -89,5 +90,13 @@ export async function closeAlert(
   if (sourceType === 'symptom') {
     const reportIds = occurrences.map(occurrence => occurrence.sourceId);
     await closeSymptomReports(write, { ...closure, reportIds, professional });
+  }
+  // On the ward the staff give the doses, so a reminder could double one.
+  if (
+    closure.outcome === 'admitted' &&
+    closure.pausesFollowUp &&
+    write.patient.status === 'active'
+  ) {
+    await changePatientStatus(write, { status: 'paused' });
   }
 }

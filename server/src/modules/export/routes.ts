@@ -5,8 +5,10 @@ import {
   authorizePatientRequest,
   optionalPatientIdSchema,
 } from '../patientRecord/requestedPatient';
+import { loadDrugCatalog } from '../drugs/drugCatalog';
 import { loadExportData } from './exportData';
 import { createFhirBundle, serializeBundle } from './fhir/bundle';
+import { localizeDrugNames } from './localizeDrugNames';
 import { renderSummary } from './summary/renderSummary';
 
 const FHIR_JSON_TYPE = 'application/fhir+json';
@@ -33,10 +35,9 @@ export const exportRoutes = [
         patientId: query.patientId,
       });
       const period = { fromDate: query.fromDate, toDate: query.toDate };
-      return renderSummary(
-        await loadExportData(services, patientId, { language: query.language, period }),
-        period,
-      );
+      const data = await loadExportData(services, patientId, { language: query.language, period });
+      const catalog = await loadDrugCatalog(services.prisma, actor);
+      return renderSummary(localizeDrugNames(data, catalog), period);
     },
   }),
   defineRoute({

@@ -1,6 +1,7 @@
 import { instantSchema, patientOverviewSchema, recordPeriodSchema } from '@senda/domain';
 import { z } from 'zod';
 import { defineRoute, patientParamsSchema } from '../../http/route';
+import { loadDrugCatalog } from '../drugs/drugCatalog';
 import { getAccessLogPage, getOwnCareTeam } from './accessLog';
 import { getPatientOverview } from './overview';
 import {
@@ -21,8 +22,12 @@ export const patientRecordRoutes = [
     params: patientParamsSchema,
     query: timelineQuerySchema,
     response: timelinePageSchema,
-    handle: ({ services, params, query }) =>
-      getTimelinePage(services.prisma, { ...params, ...query, now: services.clock.now() }),
+    handle: async ({ services: { prisma, clock }, actor, params, query }) =>
+      getTimelinePage(
+        prisma,
+        { ...params, ...query, now: clock.now() },
+        await loadDrugCatalog(prisma, actor),
+      ),
   }),
   defineRoute({
     method: 'get',

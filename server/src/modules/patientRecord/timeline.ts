@@ -1,8 +1,10 @@
 import {
   buildTimeline,
   DOSE_MISSED_AFTER_MS,
+  getMedicationNamesById,
   getTimelineCursor,
   TIMELINE_CATEGORIES,
+  type DrugCatalog,
   type RecordsByType,
   type TimelineCategory,
 } from '@senda/domain';
@@ -85,10 +87,7 @@ async function loadCategory(
     }
     case 'treatment': {
       const rows = await database.medicationChange.findMany(selectPage(request, 'createdAt'));
-      return {
-        medication: await listMedications(database, request.patientId),
-        medicationChange: rows.map(toMedicationChange),
-      };
+      return { medicationChange: rows.map(toMedicationChange) };
     }
     case 'measurement': {
       const rows = await database.measurement.findMany(selectPage(request, 'takenAt'));
@@ -114,21 +113,24 @@ async function loadCategory(
 export async function getTimelinePage(
   database: Database,
   request: TimelineRequest,
+  catalog: DrugCatalog,
 ): Promise<TimelinePage> {
   const { category, before, limit, now } = request;
   const categories = category ? [category] : TIMELINE_CATEGORIES;
-  const recordSets = await Promise.all(
-    categories.map(name => loadCategory(database, request, name)),
-  );
+  const [medications, ...recordSets] = await Promise.all([
+    listMedications(database, request.patientId),
+    ...categories.map(name => loadCategory(database, request, name)),
+  ]);
   const records = recordSets.reduce(
     (merged, recordSet) => ({
       ...merged,
       ...recordSet,
       task: [...(merged.task ?? []), ...(recordSet.task ?? [])],
     }),
-    {},
+    { medication: medications },
   );
-  const entries = buildTimeline(records, { now }).filter(
+  const medicationNames = getMedicationNamesById(catalog, medications);
+  const entries = buildTimeline(records, { now, categories, medicationNames }).filter(
     entry => before === undefined || getTimelineCursor(entry) < before,
   );
   const items = entries.slice(0, limit);

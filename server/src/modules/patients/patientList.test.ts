@@ -215,7 +215,10 @@ describe('a row', () => {
     await (await list.addTreatedPatient('Ana')).holdPrescription();
 
     expect((await list.fetchPage()).items).toMatchObject([
-      { treatments: [{ name: 'Capecitabine', phase: 'held' }], unseenChangeCount: 1 },
+      {
+        treatments: [{ name: { en: 'Capecitabine', es: 'Capecitabina' }, phase: 'held' }],
+        unseenChangeCount: 1,
+      },
     ]);
   });
 

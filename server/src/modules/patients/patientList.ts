@@ -3,6 +3,7 @@ import type { ProfessionalActor } from '../../access/actor';
 import type { Database } from '../../database/client';
 import type { Page } from '../../database/paging';
 import type { Prisma } from '../../generated/prisma/client';
+import { loadDrugCatalog } from '../drugs/drugCatalog';
 import { listTreatmentSummaries } from '../schedule/treatmentSummaries';
 import { COLLEAGUE_SELECTION } from '../staff/queries';
 import { toPatientDetails } from './patientDetails';
@@ -46,8 +47,9 @@ export async function listPatients(
     include: { alerts: OPEN_ALERT_QUERY },
   });
   rows.sort((first, second) => patientIds.indexOf(first.id) - patientIds.indexOf(second.id));
+  const catalog = await loadDrugCatalog(database, actor);
   const [treatmentSummaries, unreadGroups] = await Promise.all([
-    listTreatmentSummaries(database, rows, now),
+    listTreatmentSummaries(database, rows, now, catalog),
     database.message.groupBy({
       by: 'patientId',
       where: { patientId: { in: patientIds }, senderRole: 'patient', readAt: null },

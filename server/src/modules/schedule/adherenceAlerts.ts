@@ -1,6 +1,8 @@
 import { createAdherenceAlert, findAdherenceLapses, sortTasks, type Task } from '@senda/domain';
 import { raiseAlert } from '../alerts/raiseAlert';
+import { loadDrugName } from '../drugs/drugCatalog';
 import type { PatientWrite } from '../sync/patientWrite';
+import { requireMedication } from './queries';
 import { toTask } from './records';
 
 const MAX_LOADED_DOSES = 500;
@@ -34,15 +36,17 @@ export async function raiseAdherenceAlerts(write: PatientWrite, doses: Task[]): 
     return;
   }
   const doseIds = new Set(doses.map(dose => dose.id));
-  const checkedMedicationIds = new Set<string | null>();
+  const checkedMedicationIds = new Set<string>();
   for (const dose of sortTasks(doses)) {
-    if (dose.origin !== 'prescribed' || checkedMedicationIds.has(dose.refId)) {
+    if (dose.origin !== 'prescribed' || !dose.refId || checkedMedicationIds.has(dose.refId)) {
       continue;
     }
     checkedMedicationIds.add(dose.refId);
     const lapses = findAdherenceLapses(await listDosesSinceLastIntake(write, dose), now);
     for (const lapse of lapses.filter(tasks => tasks.some(task => doseIds.has(task.id)))) {
-      await raiseAlert(write, createAdherenceAlert(lapse, patient.lastSyncAt));
+      const medication = await requireMedication(write, dose.refId, 'refId');
+      const drugName = await loadDrugName(write, medication);
+      await raiseAlert(write, createAdherenceAlert(lapse, drugName, patient.lastSyncAt));
     }
   }
 }

@@ -19,6 +19,7 @@ import {
 } from '@senda/domain';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { raiseAlert, retractAlertSource } from '../alerts/raiseAlert';
+import { loadDrugName } from '../drugs/drugCatalog';
 import type { PatientWrite } from '../sync/patientWrite';
 import { raiseAdherenceAlerts } from './adherenceAlerts';
 import { getOperationTime } from './operationTime';
@@ -66,7 +67,8 @@ export async function storeDoseConfirmations(
     }
     const conflict = findDoseConflict(storedTask, task, context);
     if (conflict && medication.origin === 'prescribed') {
-      await raiseAlert(write, createDoseConflictAlert(task, conflict, patient.timeZone));
+      const drugName = await loadDrugName(write, medication);
+      await raiseAlert(write, createDoseConflictAlert(task, drugName, conflict, patient.timeZone));
     }
   }
   await saveTasks(write, [...tasksById.values()]);
@@ -141,13 +143,17 @@ export async function storeAsNeededIntake(
   });
   await saveTasks(write, [{ ...task, receivedAt: write.now.toISOString(), isTimeUncertain }]);
 
+  const drugName = await loadDrugName(write, medication);
   const conflict = findAsNeededConflict(payload.dose, context);
   if (conflict && medication.origin === 'prescribed') {
-    await raiseAlert(write, createDoseConflictAlert(task, conflict, patient.timeZone));
+    await raiseAlert(write, createDoseConflictAlert(task, drugName, conflict, patient.timeZone));
   }
   const { regimen } = medication;
   const intakeCount = countIntakesWithNewIntake(nearbyTasks, takenAt);
   if (regimen.type === 'asNeeded' && intakeCount > regimen.maxPerDay) {
-    await raiseAlert(write, createDailyMaximumAlert(task, intakeCount, regimen.maxPerDay));
+    await raiseAlert(
+      write,
+      createDailyMaximumAlert(task, drugName, intakeCount, regimen.maxPerDay),
+    );
   }
 }

@@ -53,13 +53,14 @@ export const medicationRoutes: Route[] = [
     method: 'put',
     path: '/patients/{patientId}/medications/{medicationId}',
     operationId: 'changePrescription',
-    summary: 'Change a prescription from now on',
+    summary: 'Change a prescription from now on, and optionally end its hold',
     access: 'careTeam',
     params: medicationParamsSchema,
     body: z.object({
       medication: medicationInputSchema,
       reason: changeReasonSchema,
       expectedRevision: versionNumberSchema,
+      endsHold: z.boolean().optional(),
     }),
     response: medicationSchema,
     handle: ({ services, actor, params, body }) =>

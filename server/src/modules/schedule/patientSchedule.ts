@@ -10,10 +10,11 @@ import {
   type ShortenedGap,
 } from '@senda/domain';
 import { raiseAlert } from '../alerts/raiseAlert';
+import { loadDrugName } from '../drugs/drugCatalog';
 import type { PatientWrite } from '../sync/patientWrite';
 import { reconcileAssignment } from './assignments';
 import { getOperationTime } from './operationTime';
-import { listAssignments, listMedications, listTasks } from './queries';
+import { listAssignments, listMedications, listTasks, requireMedication } from './queries';
 import { reconcileMedication, saveTasks } from './storage';
 
 /** Cancels or restores the patient's tasks. The caller stores `status` on the patient. */
@@ -64,7 +65,9 @@ export async function storeTimeZone(
 ): Promise<void> {
   const { timeZone } = operation.payload;
   for (const gap of await moveSchedule(write, timeZone, getOperationTime(write, operation))) {
-    await raiseAlert(write, createShortenedGapAlert(operation.id, gap, timeZone));
+    const medication = await requireMedication(write, gap.medicationId, 'medicationId');
+    const drugName = await loadDrugName(write, medication);
+    await raiseAlert(write, createShortenedGapAlert(operation.id, gap, drugName, timeZone));
   }
 }
 

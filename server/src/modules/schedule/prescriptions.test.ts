@@ -105,6 +105,42 @@ describe('changing a prescription', () => {
     ]);
   });
 
+  it('resumes at a lower dose as one change', async () => {
+    const { id } = await scenario.addPrescription();
+    const { revision } = (await scenario.changeStatus({ id }, 'hold')).body;
+
+    await scenario.professional.api
+      .put(`${scenario.path}/medications/${id}`)
+      .send({
+        medication: createMedicationInput({ doseTimes: createDoseTimes(['09:00', '21:00'], 2) }),
+        reason: 'Lower dose',
+        expectedRevision: revision,
+        endsHold: true,
+      })
+      .expect(200);
+
+    const { body } = await scenario.professional.api.get(`${scenario.path}/medication-changes`);
+    expect(body.items.map(change => change.type).sort()).toEqual(['held', 'resumed']);
+    expect(await scenario.getTask('01-12 21:00')).toMatchObject({
+      status: 'pending',
+      dose: { quantity: 2 },
+    });
+  });
+
+  it('compares a resumption with the dose from before the hold', async () => {
+    const medication = await scenario.addPrescription();
+    const { body: heldMedication } = await scenario.changeStatus(medication, 'hold');
+    const doseTimes = createDoseTimes(['09:00'], 2);
+    await scenario.changePrescription(heldMedication, { doseTimes }).expect(200);
+    const { cursor } = await scenario.patient.pullChanges();
+
+    await scenario.changeStatus(medication, 'resume').expect(200);
+
+    expect((await scenario.patient.pullChanges(cursor)).records.medicationChange).toMatchObject([
+      { type: 'resumed', before: { doseTimes: medication.doseTimes }, after: { doseTimes } },
+    ]);
+  });
+
   it('refuses to resume a stopped prescription', async () => {
     const medication = await scenario.addPrescription();
     await scenario.changeStatus(medication, 'stop').expect(200);

@@ -14,11 +14,18 @@ import { loadDrugCatalog } from '../drugs/drugCatalog';
 import type { PatientWrite } from '../sync/patientWrite';
 import { raiseInteractionAlert } from './interactionAlerts';
 import { requireMedication } from './queries';
+import { toMedicationChange } from './records';
 import { insertMedication, listCurrentMedications, updateMedication } from './storage';
 
 export interface ChangeDetails {
   reason: string;
   professional: { name: string };
+}
+
+interface ChangeRequest extends ChangeDetails {
+  medication: MedicationInput;
+  expectedRevision: number;
+  endsHold?: boolean;
 }
 
 type StatusChangeType = Exclude<MedicationChange['type'], 'changed'>;
@@ -87,15 +94,30 @@ function createOutdatedError({ status, revision }: Medication): ApiError {
   );
 }
 
+async function loadHeldVersion(
+  { transaction, patient }: PatientWrite,
+  medicationId: string,
+): Promise<Medication | null> {
+  const row = await transaction.medicationChange.findFirst({
+    where: { patientId: patient.id, medicationId, type: 'held' },
+    orderBy: { version: 'desc' },
+  });
+  return row && toMedicationChange(row).after;
+}
+
 async function applyChange(
   write: PatientWrite,
   change: Pick<MedicationChange, 'type' | 'before' | 'after'>,
   { reason, professional }: ChangeDetails,
 ): Promise<void> {
+  // The patient remembers the dose from before the hold, so a resumption is compared with that.
+  const heldVersion =
+    change.type === 'resumed' ? await loadHeldVersion(write, change.after.id) : null;
   await updateMedication(write, change.after, write.now);
   await write.transaction.medicationChange.createMany({
     data: {
       ...change,
+      before: heldVersion ?? change.before,
       patientId: write.patient.id,
       id: randomUUID(),
       version: write.version,
@@ -134,7 +156,7 @@ export function holdMedication(
 export async function changePrescription(
   write: PatientWrite,
   medicationId: string,
-  request: ChangeDetails & { medication: MedicationInput; expectedRevision: number },
+  request: ChangeRequest,
 ): Promise<Medication> {
   const before = await requirePrescription(write, medicationId);
   if (before.status === 'stopped' || before.revision !== request.expectedRevision) {
@@ -151,8 +173,10 @@ export async function changePrescription(
       );
     }
   }
-  const after = reviseMedication(before, request.medication);
-  await applyChange(write, { type: 'changed', before, after }, request);
+  const isResumed = request.endsHold && before.status === 'held';
+  const revised = reviseMedication(before, request.medication);
+  const after = isResumed ? setMedicationStatus(revised, 'active', write.now) : revised;
+  await applyChange(write, { type: isResumed ? 'resumed' : 'changed', before, after }, request);
   await raiseInteractionAlert(write, after, write.now);
   return after;
 }

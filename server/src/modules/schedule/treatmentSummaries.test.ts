@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { calculateAdherence } from '@senda/domain';
+import { calculateAdherence, EMPTY_DRUG_CATALOG } from '@senda/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createMedicationInput,
@@ -22,6 +22,7 @@ async function getSummary() {
     server.prisma,
     [{ id, timeZone: 'Europe/Madrid' }],
     server.clock.now(),
+    EMPTY_DRUG_CATALOG,
   );
   return summaries.get(id);
 }

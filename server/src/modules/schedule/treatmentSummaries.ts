@@ -6,15 +6,18 @@ import {
   getAdherenceRange,
   getCycleDay,
   getLocalDate,
+  getLocalizedMedicationName,
   getMedicationPhase,
   isMedicationCurrent,
   isMedicationEndingSoon,
   localDateSchema,
+  localizedTextSchema,
   medicationPhaseSchema,
   medicationSchema,
   REGIMEN_TYPES,
   uuidSchema,
   type Adherence,
+  type DrugCatalog,
   type Medication,
 } from '@senda/domain';
 import { z } from 'zod';
@@ -25,7 +28,7 @@ import { toMedication } from './records';
 const treatmentSchema = z.object({
   medicationId: uuidSchema,
   drugId: z.string().nullable(),
-  name: z.string(),
+  name: localizedTextSchema,
   phase: medicationPhaseSchema,
   regimenType: z.enum(REGIMEN_TYPES),
   cycle: z.object({ cycleNumber: z.int(), dayNumber: z.int(), isRestDay: z.boolean() }).nullable(),
@@ -101,13 +104,14 @@ function groupByPatient<Row extends { patientId: string }>(rows: Row[]): Map<str
 
 function summarizeTreatment(
   medication: Medication,
+  catalog: DrugCatalog,
   today: string,
 ): z.infer<typeof treatmentSchema> {
   const cycleDay = getCycleDay(medication, today);
   return {
     medicationId: medication.id,
     drugId: medication.drugId,
-    name: medication.name,
+    name: getLocalizedMedicationName(catalog, medication),
     phase: getMedicationPhase(medication, today),
     regimenType: medication.regimen.type,
     cycle: cycleDay && {
@@ -125,6 +129,7 @@ export async function listTreatmentSummaries(
   database: Database,
   patients: PatientZone[],
   now: Date,
+  catalog: DrugCatalog,
 ): Promise<Map<string, TreatmentSummary>> {
   const patientId = { in: patients.map(patient => patient.id) };
   const medicationRows = groupByPatient(
@@ -149,7 +154,7 @@ export async function listTreatmentSummaries(
         .map(toMedication)
         .filter(medication => isMedicationCurrent(medication, today))
         .sort(compareMedicationPriority)
-        .map(medication => summarizeTreatment(medication, today));
+        .map(medication => summarizeTreatment(medication, catalog, today));
       const adherence = sumAdherence(prescribedCounts.get(id) ?? []);
       return [id, { treatments, adherence, unseenChangeCount: unseenChanges.get(id)?.length ?? 0 }];
     }),

@@ -1,4 +1,4 @@
-import { handoverSchema, staffInputSchema, uuidSchema } from '@senda/domain';
+import { coverSchema, handoverSchema, staffInputSchema, uuidSchema } from '@senda/domain';
 import { z } from 'zod';
 import { recordAudit } from '../../access/audit';
 import { defineRoute, type Route } from '../../http/route';
@@ -28,6 +28,16 @@ export const staffRoutes: Route[] = [
     handle: async ({ services, actor }) => ({
       items: await listColleagues(services.prisma, actor.centreId),
     }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/colleagues/cover',
+    operationId: 'arrangeCover',
+    summary: "Add a colleague to the caller's care teams and give them the caller's open alerts",
+    access: 'professional',
+    body: coverSchema,
+    handle: ({ services, actor, body }) =>
+      handOverPatients(services, actor, { ...body, keepsAccess: true }),
   }),
   defineRoute({
     method: 'get',

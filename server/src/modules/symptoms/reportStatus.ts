@@ -1,6 +1,7 @@
 import {
   findActiveStopRules,
   getLocalDate,
+  getMedicationPhase,
   isMedicationCurrent,
   type ActiveStopRule,
   type SymptomClosure,
@@ -72,6 +73,26 @@ async function holdStoppedDrugs(
   }
 }
 
+/** The patient reads the decision, so it must not say to continue a drug that is held or stopped. */
+async function requireContinuableDrug(
+  { transaction, patient, now }: PatientWrite,
+  stopRules: ActiveStopRule[],
+): Promise<void> {
+  const today = getLocalDate(now, patient.timeZone);
+  const phases = (await listMedications(transaction, patient.id))
+    .filter(medication => stopRules.some(rule => rule.drugId === medication.drugId))
+    .map(medication => getMedicationPhase(medication, today))
+    .filter(phase => phase !== 'finished');
+  if (phases.length > 0 && phases.every(phase => phase === 'held' || phase === 'stopped')) {
+    throw new ApiError(
+      409,
+      'stop_rule_drug_withheld',
+      'stopRuleDecision cannot be continue for a held or stopped medication',
+      'stopRuleDecision',
+    );
+  }
+}
+
 /**
  * Closes those of `reportIds` that are not closed yet. The hold shares the transaction that lifts
  * the stop rule, so no phone can sync the one without the other.
@@ -95,6 +116,9 @@ export async function closeSymptomReports(
       'A report with a stop rule requires stopRuleDecision',
       'stopRuleDecision',
     );
+  }
+  if (stopRuleDecision === 'continue') {
+    await requireContinuableDrug(write, stopRules);
   }
   if (stopRuleDecision === 'hold') {
     await holdStoppedDrugs(write, stopRules, professional);

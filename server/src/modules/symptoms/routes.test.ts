@@ -148,6 +148,17 @@ describe('closing a report with a stop rule', () => {
     expect(findActiveStopRules(records.symptomReport ?? [])).toEqual([]);
   });
 
+  it.each(['hold', 'stop'])('refuses to continue the drug after a %s', async action => {
+    const medicationsPath = `/patients/${team.patient.id}/medications`;
+    const [{ id }] = (await team.professional.api.get(medicationsPath)).body.items;
+    await team.professional.api
+      .post(`${medicationsPath}/${id}/${action}`)
+      .send({ reason: 'Diarrhoea' })
+      .expect(200);
+
+    expect((await closeAlert('continue')).body.code).toBe('stop_rule_drug_withheld');
+  });
+
   it('lists the drug that awaits a decision on its alert', async () => {
     const { body } = await team.professional.api.get('/alerts');
 

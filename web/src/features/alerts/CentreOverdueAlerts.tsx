@@ -1,8 +1,9 @@
-import { Table, Text } from '@mantine/core';
+import { Button, Table, Text } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { AlarmClockCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { api, queryKeys } from '../../shared/api';
 import { useFormat } from '../../shared/format';
 import { useUrlState } from '../../shared/routing';
@@ -20,6 +21,11 @@ import { useAlertCounts } from './queries';
 
 const PAGE_SIZE = 25;
 const COLUMNS = ['patient', 'level', 'due', 'assignee', 'careTeam'] as const;
+
+function getCareTeamUrl(patient: { id: string; recordNumber: string }): string {
+  const search = new URLSearchParams({ q: patient.recordNumber, patientId: patient.id });
+  return `/centre/care-teams?${search.toString()}`;
+}
 
 /** The administrator's view, which has no clinical content. */
 export function CentreOverdueAlerts(): ReactNode {
@@ -49,6 +55,7 @@ export function CentreOverdueAlerts(): ReactNode {
           <DataTable
             label={t('views.overdue')}
             columns={COLUMNS.map(column => t(`columns.${column}`))}
+            hasActions
           >
             {items.map(alert => (
               <Table.Tr key={alert.id}>
@@ -65,6 +72,11 @@ export function CentreOverdueAlerts(): ReactNode {
                 </Table.Td>
                 <Table.Td>{alert.assignee?.name ?? t('assignment.nobody')}</Table.Td>
                 <Table.Td>{formatList(alert.careTeam.map(member => member.name))}</Table.Td>
+                <Table.Td>
+                  <Button component={Link} to={getCareTeamUrl(alert.patient)} variant="default">
+                    {t('overdue.editCareTeam')}
+                  </Button>
+                </Table.Td>
               </Table.Tr>
             ))}
           </DataTable>

@@ -1,4 +1,4 @@
-import { Button, Radio, SimpleGrid, Text, Textarea } from '@mantine/core';
+import { Button, Checkbox, Radio, SimpleGrid, Text, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   alertClosureSchema,
@@ -34,7 +34,12 @@ export function CloseAlertModal({ initialAlert, onClose }: CloseAlertModalProps)
   const needsDecision = stopRuleDrugNames.length > 0;
 
   const form = useForm<Partial<AlertClosure>>({
-    initialValues: { note: '', teamNote: '', occurrenceCount: initialAlert.occurrences.length },
+    initialValues: {
+      note: '',
+      teamNote: '',
+      pausesFollowUp: true,
+      occurrenceCount: initialAlert.occurrences.length,
+    },
     validate: useSchemaValidator(needsDecision ? closureWithDecisionSchema : alertClosureSchema),
   });
   const hasUnreadOccurrence = form.values.occurrenceCount !== occurrences.length;
@@ -94,6 +99,13 @@ export function CloseAlertModal({ initialAlert, onClose }: CloseAlertModalProps)
           ))}
         </SimpleGrid>
       </Radio.Group>
+      {form.values.outcome === 'admitted' && (
+        <Checkbox
+          label={t('closure.pauseFollowUp')}
+          description={t('closure.pauseFollowUpHint')}
+          {...form.getInputProps('pausesFollowUp', { type: 'checkbox' })}
+        />
+      )}
       {needsDecision && (
         <StopRuleDecisionInput
           drugNames={stopRuleDrugNames}

@@ -1,6 +1,13 @@
-import { createDrugCatalog, EMPTY_DRUG_CATALOG, type DrugCatalog } from '@senda/domain';
+import {
+  createDrugCatalog,
+  EMPTY_DRUG_CATALOG,
+  getMedicationName,
+  type DrugCatalog,
+  type DrugReference,
+} from '@senda/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api, queryKeys } from '../../shared/api';
+import { useFormat } from '../../shared/format';
 
 export function useDrugCatalogQuery(): UseQueryResult<DrugCatalog> {
   return useQuery({
@@ -16,4 +23,11 @@ export function useDrugCatalogQuery(): UseQueryResult<DrugCatalog> {
 /** Empty while it loads, so it suits names and pictures but not an interaction check. */
 export function useDrugCatalog(): DrugCatalog {
   return useDrugCatalogQuery().data ?? EMPTY_DRUG_CATALOG;
+}
+
+/** Names a medication in the viewer's language, whichever language it was prescribed in. */
+export function useDrugName(): (medication: DrugReference) => string {
+  const catalog = useDrugCatalog();
+  const { language } = useFormat();
+  return medication => getMedicationName(catalog, medication, language);
 }

@@ -12,6 +12,7 @@ import { useIsPatientViewer, usePatientId } from '../../shared/session';
 import { PageHeader, QueryState } from '../../shared/ui';
 import { PatientAlertBanners } from '../alerts/PatientAlertBanners';
 import { LockedRecord } from '../deletion/LockedRecord';
+import { PausedFollowUpBanner } from '../patients/details/PausedFollowUpBanner';
 import { getPeriodDates, PERIOD_NAMES } from './periods';
 import { RecordHeader } from './RecordHeader';
 import { RecordTabs } from './RecordTabs';
@@ -44,6 +45,7 @@ function RecordContent({ patient }: { patient: RecordPatient }): ReactNode {
     <PatientRecordContext value={record}>
       <RecordHeader />
       {!isReadOnly && <PatientAlertBanners patientId={patient.id} />}
+      {!isReadOnly && patient.status === 'paused' && <PausedFollowUpBanner patient={patient} />}
       <RecordTabs />
       <Outlet />
     </PatientRecordContext>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useUrlState } from '../../shared/routing';
 import { usePatientRecord } from '../patientRecord/usePatientRecord';
 import { AssignmentModal } from './assignments/AssignmentModal';
-import { StatusChangeModal } from './medications/StatusChangeModal';
+import { MedicationStatusModal } from './medications/MedicationStatusModal';
 import { PrescriptionDialog } from './prescribing/PrescriptionDialog';
 import { useMedications } from './queries';
 import { STATUS_ACTIONS } from './treatmentActions';
@@ -15,6 +15,7 @@ export function TreatmentDialogs(): ReactNode {
     'none',
     'prescribe',
     'change',
+    'changeAndResume',
     'assign',
     ...STATUS_ACTIONS,
   ]);
@@ -41,15 +42,16 @@ export function TreatmentDialogs(): ReactNode {
   if (!medication) {
     return null;
   }
-  return action === 'change' ? (
+  return action === 'change' || action === 'changeAndResume' ? (
     <PrescriptionDialog
       key={medication.id}
       medication={medication}
       medications={medications}
+      endsHold={action === 'changeAndResume'}
       onClose={closeDialog}
     />
   ) : (
-    <StatusChangeModal
+    <MedicationStatusModal
       key={medication.id}
       action={action}
       medication={medication}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../shared/format';
 import { QueryState, SectionCard } from '../../shared/ui';
+import { useDrugName } from '../drugs/useDrugCatalog';
 import { usePatientRecord } from '../patientRecord/usePatientRecord';
 import { DividedList } from './DividedList';
 import { MedicationHeading } from './medications/MedicationHeading';
@@ -15,6 +16,7 @@ import { useMedications } from './queries';
 /** Details the scheduled prescriptions and names the other current medications. */
 export function TreatmentSummaryCard(): ReactNode {
   const { t } = useTranslation('schedule');
+  const getDrugName = useDrugName();
   const { patient, today } = usePatientRecord();
   const { formatList } = useFormat();
   const query = useMedications(patient.id);
@@ -22,9 +24,7 @@ export function TreatmentSummaryCard(): ReactNode {
   const mainMedications = medications.filter(
     ({ origin, regimen }) => origin === 'prescribed' && regimen.type !== 'asNeeded',
   );
-  const otherNames = medications
-    .filter(item => !mainMedications.includes(item))
-    .map(item => item.name);
+  const otherNames = medications.filter(item => !mainMedications.includes(item)).map(getDrugName);
 
   return (
     <SectionCard title={t('sections.summary')}>

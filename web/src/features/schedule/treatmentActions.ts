@@ -1,6 +1,6 @@
 export const STATUS_ACTIONS = ['hold', 'resume', 'stop'] as const;
 export type StatusAction = (typeof STATUS_ACTIONS)[number];
-export type TreatmentAction = StatusAction | 'prescribe' | 'change' | 'assign';
+export type TreatmentAction = StatusAction | 'prescribe' | 'change' | 'changeAndResume' | 'assign';
 
 /** The Treatment tab opens the dialog that its URL names, so other pages can link to one. */
 export function getTreatmentActionUrl(

@@ -19,3 +19,5 @@ export const handoverSchema = z
   })
   .meta({ id: 'Handover' });
 export type Handover = z.infer<typeof handoverSchema>;
+
+export const coverSchema = z.object({ successorId: uuidSchema });

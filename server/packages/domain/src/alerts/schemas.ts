@@ -30,6 +30,8 @@ export const alertClosureSchema = z.object({
   note: createTextSchema(MAX_ALERT_NOTE_LENGTH),
   /** The number of occurrences that the professional saw. A newer one refuses the closure. */
   occurrenceCount: z.int().min(1),
+  /** Applies only to the outcome `admitted`. */
+  pausesFollowUp: z.boolean().optional(),
   // Closing a symptom alert also closes its reports.
   ...symptomClosureSchema.shape,
 });

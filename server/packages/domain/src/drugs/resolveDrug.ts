@@ -106,3 +106,10 @@ export function getMedicationName(
 ): string {
   return getLocalizedMedicationName(catalog, reference)[language];
 }
+
+export function getMedicationNamesById(
+  catalog: DrugCatalog,
+  medications: readonly (DrugReference & { id: string })[],
+): Map<string, LocalizedText> {
+  return new Map(medications.map(item => [item.id, getLocalizedMedicationName(catalog, item)]));
+}

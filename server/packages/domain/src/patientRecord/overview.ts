@@ -123,7 +123,7 @@ export function buildPatientOverview(input: OverviewInput): PatientOverview {
     task => task.kind === 'dose' && (task.status !== 'cancelled' || isHeldDose(task)),
   );
 
-  const medications = input.medications.flatMap(({ id, name, origin }) => {
+  const medications = input.medications.flatMap(({ id, drugId, name, origin }) => {
     const doses = shownDoses.filter(dose => dose.refId === id);
     const groups = daysPerColumn === 1 ? splitByTimeOfDay(doses) : [{ time: null, doses }];
     const rows = groups.map(group => ({
@@ -133,7 +133,7 @@ export function buildPatientOverview(input: OverviewInput): PatientOverview {
       ),
     }));
     const isAsNeeded = doses.every(dose => dose.isAsNeeded);
-    return doses.length > 0 ? [{ id, name, origin, isAsNeeded, rows }] : [];
+    return doses.length > 0 ? [{ id, drugId, name, origin, isAsNeeded, rows }] : [];
   });
 
   return {

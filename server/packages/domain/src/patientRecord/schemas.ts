@@ -96,6 +96,7 @@ export const patientOverviewSchema = z
     medications: z.array(
       z.object({
         id: uuidSchema,
+        drugId: z.string().nullable(),
         name: z.string(),
         origin: scheduleOriginSchema,
         isAsNeeded: z.boolean(),

@@ -1,3 +1,4 @@
+import { createLocalizedText, type LocalizedText } from '../common';
 import type { RecordsByType } from '../sync';
 import type { TimelineCategory, TimelineEntry } from './schemas';
 import {
@@ -14,6 +15,8 @@ export interface TimelineOptions {
   now: Date;
   /** All categories when omitted. */
   categories?: readonly TimelineCategory[];
+  /** By medication id. An absent medication keeps the name that was typed. */
+  medicationNames?: ReadonlyMap<string, LocalizedText>;
 }
 
 /** Orders entries totally, so that paging loses none of those that share an instant. */
@@ -24,12 +27,20 @@ export function getTimelineCursor(entry: TimelineEntry): string {
 /** Returns what has happened in `records`, newest first. */
 export function buildTimeline(
   records: RecordsByType,
-  { now, categories }: TimelineOptions,
+  { now, categories, medicationNames }: TimelineOptions,
 ): TimelineEntry[] {
+  const getName = (medicationId: string | null, typedName: string): LocalizedText =>
+    medicationNames?.get(medicationId ?? '') ?? createLocalizedText(() => typedName);
   const entries = [
-    ...(records.task ?? []).flatMap(task => createTaskEntries(task, now)),
-    ...(records.medication ?? []).flatMap(createMedicationEntries),
-    ...(records.medicationChange ?? []).map(createMedicationChangeEntry),
+    ...(records.task ?? []).flatMap(task =>
+      createTaskEntries(task, getName(task.refId, task.title), now),
+    ),
+    ...(records.medication ?? []).flatMap(medication =>
+      createMedicationEntries(medication, getName(medication.id, medication.name)),
+    ),
+    ...(records.medicationChange ?? []).map(change =>
+      createMedicationChangeEntry(change, getName(change.medicationId, change.after.name)),
+    ),
     ...(records.measurement ?? []).map(createMeasurementEntry),
     ...(records.symptomReport ?? []).map(createSymptomEntry),
     ...(records.questionnaireResponse ?? []).map(createResponseEntry),

@@ -65,7 +65,7 @@ function createExcerpt(text: string): string {
   return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
 }
 
-function createDoseEntries(task: Task, now: Date): TimelineEntry[] {
+function createDoseEntries(task: Task, name: LocalizedText, now: Date): TimelineEntry[] {
   const status = getTaskStatus(task, now);
   if (status !== 'done' && status !== 'skipped' && status !== 'missed') {
     return [];
@@ -77,7 +77,7 @@ function createDoseEntries(task: Task, now: Date): TimelineEntry[] {
     occurredAt: (status === 'done' && task.doneAt) || task.dueAt,
     icon: DOSE_APPEARANCES[status].icon,
     tone: isUnexpected ? 'danger' : DOSE_APPEARANCES[status].tone,
-    title: composeText(texts => [`${task.title}: ${texts.doseStatus[status]}`]),
+    title: composeText((texts, language) => [`${name[language]}: ${texts.doseStatus[status]}`]),
     detail: composeText((texts, language) => [
       isUnexpected && texts.unexpectedDose,
       task.dose && formatDose(task.dose, language),
@@ -91,10 +91,10 @@ function createDoseEntries(task: Task, now: Date): TimelineEntry[] {
 }
 
 /** A measurement or questionnaire task gives no entry: the record that answers it does. */
-export function createTaskEntries(task: Task, now: Date): TimelineEntry[] {
+export function createTaskEntries(task: Task, name: LocalizedText, now: Date): TimelineEntry[] {
   const { kind } = task;
   if (kind === 'dose') {
-    return createDoseEntries(task, now);
+    return createDoseEntries(task, name, now);
   }
   const isVisit = kind === 'appointment' || kind === 'checkup';
   if (!isVisit || task.status === 'cancelled' || task.dueAt > now.toISOString()) {
@@ -106,7 +106,7 @@ export function createTaskEntries(task: Task, now: Date): TimelineEntry[] {
     occurredAt: task.dueAt,
     icon: 'appointment',
     tone: isAttended ? 'success' : 'neutral',
-    title: composeText(() => [task.title]),
+    title: name,
     detail: composeText(texts => [
       texts.visitKind[kind],
       isAttended && texts.attended,
@@ -117,22 +117,29 @@ export function createTaskEntries(task: Task, now: Date): TimelineEntry[] {
 }
 
 /** States no dose, because a medication holds only its latest one. */
-export function createMedicationEntries(medication: Medication): TimelineEntry[] {
-  const { id, name, origin, stoppedAt } = medication;
+export function createMedicationEntries(
+  medication: Medication,
+  name: LocalizedText,
+): TimelineEntry[] {
+  const { id, origin, stoppedAt } = medication;
   const startEntry = createEntry(id, {
     category: 'treatment',
     refId: id,
     occurredAt: medication.createdAt,
     icon: 'medication',
     tone: 'accent',
-    title: composeText(texts => [`${name}: ${texts.medicationOrigin[origin]}`]),
+    title: composeText((texts, language) => [
+      `${name[language]}: ${texts.medicationOrigin[origin]}`,
+    ]),
     detail: composeText(() => [medication.prescriberName]),
   });
   // The end of a prescription has a MedicationChange of its own.
   if (origin === 'prescribed' || stoppedAt === null) {
     return [startEntry];
   }
-  const title = composeText(texts => [`${name}: ${texts.medicationChange.stopped}`]);
+  const title = composeText((texts, language) => [
+    `${name[language]}: ${texts.medicationChange.stopped}`,
+  ]);
   return [
     startEntry,
     {
@@ -145,16 +152,22 @@ export function createMedicationEntries(medication: Medication): TimelineEntry[]
   ];
 }
 
-export function createMedicationChangeEntry(change: MedicationChange): TimelineEntry {
+export function createMedicationChangeEntry(
+  change: MedicationChange,
+  name: LocalizedText,
+): TimelineEntry {
   return createEntry(change.id, {
     category: 'treatment',
     refId: change.medicationId,
     occurredAt: change.createdAt,
     icon: 'medication',
     tone: change.type === 'resumed' ? 'accent' : 'warning',
-    title: composeText(texts => [`${change.after.name}: ${texts.medicationChange[change.type]}`]),
+    title: composeText((texts, language) => [
+      `${name[language]}: ${texts.medicationChange[change.type]}`,
+    ]),
     detail: composeText((_texts, language) => [
-      change.type === 'changed' && formatDoseTimes(change.after, language),
+      (change.type === 'changed' || change.type === 'resumed') &&
+        formatDoseTimes(change.after, language),
       change.reason,
       change.authorName,
     ]),

@@ -16,4 +16,5 @@ export * from './scheduleAlerts';
 export * from './tasks';
 export * from './taskSchemas';
 export * from './taskStatus';
+export * from './timeZoneCity';
 export * from './timeZoneMove';

@@ -24,11 +24,6 @@ export interface TimeZoneMove {
   shortenedGaps: ShortenedGap[];
 }
 
-/** Returns `New York` for `America/New_York`. */
-export function getTimeZoneCity(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}
-
 function isScheduledDose(task: Task): boolean {
   return task.kind === 'dose' && !task.isAsNeeded && task.status !== 'cancelled';
 }

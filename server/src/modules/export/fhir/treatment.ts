@@ -95,7 +95,7 @@ export function convertMedicationChange(
     `${formatMedicationName(medication)}, ${describeDosage(medication, language)}`;
   const activity = joinTextParts([
     RECORD_TEXTS[language].medicationChange[change.type],
-    change.type === 'changed' &&
+    (change.type === 'changed' || change.type === 'resumed') &&
       `${describeVersion(change.before)} → ${describeVersion(change.after)}`,
   ]);
   return {

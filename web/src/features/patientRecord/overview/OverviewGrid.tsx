@@ -3,6 +3,7 @@ import type { PatientOverview, RecordPeriod } from '@senda/domain';
 import { Fragment, type CSSProperties, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
+import { useDrugName } from '../../drugs/useDrugCatalog';
 import { DoseCellMark, DoseMark, SymptomMark } from './marks';
 import classes from './overview.module.css';
 
@@ -96,6 +97,7 @@ export function OverviewGrid({
 }: OverviewGridProps): ReactNode {
   const { t } = useTranslation('patientRecord');
   const { localize } = useFormat();
+  const getDrugName = useDrugName();
   const style = {
     '--axis-width': `${axisWidth}px`,
     '--column-count': columns.length,
@@ -114,10 +116,10 @@ export function OverviewGrid({
         style={style}
       >
         <DateRow columns={columns} />
-        {medications.map(({ id, name, origin, isAsNeeded, rows }) => (
+        {medications.map(({ id, drugId, name, origin, isAsNeeded, rows }) => (
           <Fragment key={id}>
             <GroupRow>
-              {name}
+              {getDrugName({ drugId, name })}
               {origin === 'patient' && <Text span c="dimmed">{` · ${t('overview.ownDrug')}`}</Text>}
             </GroupRow>
             {rows.map(({ time, cells }, rowIndex) => (

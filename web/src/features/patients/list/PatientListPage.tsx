@@ -16,6 +16,7 @@ import {
   SectionCard,
 } from '../../../shared/ui';
 import { SetupNotice } from '../../centre/SetupNotice';
+import { CoverButton } from '../../staff/CoverButton';
 import { NewPatientButton } from '../NewPatientButton';
 import { FILTERS, SORTS, type PatientFilter } from './listOptions';
 import { ListToolbar } from './ListToolbar';
@@ -64,6 +65,7 @@ export function PatientListPage(): ReactNode {
         actions={
           <>
             <SearchInput label={t('search')} value={query.q} onChange={q => url.update({ q })} />
+            <CoverButton />
             <NewPatientButton />
           </>
         }

@@ -28,14 +28,14 @@ function describeProgress(
 
 export function TreatmentCell({ patient }: { patient: Schemas['PatientListItem'] }): ReactNode {
   const { t } = useTranslation('patients');
-  const { formatDate } = useFormat();
+  const { localize, formatDate } = useFormat();
   const { treatments, status, phone } = patient;
   const [mainTreatment] = treatments;
 
   return (
     <>
       <Text c={mainTreatment ? undefined : 'dimmed'}>
-        {mainTreatment?.name ?? t('treatment.none')}
+        {mainTreatment ? localize(mainTreatment.name) : t('treatment.none')}
         {treatments.length > 1 && (
           <Text span size="xs" c="dimmed">{`\u00a0+${treatments.length - 1}`}</Text>
         )}
@@ -52,7 +52,7 @@ export function TreatmentCell({ patient }: { patient: Schemas['PatientListItem']
             endDate && (
               <Flag key={medicationId} icon={CalendarClock} tone="warning">
                 {t(index === 0 ? 'treatment.ends' : 'treatment.otherEnds', {
-                  name,
+                  name: localize(name),
                   date: formatDate(endDate, 'short'),
                 })}
               </Flag>

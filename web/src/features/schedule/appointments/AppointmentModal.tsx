@@ -9,6 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, useApiMutation } from '../../../shared/api';
+import { getLanguage } from '../../../shared/format';
 import { FormModal, useSchemaValidator } from '../../../shared/forms';
 import { useCentre } from '../../../shared/session';
 import { Banner } from '../../../shared/ui';
@@ -79,7 +80,7 @@ export function AppointmentModal({ task, onClose }: AppointmentModalProps): Reac
       </SimpleGrid>
       {timeZone !== centre.timeZone && (
         <Banner tone="warning">
-          {t('appointments.timeZone', { city: getTimeZoneCity(timeZone) })}
+          {t('appointments.timeZone', { city: getTimeZoneCity(timeZone, getLanguage()) })}
         </Banner>
       )}
       <TextInput label={t('appointments.location')} {...form.getInputProps('location')} />

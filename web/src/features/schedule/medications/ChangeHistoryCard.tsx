@@ -10,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { QueryState, SectionCard, StatusBadge } from '../../../shared/ui';
+import { useDrugName } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { DividedList } from '../DividedList';
 import { useMedicationChanges } from '../queries';
@@ -18,6 +19,7 @@ const PAGE_SIZE = 4;
 
 function ChangeItem({ change }: { change: MedicationChange }): ReactNode {
   const { t } = useTranslation('schedule');
+  const getDrugName = useDrugName();
   const { language, formatDate, formatDayTime } = useFormat(usePatientRecord().patient.timeZone);
   const fieldFormatters: ((medication: Medication) => string)[] = [
     ({ strength }) => strength,
@@ -35,7 +37,9 @@ function ChangeItem({ change }: { change: MedicationChange }): ReactNode {
   return (
     <Stack component="li" gap={2}>
       <Group justify="space-between" gap="2px 8px">
-        <Text fw={600}>{t(`changes.types.${change.type}`, { name: change.after.name })}</Text>
+        <Text fw={600}>
+          {t(`changes.types.${change.type}`, { name: getDrugName(change.after) })}
+        </Text>
         {change.acknowledgedAt ? (
           <StatusBadge tone="success" icon={Check}>
             {t('changes.seen', { time: formatDayTime(change.acknowledgedAt) })}

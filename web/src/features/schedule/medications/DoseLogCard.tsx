@@ -13,8 +13,9 @@ import {
   StatusBadge,
   type Tone,
 } from '../../../shared/ui';
+import { useDrugName } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
-import { useTasks } from '../queries';
+import { useMedications, useTasks } from '../queries';
 
 const PAGE_SIZE = 10;
 /** A receipt this much later than the intake is worth showing: the phone was probably offline. */
@@ -31,7 +32,10 @@ const STATUS_TONES: Record<TaskStatus, Tone> = {
 
 function DoseRow({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation('schedule');
-  const { language, formatDayTime } = useFormat(usePatientRecord().patient.timeZone);
+  const getDrugName = useDrugName();
+  const { patient } = usePatientRecord();
+  const { language, formatDayTime } = useFormat(patient.timeZone);
+  const medication = useMedications(patient.id).data?.find(({ id }) => id === task.refId);
   const status = getTaskStatus(task, useNow());
   const { doneAt, receivedAt, skipReason, cancelReason } = task;
   const isReceivedLate =
@@ -52,7 +56,7 @@ function DoseRow({ task }: { task: Task }): ReactNode {
     <Table.Tr>
       <Table.Td>{task.isAsNeeded ? '–' : formatDayTime(task.dueAt)}</Table.Td>
       <Table.Td>
-        <Text fw={500}>{task.title}</Text>
+        <Text fw={500}>{medication ? getDrugName(medication) : task.title}</Text>
         {task.dose && (
           <Text size="xs" c="dimmed">
             {formatDose(task.dose, language)}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormat } from '../../../shared/format';
 import { QueryState, SectionCard } from '../../../shared/ui';
+import { useDrugName } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { DividedList } from '../DividedList';
 import { useMedications } from '../queries';
@@ -20,6 +21,7 @@ import { NoPrescriptions } from './NoPrescriptions';
 
 function PastMedicationItem({ medication }: { medication: Medication }): ReactNode {
   const { t } = useTranslation('schedule');
+  const getDrugName = useDrugName();
   const { patient, isReadOnly } = usePatientRecord();
   const { language, formatDate } = useFormat();
   const isStopped = medication.status === 'stopped';
@@ -27,7 +29,9 @@ function PastMedicationItem({ medication }: { medication: Medication }): ReactNo
   return (
     <Group component="li" justify="space-between" gap="xs">
       <div>
-        <Text fw={600}>{formatMedicationName(medication)}</Text>
+        <Text fw={600}>
+          {formatMedicationName({ ...medication, name: getDrugName(medication) })}
+        </Text>
         <Text c="dimmed">{formatDoseTimes(medication, language)}</Text>
         <Text c="dimmed">
           {t(isStopped ? 'medication.stoppedOn' : 'medication.finishedOn', {

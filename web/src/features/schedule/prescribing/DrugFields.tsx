@@ -1,5 +1,12 @@
 import { Autocomplete, Grid, NativeSelect, Text } from '@mantine/core';
-import { drugFormSchema, findDrug, searchDrugs, type Drug, type DrugCatalog } from '@senda/domain';
+import {
+  drugFormSchema,
+  findDrug,
+  getMedicationName,
+  searchDrugs,
+  type Drug,
+  type DrugCatalog,
+} from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
@@ -20,7 +27,7 @@ export function listStrengths(drug: Drug | null): string[] {
 
 export function DrugFields({ form, catalog, isDrugLocked }: DrugFieldsProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { localize } = useFormat();
+  const { language, localize } = useFormat();
   const drug = findDrug(catalog, form.values);
   const matches = searchDrugs(catalog, form.values.name, MAX_SUGGESTIONS);
   const usualSchedule = drug && localize(drug.usualSchedule);
@@ -58,6 +65,9 @@ export function DrugFields({ form, catalog, isDrugLocked }: DrugFieldsProps): Re
             disabled={isDrugLocked}
             data-autofocus={!isDrugLocked || undefined}
             {...form.getInputProps('name')}
+            value={
+              isDrugLocked ? getMedicationName(catalog, form.values, language) : form.values.name
+            }
             onChange={changeName}
           />
         </Grid.Col>

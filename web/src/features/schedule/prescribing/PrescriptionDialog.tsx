@@ -13,6 +13,8 @@ interface PrescriptionDialogProps {
   /** Null for a new prescription. */
   medication: Medication | null;
   medications: Medication[];
+  /** Saving the change also resumes the held prescription. */
+  endsHold?: boolean;
   onClose: () => void;
 }
 
@@ -20,6 +22,7 @@ interface PrescriptionDialogProps {
 export function PrescriptionDialog({
   medication,
   medications,
+  endsHold = false,
   onClose,
 }: PrescriptionDialogProps): ReactNode {
   const { t } = useTranslation('schedule');
@@ -51,6 +54,7 @@ export function PrescriptionDialog({
       stored={medication && { medication, tasks }}
       medications={medications}
       catalog={catalogQuery.data}
+      endsHold={endsHold}
       onClose={onClose}
     />
   );

@@ -17,6 +17,7 @@ import { FormModal, useSchemaValidator } from '../../../shared/forms';
 import { Banner } from '../../../shared/ui';
 import { InteractionWarnings } from '../../drugs/InteractionWarnings';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
+import { DoseBlockWarnings } from '../medications/DoseBlockWarnings';
 import { DoseTimeFields } from './DoseTimeFields';
 import { DrugFields, listStrengths } from './DrugFields';
 import { PeriodFields } from './PeriodFields';
@@ -41,6 +42,7 @@ interface PrescriptionModalProps {
   /** All of the patient's medications, for the interaction check. */
   medications: Medication[];
   catalog: DrugCatalog;
+  endsHold: boolean;
   onClose: () => void;
 }
 
@@ -69,6 +71,7 @@ export function PrescriptionModal({
   stored,
   medications,
   catalog,
+  endsHold,
   onClose,
 }: PrescriptionModalProps): ReactNode {
   const { t } = useTranslation('schedule');
@@ -78,7 +81,8 @@ export function PrescriptionModal({
   // The form edits the version that it opened with, even if a colleague saves another meanwhile.
   const [openedMedication] = useState(stored?.medication);
   const form = usePrescriptionForm(openedMedication, today);
-  const mode = stored ? 'change' : 'prescribe';
+  const changeMode = endsHold ? 'changeAndResume' : 'change';
+  const mode = stored ? changeMode : 'prescribe';
 
   function savePrescription(values: PrescriptionValues): Promise<Medication> {
     const medication = medicationInputSchema.parse(toMedicationInput(values));
@@ -90,7 +94,12 @@ export function PrescriptionModal({
     }
     return api.put('/patients/{patientId}/medications/{medicationId}', {
       params: { patientId, medicationId: openedMedication.id },
-      body: { medication, reason: values.reason, expectedRevision: openedMedication.revision },
+      body: {
+        medication,
+        reason: values.reason,
+        expectedRevision: openedMedication.revision,
+        endsHold,
+      },
     });
   }
 
@@ -170,12 +179,10 @@ export function PrescriptionModal({
               </Banner>
             )}
             {(drugId !== null || input) && <InteractionWarnings check={check} />}
-            {stored?.medication.status === 'held' && (
+            {stored?.medication.status === 'held' && !endsHold && (
               <Banner tone="warning">{t('form.staysHeld')}</Banner>
             )}
-            {patient.status === 'paused' && (
-              <Banner tone="warning">{t('form.patientPaused')}</Banner>
-            )}
+            <DoseBlockWarnings medication={{ drugId, name }} />
             <PreviewPanel preview={preview} />
           </Stack>
         </Grid.Col>

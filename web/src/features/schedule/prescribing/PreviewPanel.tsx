@@ -15,12 +15,14 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Banner, EmptyState } from '../../../shared/ui';
 import { DrugImage } from '../../drugs/DrugImage';
+import { useDrugName } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { PreviewCalendar } from './PreviewCalendar';
 import type { PrescriptionPreview } from './previewPrescription';
 
 function PreviewDetails({ preview }: { preview: PrescriptionPreview }): ReactNode {
   const { t } = useTranslation('schedule');
+  const getDrugName = useDrugName();
   const { patient, today } = usePatientRecord();
   const { language, formatDate, formatDayTime, formatDuration } = useFormat(patient.timeZone);
   const { medication, nextDose, shortenedGap } = preview;
@@ -43,7 +45,7 @@ function PreviewDetails({ preview }: { preview: PrescriptionPreview }): ReactNod
         <DrugImage medication={medication} size={48} />
         <div>
           <Text size="md" fw={600}>
-            {formatMedicationName(medication)}
+            {formatMedicationName({ ...medication, name: getDrugName(medication) })}
           </Text>
           <Text c="dimmed">{formatRegimen(regimen, language)}</Text>
         </div>
@@ -78,7 +80,7 @@ function PreviewDetails({ preview }: { preview: PrescriptionPreview }): ReactNod
         <div>
           <PreviewCalendar key={medication.startDate} preview={preview} today={today} />
           <Text size="xs" c="dimmed" ta="center" mt={4}>
-            {t('preview.legend', { city: getTimeZoneCity(patient.timeZone) })}
+            {t('preview.legend', { city: getTimeZoneCity(patient.timeZone, language) })}
           </Text>
         </div>
       )}

@@ -1,4 +1,4 @@
-import { Text, Textarea } from '@mantine/core';
+import { Button, Text, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   changeReasonSchema,
@@ -8,27 +8,31 @@ import {
 } from '@senda/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { z } from 'zod';
 import { api, useApiMutation } from '../../../shared/api';
 import { useFormat } from '../../../shared/format';
 import { FormModal, useSchemaValidator } from '../../../shared/forms';
+import { useDrugName } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
-import type { StatusAction } from '../treatmentActions';
+import { getTreatmentActionUrl, type StatusAction } from '../treatmentActions';
+import { DoseBlockWarnings } from './DoseBlockWarnings';
 
 const formSchema = z.object({ reason: changeReasonSchema });
 
-interface StatusChangeModalProps {
+interface MedicationStatusModalProps {
   action: StatusAction;
   medication: Medication;
   onClose: () => void;
 }
 
-export function StatusChangeModal({
+export function MedicationStatusModal({
   action,
   medication,
   onClose,
-}: StatusChangeModalProps): ReactNode {
+}: MedicationStatusModalProps): ReactNode {
   const { t } = useTranslation('schedule');
+  const getDrugName = useDrugName();
   const { patient } = usePatientRecord();
   const { language } = useFormat();
   const form = useForm({ initialValues: { reason: '' }, validate: useSchemaValidator(formSchema) });
@@ -45,7 +49,9 @@ export function StatusChangeModal({
 
   return (
     <FormModal
-      title={t(`statusChange.${action}.title`, { name: formatMedicationName(medication) })}
+      title={t(`statusChange.${action}.title`, {
+        name: formatMedicationName({ ...medication, name: getDrugName(medication) }),
+      })}
       submitLabel={t(`statusChange.${action}.submit`)}
       isDestructive={action === 'stop'}
       isDirty={form.isDirty()}
@@ -56,6 +62,20 @@ export function StatusChangeModal({
       <Text>
         {t(`statusChange.${action}.effect`, { dose: formatDoseTimes(medication, language) })}
       </Text>
+      {action === 'resume' && (
+        <>
+          <Button
+            component={Link}
+            to={getTreatmentActionUrl(patient.id, 'changeAndResume', medication.id)}
+            variant="default"
+            replace
+            preventScrollReset
+          >
+            {t('actions.changeAndResume')}
+          </Button>
+          <DoseBlockWarnings medication={medication} />
+        </>
+      )}
       <Textarea
         label={t('form.reason')}
         description={t('form.reasonHint')}
