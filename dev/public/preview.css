@@ -19,6 +19,12 @@ body {
   text-rendering: geometricPrecision;
 }
 
+/* A phone draws no focus ring; the field's own border shows the focus. */
+#root input,
+#root textarea {
+  outline: none;
+}
+
 /* A multiline input grows with its text, as it does on a phone. */
 #root textarea {
   field-sizing: content;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { navigateTo, renderPatientApp, renderWithProviders } from '../../test/render';
 import { signInPatient, TEST_CENTRE } from '../../test/server';
 import { createTestServices, type TestServices } from '../../test/services';
@@ -78,4 +79,13 @@ it('offers the 24-hour line on a screen that failed to render', async () => {
   fireEvent.press(screen.getByRole('button', { name: /^Call/ }));
 
   expect(services.telephone.callNumber).toHaveBeenCalledWith(TEST_CENTRE.urgentPhone);
+});
+
+it('dismisses the keyboard when urgent advice opens', async () => {
+  await renderPatientApp();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  navigateTo('Urgent');
+
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
 });

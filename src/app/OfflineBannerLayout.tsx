@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../features/session/hooks';
 import { useIsOffline } from '../features/sync/hooks';
-import { createThemedStyles, Icon, Text } from '../shared/ui';
+import { createThemedStyles, Icon, Text, useIosAnnouncement } from '../shared/ui';
 
 /** Shows the offline banner above every screen. The banner then takes over the top inset. */
 export function OfflineBannerLayout({ children }: { children: ReactNode }): ReactElement {
@@ -15,6 +15,8 @@ export function OfflineBannerLayout({ children }: { children: ReactNode }): Reac
   const insets = useSafeAreaInsets();
   const { stage } = useSession();
   const isBannerVisible = useIsOffline() && (stage === 'patient' || stage === 'professional');
+  const message = t(stage === 'patient' ? 'offline.patient' : 'offline.professional');
+  useIosAnnouncement(isBannerVisible ? message : null);
   const contentInsets = useMemo(
     () => (isBannerVisible ? { ...insets, top: 0 } : insets),
     [isBannerVisible, insets],
@@ -35,7 +37,7 @@ export function OfflineBannerLayout({ children }: { children: ReactNode }): Reac
             maxFontSizeMultiplier={1.4}
             style={styles.text}
           >
-            {t(stage === 'patient' ? 'offline.patient' : 'offline.professional')}
+            {message}
           </Text>
         </View>
       )}

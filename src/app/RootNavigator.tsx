@@ -19,6 +19,12 @@ import { emergencyRoutes, symptomsRoutes } from './routes/symptomsRoutes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 import { Stack } from './stack';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a drag anywhere goes back by default, also one on a slider, a chart or a photo.
+  fullScreenGestureEnabled: false,
+};
+
 const patientDataRoutes = (
   <>
     {scheduleRoutes}
@@ -71,7 +77,7 @@ export function RootNavigator(): ReactElement {
     // The key drops open sheets in the same render as the data that they read.
     <SheetHost key={`${account !== null}-${hasPatientData}`}>
       <OfflineBannerLayout>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
           {getRoutes(stage, hasPatientData)}
         </Stack.Navigator>
       </OfflineBannerLayout>

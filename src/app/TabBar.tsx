@@ -64,7 +64,7 @@ function Tab({
             color="onFill"
             align="center"
             allowFontScaling={false}
-            style={[styles.label, styles.badge, tabBarBadgeStyle]}
+            style={[styles.badge, tabBarBadgeStyle]}
           >
             {tabBarBadge}
           </Text>
@@ -76,7 +76,7 @@ function Tab({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
-        style={isNarrow ? styles.narrowLabel : styles.label}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {title}
       </Text>
@@ -126,13 +126,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 6,
   },
   icon: { width: sizes.minTarget, alignItems: 'center' },
-  label: { fontSize: 12 },
+  // iOS shrinks fitted text to 4 points when a fixed line height misses the frame by a fraction.
+  label: { fontSize: 12, lineHeight: undefined },
   narrowLabel: { fontSize: 11, letterSpacing: -0.3 },
   badge: {
     position: 'absolute',
     top: -5,
     right: -1,
     minWidth: 21,
+    fontSize: 12,
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.round,

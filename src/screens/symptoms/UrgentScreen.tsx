@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { ScreenProps } from '../../features/navigation';
 import { useCentre } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
@@ -19,6 +20,8 @@ export function UrgentScreen({ route: { params: result } }: ScreenProps<'Urgent'
   const { t } = useTranslation('symptoms');
   const { localizeText } = useFormatter();
   const { emergencyInstructions } = useCentre();
+  // Android can leave the previous route's keyboard open, over the advice.
+  useEffect(() => Keyboard.dismiss(), []);
   const isEmergency = result?.isEmergency ?? false;
   const hero = result ? (
     <UrgentHero

@@ -70,7 +70,8 @@ function IosInlinePicker(props: DateTimePickerProps): ReactElement {
       {...getPickerOptions(props)}
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
-      locale={locale}
+      // An explicit locale would override the phone's 12 or 24-hour setting.
+      locale={mode === 'date' ? locale : undefined}
       themeVariant={colorScheme}
       accessibilityLabel={label}
       onValueChange={(_event, date) => onChange(toWallClockText(mode, date))}

@@ -1,3 +1,4 @@
+export { useIosAnnouncement } from './announcements';
 export { Avatar } from './content/Avatar';
 export { Badge } from './content/Badge';
 export { Banner } from './content/Banner';

@@ -6,7 +6,7 @@ import { useUploadProgress, type AttachmentState } from '../../features/attachme
 import { useRuntime } from '../../features/runtime/RuntimeContext';
 import { useErrorMessage, useFormatter } from '../../shared/localisation';
 import { IconButton, IconCircle } from '../../shared/ui';
-import { FileCard } from './FileCard';
+import { FileSummaryCard } from './FileSummaryCard';
 import { FileThumbnail } from './FileThumbnail';
 import { useFileTitle } from './useFileTitle';
 
@@ -29,7 +29,7 @@ export function AttachmentCard({
 
   if (file === null) {
     return (
-      <FileCard
+      <FileSummaryCard
         thumbnail={<IconCircle icon={CloudOff} tone="neutral" size={48} />}
         title={t('kinds.unknown')}
         detail={t('status.notReceived')}
@@ -45,7 +45,7 @@ export function AttachmentCard({
     refused: t('status.refused', { reason: getErrorMessage(errorCode) }),
   };
   return (
-    <FileCard
+    <FileSummaryCard
       thumbnail={<FileThumbnail file={file} />}
       title={getFileTitle(file)}
       detail={details[status]}

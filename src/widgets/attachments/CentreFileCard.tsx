@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewerFile } from '../../features/navigation/params/attachments';
-import { FileCard } from './FileCard';
+import { FileSummaryCard } from './FileSummaryCard';
 import { FileThumbnail } from './FileThumbnail';
 
 interface CentreFileCardProps {
@@ -16,7 +16,7 @@ export function CentreFileCard({ fileId, title }: CentreFileCardProps): ReactEle
   const navigation = useNavigation();
   const file: ViewerFile = { owner: 'centre', id: fileId, kind: 'pdf', title };
   return (
-    <FileCard
+    <FileSummaryCard
       thumbnail={<FileThumbnail file={file} />}
       title={title}
       detail={t('kinds.pdf')}

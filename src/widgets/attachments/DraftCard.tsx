@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { DraftItem } from '../../features/attachments/useAttachmentDraft';
 import { useErrorMessage, useFormatter } from '../../shared/localisation';
 import { IconButton } from '../../shared/ui';
-import { FileCard } from './FileCard';
+import { FileSummaryCard } from './FileSummaryCard';
 import { FileThumbnail } from './FileThumbnail';
 import { useFileTitle } from './useFileTitle';
 
@@ -34,7 +34,7 @@ export function DraftCard({
   }
 
   return (
-    <FileCard
+    <FileSummaryCard
       thumbnail={<FileThumbnail file={file} size={56} hasContent={isStored} />}
       title={title}
       detail={status === 'failed' ? getErrorMessage(errorCode) : sizeText}

@@ -34,22 +34,18 @@ export function StartHero(): ReactElement {
       style={[styles.hero, { paddingTop: top }]}
     >
       <LightStatusBar />
-      <Svg
-        aria-hidden
-        width="100%"
-        height="100%"
-        viewBox="5 -2 21 33"
-        preserveAspectRatio="xMidYMid slice"
-        style={StyleSheet.absoluteFill}
-      >
-        <Path
-          d={`${logo.path}h16`}
-          fill="none"
-          stroke={colors.heroWatermark}
-          strokeWidth={logo.strokeWidth}
-          strokeLinecap="square"
-        />
-      </Svg>
+      {/* Without this view, Yoga would take the 100% from inside the hero's padding. */}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="5 -2 21 33" preserveAspectRatio="xMidYMid slice">
+          <Path
+            d={`${logo.path}h16`}
+            fill="none"
+            stroke={colors.heroWatermark}
+            strokeWidth={logo.strokeWidth}
+            strokeLinecap="square"
+          />
+        </Svg>
+      </View>
       <LanguageToggle />
       <View style={styles.content}>
         <Logo size={52} hasWordmark />

@@ -7,7 +7,14 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { Card, createThemedStyles, IconCircle, Text, type IconComponent } from '../../shared/ui';
+import {
+  Card,
+  createThemedStyles,
+  IconCircle,
+  Text,
+  useIosAnnouncement,
+  type IconComponent,
+} from '../../shared/ui';
 
 interface ActivityCardProps {
   icon: IconComponent;
@@ -22,6 +29,7 @@ const RING_SIZE = 112;
 /** Says what the radio is doing, under an icon with a pulsing ring. */
 export function ActivityCard({ icon, title, message, children }: ActivityCardProps): ReactElement {
   const styles = useStyles();
+  useIosAnnouncement(title);
   const progress = useSharedValue(0);
   const ringStyle = useAnimatedStyle(() => ({
     opacity: 0.6 * (1 - progress.get()),

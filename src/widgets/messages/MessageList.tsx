@@ -77,6 +77,8 @@ export function MessageList({ thread, entries, listRef }: MessageListProps): Rea
           listRef.current?.scrollToOffset({ offset: index * averageItemLength })
         }
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        // With Android's default of true, text in a row cannot be selected.
+        removeClippedSubviews={false}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -1,6 +1,7 @@
 import { radius, spacing, type Tone } from '@senda/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIosAnnouncement } from '../announcements';
 import { Button, type Action } from '../controls/Button';
 import { useTheme } from '../theme';
 import { getToneColorName, Icon, type IconComponent } from './Icon';
@@ -25,6 +26,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
   const isAlert = tone === 'danger' || tone === 'warning';
+  useIosAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon icon={icon} color={getToneColorName(tone)} />}

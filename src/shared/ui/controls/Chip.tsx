@@ -57,6 +57,7 @@ export function ChipGroup({ children, label, isScrollable = false }: ChipGroupPr
         horizontal
         role="group"
         aria-label={label}
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}
         contentContainerStyle={styles.scrollContent}

@@ -2,6 +2,7 @@ import { sizes, spacing } from '@senda/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIosAnnouncement } from '../announcements';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 
@@ -12,6 +13,7 @@ export interface FieldMessageProps {
 
 /** Shows a field's error, or its hint while it has none. */
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  useIosAnnouncement(error);
   if (error) {
     return (
       <View accessible role="alert" aria-live="polite" style={styles.row}>

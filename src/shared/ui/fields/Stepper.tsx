@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../localisation';
 import { useServices } from '../../services';
+import { announceOnIos } from '../announcements';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 
@@ -31,10 +32,13 @@ export function StepButtons({
 }: StepperProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { formatNumber } = useFormatter();
 
   function addToValue(difference: number): void {
+    const nextValue = value === null ? min : Math.min(max, Math.max(min, value + difference));
     haptics.playEffect('selection');
-    onChange(value === null ? min : Math.min(max, Math.max(min, value + difference)));
+    announceOnIos(formatNumber(nextValue));
+    onChange(nextValue);
   }
 
   return (

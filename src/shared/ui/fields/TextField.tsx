@@ -134,8 +134,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   regular: {
     minHeight: sizes.minTarget,

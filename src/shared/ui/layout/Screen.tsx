@@ -62,7 +62,7 @@ function ScrollableScreen({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(refreshProps);
+  const refreshControl = useRefreshControl(refreshProps, Boolean(hero));
   const contentPadding = useContentPadding(Boolean(footer));
   const [footerHeight, setFooterHeight] = useState(0);
   const [isHeroScrolled, setIsHeroScrolled] = useState(false);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { Platform, RefreshControl, type RefreshControlProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAsyncPress } from '../controls/useAsyncPress';
 import { useTheme } from '../theme';
 
@@ -8,10 +9,12 @@ export interface RefreshProps {
   onRefresh?: () => unknown;
 }
 
-export function useRefreshControl({
-  onRefresh,
-}: RefreshProps): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  { onRefresh }: RefreshProps,
+  isOverHero = false,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
   const { isPending, handlePress } = useAsyncPress(() => onRefresh?.());
   if (!onRefresh) {
     return undefined;
@@ -20,9 +23,12 @@ export function useRefreshControl({
     <RefreshControl
       refreshing={isPending}
       onRefresh={handlePress}
-      tintColor={colors.primary}
+      tintColor={isOverHero ? colors.onFill : colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
+      progressViewOffset={isOverHero ? top : 0}
+      // iOS draws the indicator behind the content, where a hero would hide it.
+      style={Platform.select({ ios: { zIndex: 1 } })}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { renderWithProviders } from '../../../../test/render';
 import { Text } from '../content/Text';
-import { Sheet } from './Sheet';
+import { Sheet, SheetScreen } from './Sheet';
 
 function ScreenWithSheet(): ReactElement {
   const [drugName, setDrugName] = useState<string | null>('Capecitabine');
@@ -40,4 +40,16 @@ it('keeps drawing its last content while it slides out', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(screen.getByText('Capecitabine', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard of the route that a sheet route covers', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderWithProviders(
+    <SheetScreen title="Confirm dose">
+      <Text>Capecitabine</Text>
+    </SheetScreen>,
+  );
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler } from 'react-native';
 import { SHEET_ANIMATION, SheetFrame, type SheetProps } from './SheetFrame';
 import { SheetPortal } from './SheetHost';
 
@@ -32,12 +32,6 @@ export function Sheet({
     const timer = setTimeout(() => setIsMounted(false), SHEET_ANIMATION.duration);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
-
-  useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-    }
-  }, [isOpen]);
 
   useEffect(() => {
     if (!isOpen) {

@@ -45,10 +45,10 @@ export function SheetFrame({
 
   // Runs after each swipe too: the owner may keep the sheet open, such as to ask about discarding.
   useEffect(() => {
+    Keyboard.dismiss();
     if (isOpen) {
       sheetRef.current?.expand();
     } else {
-      Keyboard.dismiss();
       sheetRef.current?.close();
     }
   }, [isOpen, swipeCount]);

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableSurface, ProgressBar, Text, useTheme } from '../../shared/ui';
 
-interface FileCardProps {
+interface FileSummaryCardProps {
   thumbnail: ReactNode;
   title: string;
   detail: string;
@@ -14,7 +14,7 @@ interface FileCardProps {
   onPress?: () => void;
 }
 
-export function FileCard({
+export function FileSummaryCard({
   thumbnail,
   title,
   detail,
@@ -22,7 +22,7 @@ export function FileCard({
   progress = null,
   trailing,
   onPress,
-}: FileCardProps): ReactElement {
+}: FileSummaryCardProps): ReactElement {
   const { colors } = useTheme();
   const content = (
     <>
