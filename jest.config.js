@@ -40,6 +40,7 @@ module.exports = {
   },
   setupFiles: ['react-native-gesture-handler/jestSetup', 'react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: [
+    '<rootDir>/test/setup/unmount.ts',
     '<rootDir>/test/setup/libraryMocks.ts',
     '<rootDir>/test/setup/queryTimers.ts',
   ],

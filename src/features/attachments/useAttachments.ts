@@ -2,7 +2,8 @@ import { fetchAttachment } from '@senda/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { useRecordQuery, useSocketEvent } from '../sync/hooks';
+import { useRecordQuery } from '../sync/hooks';
+import { useSocketEvent } from '../sync/socketHooks';
 import type { LocalFile } from './localFiles';
 import { findUpload, type Upload } from './uploadTable';
 

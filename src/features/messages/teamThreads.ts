@@ -20,7 +20,8 @@ import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { useServices } from '../../shared/services';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useSession } from '../session/hooks';
-import { useApi, useConnectedSocket, useSocketEvent } from '../sync/hooks';
+import { useApi } from '../sync/hooks';
+import { useConnectedSocket, useSocketEvent } from '../sync/socketHooks';
 import type { Thread } from './thread';
 
 const THREAD_PAGE_SIZE = 30;

@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../shared/services';
 import { useToast } from '../../shared/ui';
-import { useSocketEvent } from '../sync/hooks';
+import { useSocketEvent } from '../sync/socketHooks';
 import { TEAM_QUERY_KEY, useRefetchPatient } from './queryKeys';
 
 /** Keeps every screen of professional mode current, and announces each new alert. */

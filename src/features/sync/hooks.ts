@@ -1,5 +1,5 @@
-import type { ApiClient, RealtimeClient } from '@senda/api-client';
-import type { Centre, Operation, Patient, ServerEvents } from '@senda/domain';
+import type { ApiClient } from '@senda/api-client';
+import type { Centre, Operation, Patient } from '@senda/domain';
 import {
   keepPreviousData,
   useQuery,
@@ -7,7 +7,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { z } from 'zod';
 import { useServices } from '../../shared/services';
@@ -113,31 +113,6 @@ export function useIsOffline(): boolean {
 
 export function useSyncNow(): () => Promise<void> {
   return useRuntime().sync.syncNow;
-}
-
-/** Null while nobody who may connect is signed in. */
-export function useSocket(): RealtimeClient | null {
-  const { connection } = useRuntime();
-  return useSyncExternalStore(connection.subscribe, connection.getSocket);
-}
-
-/** Null also while the connection is down. */
-export function useConnectedSocket(): RealtimeClient | null {
-  const socket = useSocket();
-  const subscribe = useCallback(
-    (listener: () => void) => socket?.subscribeToConnection(listener) ?? (() => undefined),
-    [socket],
-  );
-  return useSyncExternalStore(subscribe, () => (socket?.isConnected() ? socket : null));
-}
-
-export function useSocketEvent<Event extends keyof ServerEvents>(
-  event: Event,
-  listener: ServerEvents[Event],
-): void {
-  const socket = useSocket();
-  const handleEvent = useEffectEvent(listener);
-  useEffect(() => socket?.subscribe(event, handleEvent), [socket, event]);
 }
 
 export interface StoredValue<Value> {

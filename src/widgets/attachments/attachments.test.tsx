@@ -1,5 +1,6 @@
 import { MAX_ATTACHMENT_BYTES } from '@senda/domain';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/interactions';
 import { navigateTo, renderApp } from '../../../test/render';
 import { signInPatient } from '../../../test/server';
 import { createTestServices, type TestServices } from '../../../test/services';
@@ -14,10 +15,6 @@ beforeEach(async () => {
   navigateTo('Tabs', { screen: 'Messages' });
   await pressButton('Attach a file');
 });
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function sendFile(kind: 'image' | 'video'): Promise<void> {
   services.filePicker.setNextFiles([{ kind }]);
