@@ -76,7 +76,7 @@ export async function fillPrescriptionForm({ page }: Web, entry: PrescriptionEnt
   await form.getByRole('radio', { name: 'Until stopped' }).check();
 }
 
-/** Prescribes from today's first dose until stopped. The patient's folder must be open. */
+/** Prescribes from today's first dose until stopped. The patient's record must be open. */
 export async function prescribeInConsole(web: Web, entry = CAPECITABINE_ENTRY) {
   await web.page.getByRole('link', { name: 'Assign treatment' }).click();
   await fillPrescriptionForm(web, entry);

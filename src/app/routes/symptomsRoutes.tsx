@@ -12,7 +12,7 @@ export const symptomsRoutes = (
   </Stack.Group>
 );
 
-/** Also registered while the folder is locked, consent is pending or the first sync runs. */
+/** Also registered while the record is locked, consent is pending or the first sync runs. */
 export const emergencyRoutes = (
   <Stack.Screen name="Urgent" component={UrgentScreen} getId={({ params }) => params?.sourceId} />
 );

@@ -30,7 +30,7 @@ export interface AttachmentDraft {
   closePicker: () => void;
   addFiles: (pickedFiles: PickedFile[]) => Promise<void>;
   removeFile: (file: LocalFile) => Promise<void>;
-  /** Queues the files of `ids`. It never rejects, so that a file cannot cost its report. */
+  /** Queues the files of `ids`. It never rejects, so that a failed file cannot fail its report. */
   enqueue: (parentId: string) => Promise<void>;
   /** Uploads the files of `ids` at once, for a professional, who has no queue. */
   upload: (target: { patientId: string; parentId: string }) => Promise<void>;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useServices } from '../../shared/services';
 import type { RootNavigation } from '../navigation';
 import { useAppSelector, useRuntime } from '../runtime/RuntimeContext';
-import { useStoredValue, type StoredValue } from '../sync/hooks';
+import { useStoredValue, type StoredValue } from '../sync/useStoredValue';
 import { SHOWS_DETAILS_KEY } from './reminders';
 import { notificationOpened, type ReminderProblem } from './reminderSlice';
 import type { NoticeId } from './reminderText';

@@ -34,7 +34,7 @@ export function createReminders(core: Core, services: Services): Reminders {
   const scheduler = new NotificationScheduler(notifications, clock);
   const runExclusive = createMutex();
 
-  /** Also works when the database cannot be read, since that is one of the things to report. */
+  /** Also works when the database cannot be read, since that failure must be reported too. */
   async function applyLanguage(): Promise<Language> {
     const storedLanguage = await core.storedValues
       .getValue('device', 'language', languageSchema)

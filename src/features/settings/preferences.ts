@@ -2,7 +2,7 @@ import { languageSchema, type Language } from '@senda/domain';
 import { z } from 'zod';
 import { getDeviceLanguage } from '../../shared/localisation';
 import { useServices } from '../../shared/services';
-import { useStoredValue, type StoredValue } from '../sync/hooks';
+import { useStoredValue, type StoredValue } from '../sync/useStoredValue';
 
 export const themePreferenceSchema = z.enum(['system', 'light', 'dark']);
 export type ThemePreference = z.infer<typeof themePreferenceSchema>;

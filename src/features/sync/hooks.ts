@@ -3,19 +3,15 @@ import type { Centre, Operation, Patient } from '@senda/domain';
 import {
   keepPreviousData,
   useQuery,
-  useQueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { z } from 'zod';
 import { useServices } from '../../shared/services';
 import type { Core } from '../runtime/core';
 import { LOCAL_QUERY_OPTIONS, RECORD_QUERY_KEY } from '../runtime/queryClient';
 import { useAppSelector, useRuntime } from '../runtime/RuntimeContext';
 import type { RecordStore } from './recordStore';
-import type { ValueScope } from './storedValues';
 import { selectPendingOperations } from './syncSlice';
 
 interface RecordQueryOptions {
@@ -113,34 +109,4 @@ export function useIsOffline(): boolean {
 
 export function useSyncNow(): () => Promise<void> {
   return useRuntime().sync.syncNow;
-}
-
-export interface StoredValue<Value> {
-  value: Value;
-  isLoading: boolean;
-  /** Updates `value` at once, and resolves when it is on disk. */
-  setValue: (value: Value) => Promise<void>;
-}
-
-export function useStoredValue<Value>(
-  scope: ValueScope,
-  key: string,
-  schema: z.ZodType<Value>,
-  defaultValue: Value,
-): StoredValue<Value> {
-  const { storedValues } = useRuntime();
-  const queryClient = useQueryClient();
-  const { data, isPending } = useQuery({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: ['storedValue', scope, key],
-    queryFn: () => storedValues.getValue(scope, key, schema),
-  });
-  const setValue = useCallback(
-    (value: Value) => {
-      queryClient.setQueryData(['storedValue', scope, key], value);
-      return storedValues.setValue(scope, key, value);
-    },
-    [queryClient, storedValues, scope, key],
-  );
-  return { value: data ?? defaultValue, isLoading: isPending, setValue };
 }

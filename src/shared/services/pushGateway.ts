@@ -3,7 +3,7 @@ export interface PushMessage {
   type: 'sync';
 }
 
-/** The place where a push vendor is connected. */
+/** The integration point for a push vendor. */
 export interface PushGateway {
   /** Starts the delivery of messages addressed to `token`, which identifies this installation. */
   register(token: string): Promise<void>;

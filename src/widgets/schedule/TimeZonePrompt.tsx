@@ -13,7 +13,8 @@ import { z } from 'zod';
 import { useDrugCatalog } from '../../features/medications/useDrugCatalog';
 import { useMedications, useTasks } from '../../features/schedule/hooks';
 import { useScheduleZones } from '../../features/schedule/useScheduleZones';
-import { useEnqueueOperation, useStoredValue } from '../../features/sync/hooks';
+import { useEnqueueOperation } from '../../features/sync/hooks';
+import { useStoredValue } from '../../features/sync/useStoredValue';
 import { useNow } from '../../shared/services';
 import {
   Banner,

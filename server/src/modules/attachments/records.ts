@@ -1,4 +1,5 @@
 import type { Attachment, StoredFile } from '@senda/domain';
+import type { Database } from '../../database/client';
 import type {
   Attachment as AttachmentRow,
   CentreFile as CentreFileRow,
@@ -17,4 +18,9 @@ export function toStoredFile(row: AttachmentRow | CentreFileRow): StoredFile {
 
 export function toAttachment(row: AttachmentRow): Attachment {
   return { ...toStoredFile(row), parentType: row.parentType, parentId: row.parentId };
+}
+
+export async function loadAttachments(database: Database, ids: string[]): Promise<Attachment[]> {
+  const rows = await database.attachment.findMany({ where: { id: { in: ids } } });
+  return rows.map(toAttachment);
 }

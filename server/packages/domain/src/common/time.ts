@@ -11,7 +11,7 @@ export interface ResolvedTime {
   isTimeUncertain: boolean;
 }
 
-/** Replaces an implausible `clientTime` with `receivedAt`: a wrong clock must not cost a record. */
+/** Replaces an implausible `clientTime` with `receivedAt`, so that a wrong clock loses no record. */
 export function resolveClientTime(clientTime: string, receivedAt: Date): ResolvedTime {
   const leadMs = Date.parse(clientTime) - receivedAt.getTime();
   const isPlausible = leadMs <= MAX_CLOCK_LEAD_MS && leadMs >= -MAX_CLOCK_LAG_MS;
@@ -35,8 +35,8 @@ export function getLocalTime(instant: Date | string, timeZone: string): string {
 }
 
 /**
- * Returns the instant of a wall-clock time. A time that a clock change skips moves forward by the
- * gap, and a repeated time takes its first occurrence.
+ * Returns the instant of a wall-clock time. Inside a daylight-saving gap, `localTime` is shifted
+ * later by the gap's length. When it is ambiguous, the earlier instant is returned.
  */
 export function toInstant(localDate: string, localTime: string, timeZone: string): string {
   return moment.tz(`${localDate}T${localTime}`, 'YYYY-MM-DDTHH:mm', timeZone).toISOString();

@@ -1,6 +1,6 @@
 /**
  * Classes by effect. `members` is a comma-separated list, compiled by a model from the US labels
- * and from its own knowledge, and not reviewed by a pharmacist.
+ * and unsourced general knowledge, and not reviewed by a pharmacist.
  */
 export const THERAPEUTIC_CLASSES = {
   aceInhibitor: {

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getLocalDate } from '../common';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, getLocalDate } from '../common';
 import {
   calculateAdherence,
   isTaskOpen,
@@ -10,7 +10,6 @@ import { symptomActionSchema, type SymptomReport } from '../symptoms';
 import type { DoseCell, PatientOverview, RecordPeriod, SymptomCell } from './schemas';
 
 const MAX_COLUMN_COUNT = 14;
-const DAYS_PER_WEEK = 7;
 
 export interface OverviewInput {
   period: RecordPeriod;

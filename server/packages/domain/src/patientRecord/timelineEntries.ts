@@ -1,4 +1,4 @@
-import type { AlertLevel } from '../alerts';
+import { ALERT_TONES } from '../alerts';
 import { createLocalizedText, type Language, type LocalizedText } from '../common';
 import {
   formatMeasurement,
@@ -23,7 +23,6 @@ import type { TimelineEntry } from './schemas';
 
 const MAX_EXCERPT_LENGTH = 140;
 
-const ALERT_TONES: Record<AlertLevel, TimelineEntry['tone']> = { amber: 'warning', red: 'danger' };
 const SYMPTOM_TONES = { selfcare: 'accent', contact24h: 'warning', urgent: 'danger' } as const;
 const DOSE_APPEARANCES = {
   done: { icon: 'taken', tone: 'success' },

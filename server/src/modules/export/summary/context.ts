@@ -2,7 +2,7 @@ import { DEFAULT_LOCALE_TAGS, getLocalDate, getLocalTime, type RecordPeriod } fr
 import type { ExportData } from '../exportData';
 import { SUMMARY_TEXTS, type SummaryTexts } from './texts';
 
-/** The records of `period` without the retracted ones, and the means to word them. */
+/** The records of `period` without the retracted ones, with the texts and formatters. */
 export interface SummaryContext extends ExportData {
   period: RecordPeriod;
   texts: SummaryTexts;
