@@ -15,6 +15,7 @@ import { createSetting, createStoredSetting } from '../preview/setting';
 
 export interface DataCommands {
   setDiskFull: (isDiskFull: boolean) => void;
+  setKeychainLocked: (isLocked: boolean) => void;
 }
 
 /** Socket.IO reads the WebSocket constructor when it loads, before flight mode has replaced it. */
@@ -33,18 +34,25 @@ export async function createDataGroup(
   diskFull.subscribe(() => {
     sqlDriver.isDiskFull = diskFull.get();
   });
+  const secureStorage = new FakeSecureStorage(createStoredSetting('keychain', {}));
+  const keychainLocked = createStoredSetting('keychainLocked', false);
+  secureStorage.isLocked = keychainLocked.get();
+  keychainLocked.subscribe(() => {
+    secureStorage.isLocked = keychainLocked.get();
+  });
 
   function StorageControls(): ReactElement {
     return (
       <ControlSection title="Storage">
         <ControlSwitch label="Disk full" setting={diskFull} />
+        <ControlSwitch label="Keychain locked" setting={keychainLocked} />
       </ControlSection>
     );
   }
 
   return {
     services: {
-      secureStorage: new FakeSecureStorage(createStoredSetting('keychain', {})),
+      secureStorage,
       sqlDriver,
       connectivity: createFakeConnectivity(environment.flightMode),
       network: {
@@ -53,7 +61,10 @@ export async function createDataGroup(
           createRealtimeClient({ ...options, transports: [PreviewTransport] }),
       },
     },
-    commands: { setDiskFull: diskFull.set } satisfies DataCommands,
+    commands: {
+      setDiskFull: diskFull.set,
+      setKeychainLocked: keychainLocked.set,
+    } satisfies DataCommands,
     Controls: StorageControls,
   };
 }

@@ -9,7 +9,7 @@ const MIN_TARGET_SIZE = 48;
 const MAX_CAPTURE_ATTEMPTS = 5;
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 const TABLET_VIEWPORT = { width: 820, height: 1100 };
-const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light,dark,es,narrow').split(',');
+const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light,dark,es,narrow,es-narrow').split(',');
 
 interface CaptureTarget {
   page: Page;
@@ -20,10 +20,13 @@ interface CaptureTarget {
 
 /** Captures until two consecutive images are equal, so that no layout change is in progress. */
 async function saveScreenshot(page: Page, filePath: string) {
+  // A full-page capture misplaces fixed elements: a dialog's overlay, and any on a scrolled page.
+  const fullPage = (await page.getByRole('dialog').count()) === 0;
+  await page.evaluate(() => window.scrollTo(0, 0));
   let image = Buffer.alloc(0);
   for (let attempt = 0; attempt < MAX_CAPTURE_ATTEMPTS; attempt += 1) {
     const previousImage = image;
-    image = await page.screenshot({ animations: 'disabled', fullPage: true });
+    image = await page.screenshot({ animations: 'disabled', fullPage });
     if (image.equals(previousImage)) {
       break;
     }
@@ -39,6 +42,10 @@ async function saveVariants({ page, fileStem, narrowViewport, setLanguage }: Cap
     dark: isEnabled => page.emulateMedia({ colorScheme: isEnabled ? 'dark' : 'light' }),
     es: isEnabled => setLanguage(isEnabled ? 'es' : 'en'),
     narrow: isEnabled => page.setViewportSize(isEnabled ? narrowViewport : viewport),
+    'es-narrow': async isEnabled => {
+      await variantSwitches.es(isEnabled);
+      await variantSwitches.narrow(isEnabled);
+    },
   };
   for (const variant of VARIANTS) {
     await variantSwitches[variant](true);

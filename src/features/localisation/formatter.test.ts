@@ -60,13 +60,13 @@ describe('team hours', () => {
 
   it('writes consecutive weekdays as a range', () => {
     expect(createTestFormatter().formatTeamHours({ ...hours, weekdays: [1, 2, 3, 4, 5] })).toBe(
-      'Monday to Friday, 08:00–15:00',
+      'Monday to Friday, 08:00–\u206015:00',
     );
   });
 
   it('lists weekdays that have a gap', () => {
     expect(createTestFormatter().formatTeamHours({ ...hours, weekdays: [5, 1, 3] })).toBe(
-      'Monday, Wednesday and Friday, 08:00–15:00',
+      'Monday, Wednesday and Friday, 08:00–\u206015:00',
     );
   });
 });

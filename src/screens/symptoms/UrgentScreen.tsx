@@ -33,7 +33,11 @@ export function UrgentScreen({ route: { params: result } }: ScreenProps<'Urgent'
     <UrgentHero title={t('emergency.title')} message={t('emergency.message')} />
   );
   return (
-    <Screen hero={hero} footer={<UrgentCallButtons isEmergency={isEmergency} />}>
+    <Screen
+      hero={hero}
+      heroVariant="urgent"
+      footer={<UrgentCallButtons isEmergency={isEmergency} />}
+    >
       {result ? (
         <DeliveryStatus sourceType={result.sourceType} sourceId={result.sourceId} />
       ) : (

@@ -139,7 +139,8 @@ export function createFormatter({ locale, timeZone, today, t }: FormatterOptions
           last: formatWeekday(lastWeekday),
         })
       : formatList(sortedWeekdays.map(weekday => formatWeekday(weekday)));
-    return `${days}, ${formatLocalTime(opensAt)}–${formatLocalTime(closesAt)}`;
+    // U+2060, the word joiner, prevents a line break after the dash.
+    return `${days}, ${formatLocalTime(opensAt)}–\u2060${formatLocalTime(closesAt)}`;
   }
 
   return {

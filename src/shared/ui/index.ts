@@ -8,6 +8,7 @@ export { ListRow } from './content/ListRow';
 export { Logo } from './content/Logo';
 export { ProgressBar } from './content/ProgressBar';
 export { SectionHeader } from './content/SectionHeader';
+export { StepProgress } from './content/StepProgress';
 export { Text, type TextProps } from './content/Text';
 export { Button, ButtonRow, type Action, type ButtonVariant } from './controls/Button';
 export { Checkbox } from './controls/Checkbox';

@@ -16,7 +16,7 @@ import { useFont } from 'react-native-skia';
 import { scheduleOnRN } from 'react-native-worklets';
 import { CartesianChart, Line, useChartPressState } from 'victory-native';
 import { useFormatter } from '../../shared/localisation';
-import { fontAssets, useTheme } from '../../shared/ui';
+import { fontAssets, useIsNarrowScreen, useTheme } from '../../shared/ui';
 import { getAlertTone } from './alertTone';
 import { ChartCursor, ChartPoint, ThresholdBand } from './ChartMarks';
 
@@ -50,6 +50,7 @@ export function MeasurementChart({
 }: MeasurementChartProps): ReactElement {
   const { colors, chartColors, tones } = useTheme();
   const { language, timeZone, formatDate } = useFormatter(explicitTimeZone);
+  const isNarrowScreen = useIsNarrowScreen();
   const axisFont = useFont(fontAssets.Inter_400Regular, AXIS_FONT_SIZE);
   const labelFont = useFont(fontAssets.Inter_600SemiBold, AXIS_FONT_SIZE);
   const { state: pressState } = useChartPressState({ x: 0, y: { value1: 0, value2: 0 } });
@@ -67,7 +68,8 @@ export function MeasurementChart({
 
   const valueAxis = getValueAxis(type, series);
   const isWeek = Date.parse(to) - Date.parse(from) < MAX_WEEKDAY_RANGE_MS;
-  const dayTicks = listDayTicks({ from, to }, timeZone, isWeek ? 7 : 4).map(tick => tick.time);
+  const maxTickCount = isWeek && !isNarrowScreen ? 7 : 4;
+  const dayTicks = listDayTicks({ from, to }, timeZone, maxTickCount).map(tick => tick.time);
   const lineColors = { value1: chartColors.blue, value2: chartColors.violet };
   const valueKeys =
     type === 'systolic_diastolic' ? (['value1', 'value2'] as const) : (['value1'] as const);

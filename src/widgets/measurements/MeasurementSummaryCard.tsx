@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { queryNearbyWeights } from '../../features/measurements/queries';
 import { useRecordQuery } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
-import { Card, IconCircle, Text } from '../../shared/ui';
+import { Card, Text } from '../../shared/ui';
 import { FindingBadge } from './FindingBadge';
-import { MEASUREMENT_ICONS } from './measurementIcons';
+import { MeasurementTypeIcon } from './MeasurementTypeIcon';
 import { MeasurementValue } from './MeasurementValue';
 
 export function MeasurementSummaryCard({
@@ -40,7 +40,7 @@ export function MeasurementSummaryCard({
 
   return (
     <Card style={styles.card}>
-      <IconCircle icon={MEASUREMENT_ICONS[measurement.type]} size={52} />
+      <MeasurementTypeIcon type={measurement.type} size={52} />
       <MeasurementValue
         values={measurement}
         size="large"

@@ -1,11 +1,12 @@
 import {
   formatMeasurement,
   getMeasurementAlertLevel,
+  joinTextParts,
   selectSeries,
   type Measurement,
   type MeasurementType,
 } from '@senda/domain';
-import { spacing, type ChartColorName } from '@senda/theme';
+import { spacing } from '@senda/theme';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,21 +15,12 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 import { useFormatter } from '../../shared/localisation';
 import { Card, Icon, Skeleton, Text, useTheme } from '../../shared/ui';
 import { getAlertTone } from './alertTone';
-import { MEASUREMENT_ICONS } from './measurementIcons';
+import { MEASUREMENT_COLORS, MEASUREMENT_ICONS } from './measurementIcons';
 import { MeasurementValue } from './MeasurementValue';
 import { Sparkline, SPARKLINE_HEIGHT } from './Sparkline';
 
 const SPARKLINE_POINT_COUNT = 7;
 const MIN_TILE_WIDTH = 140;
-
-const TILE_COLORS: Record<MeasurementType, ChartColorName> = {
-  temperature: 'orange',
-  weight: 'violet',
-  systolic_diastolic: 'blue',
-  heart_rate: 'magenta',
-  pain: 'indigo',
-  general_condition: 'teal',
-};
 
 /** Large text widens the tiles, so that the grid falls back to one column. */
 function useTileWidth(): ViewStyle {
@@ -61,14 +53,11 @@ export function MeasurementTile({
   const series = selectSeries(measurements, type).slice(-SPARKLINE_POINT_COUNT);
   const latest = series.at(-1);
   const level = latest ? getMeasurementAlertLevel(latest) : null;
-  const color = chartColors[TILE_COLORS[type]];
+  const color = chartColors[MEASUREMENT_COLORS[type]];
   const Glyph = MEASUREMENT_ICONS[type];
+  const finding = latest?.finding && t(`findings.${latest.finding}`);
   const description = latest
-    ? [
-        formatMeasurement(latest, language),
-        latest.finding && t(`findings.${latest.finding}`),
-        formatDateTime(latest.takenAt),
-      ]
+    ? [formatMeasurement(latest, language), finding, formatDateTime(latest.takenAt)]
     : [t('tile.empty'), t('tile.add')];
 
   return (
@@ -100,7 +89,7 @@ export function MeasurementTile({
               color={level ? getAlertTone(level) : 'textMuted'}
               style={styles.fill}
             >
-              {formatDateTime(latest.takenAt)}
+              {joinTextParts([level && finding, formatDateTime(latest.takenAt)])}
             </Text>
           </View>
         </>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow, Sheet } from '../../shared/ui';
-import { MEASUREMENT_ICONS } from './measurementIcons';
+import { MeasurementTypeIcon } from './MeasurementTypeIcon';
 
 interface MeasurementTypeSheetProps {
   isOpen: boolean;
@@ -25,7 +25,7 @@ export function MeasurementTypeSheet({
         {types.map(type => (
           <ListRow
             key={type}
-            icon={MEASUREMENT_ICONS[type]}
+            leading={<MeasurementTypeIcon type={type} size={40} />}
             title={t(`types.${type}`)}
             onPress={() => onSelect(type)}
           />

@@ -1,4 +1,5 @@
 import type { MeasurementType } from '@senda/domain';
+import type { ChartColorName } from '@senda/theme';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Heart from 'lucide-react-native/icons/heart';
 import Smile from 'lucide-react-native/icons/smile';
@@ -14,4 +15,13 @@ export const MEASUREMENT_ICONS: Record<MeasurementType, IconComponent> = {
   heart_rate: Heart,
   pain: Zap,
   general_condition: Smile,
+};
+
+export const MEASUREMENT_COLORS: Record<MeasurementType, ChartColorName> = {
+  temperature: 'orange',
+  weight: 'violet',
+  systolic_diastolic: 'blue',
+  heart_rate: 'magenta',
+  pain: 'indigo',
+  general_condition: 'teal',
 };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import type { QuestionnaireStep } from '../../features/questionnaires/useQuestionnaireFlow';
 import { useFormatter } from '../../shared/localisation';
-import { Button, IconButton, ProgressBar, Screen, StackHeader, useToast } from '../../shared/ui';
+import { Button, IconButton, Screen, StackHeader, StepProgress, useToast } from '../../shared/ui';
 import { GetHelpButton } from '../symptoms/GetHelpButton';
 import { StepHeading } from '../symptoms/StepHeading';
 import { AnswerField } from './AnswerField';
@@ -45,7 +45,6 @@ export function QuestionnaireItemPage({ title, step }: QuestionnaireItemPageProp
       header={
         <StackHeader
           title={title}
-          subtitle={position}
           onBack={showPrevious}
           actions={
             <IconButton
@@ -69,7 +68,7 @@ export function QuestionnaireItemPage({ title, step }: QuestionnaireItemPageProp
         </>
       }
     >
-      <ProgressBar progress={itemNumber / itemCount} label={position} />
+      <StepProgress progress={itemNumber / itemCount} label={position} />
       <StepHeading title={localizeText(item.text)} hint={t(`question.hints.${item.kind}`)} />
       <AnswerField step={step} />
     </Screen>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AttachmentDraft } from '../../features/attachments/useAttachmentDraft';
 import { useFormatter } from '../../shared/localisation';
-import { Button, Card, ProgressBar, Screen, StackHeader, TextField } from '../../shared/ui';
+import { Button, Card, Screen, StackHeader, StepProgress, TextField } from '../../shared/ui';
 import { AttachmentField } from '../attachments/AttachmentField';
 import { StepHeading } from './StepHeading';
 
@@ -48,7 +48,7 @@ export function DetailsPage({
         />
       }
     >
-      <ProgressBar progress={1} label={t('wizard.lastStep')} />
+      <StepProgress progress={1} label={t('wizard.lastStep')} />
       <StepHeading
         title={t(`wizard.details.${variant}.title`)}
         hint={t(`wizard.details.${variant}.hint`)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QuestionStep } from '../../features/symptoms/useWizardSteps';
 import { useFormatter } from '../../shared/localisation';
-import { Button, OptionCard, ProgressBar, Screen, StackHeader, Text } from '../../shared/ui';
+import { Button, OptionCard, Screen, StackHeader, StepProgress } from '../../shared/ui';
 import { GetHelpButton } from './GetHelpButton';
 import { StepHeading } from './StepHeading';
 
@@ -21,16 +21,7 @@ export function QuestionPage({ step, onSelect, onContinue }: QuestionPageProps):
   const questionLabel = t('wizard.questionNumber', { number: step.questionNumber });
   return (
     <Screen
-      header={
-        <StackHeader
-          title={localizeText(protocol.body.title)}
-          actions={
-            <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.2}>
-              {questionLabel}
-            </Text>
-          }
-        />
-      }
+      header={<StackHeader title={localizeText(protocol.body.title)} />}
       footer={
         <Button
           label={t('common:actions.continue')}
@@ -39,7 +30,7 @@ export function QuestionPage({ step, onSelect, onContinue }: QuestionPageProps):
         />
       }
     >
-      <ProgressBar progress={step.progress} label={questionLabel} />
+      <StepProgress progress={step.progress} label={questionLabel} />
       <StepHeading
         title={localizeText(question.text)}
         hint={localizeText(question.hint) || t('wizard.defaultHint')}

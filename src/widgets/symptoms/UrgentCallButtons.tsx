@@ -12,11 +12,12 @@ export function UrgentCallButtons({ isEmergency }: { isEmergency: boolean }): Re
   const callNumber = usePhoneCall();
   const emergencyCall: Action = {
     label: t('urgent.callEmergency'),
+    icon: Phone,
     onPress: () => callNumber(emergencyPhone),
   };
   return isEmergency ? (
     <>
-      <Button {...emergencyCall} icon={Phone} variant="danger" />
+      <Button {...emergencyCall} variant="danger" />
       <CallTeamButton variant="secondary" />
     </>
   ) : (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { radius, sizes, spacing } from '@senda/theme';
+import { spacing } from '@senda/theme';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles, Hero, Icon, IconButton, Text } from '../../shared/ui';
+import { StyleSheet, View } from 'react-native';
+import { Hero, Icon, IconButton, Text, useIsNarrowScreen } from '../../shared/ui';
 
 interface UrgentHeroProps {
   title: string;
@@ -16,13 +16,11 @@ interface UrgentHeroProps {
 export function UrgentHero({ title, advice, message }: UrgentHeroProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Hero variant="urgent">
       <View style={styles.topRow}>
-        <View style={styles.mark}>
-          <Icon icon={TriangleAlert} color="onFill" />
-        </View>
+        <Icon icon={TriangleAlert} color="onFill" size={44} />
         <IconButton
           icon={X}
           label={t('actions.close')}
@@ -31,7 +29,7 @@ export function UrgentHero({ title, advice, message }: UrgentHeroProps): ReactEl
         />
       </View>
       <View style={styles.texts}>
-        <Text variant="largeTitle" color="onFill" isHeading>
+        <Text variant={isNarrowScreen ? 'title' : 'largeTitle'} color="onFill" isHeading>
           {title}
         </Text>
         {Boolean(advice) && (
@@ -47,15 +45,7 @@ export function UrgentHero({ title, advice, message }: UrgentHeroProps): ReactEl
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  topRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  mark: {
-    width: sizes.minTarget,
-    height: sizes.minTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.heroControl,
-  },
+const styles = StyleSheet.create({
+  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   texts: { gap: spacing.sm },
-}));
+});

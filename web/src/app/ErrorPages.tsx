@@ -31,6 +31,7 @@ export function RouteErrorPage(): ReactNode {
 
   return (
     <Center mih="70dvh" role="alert">
+      <VisuallyHidden component="h1">{t('states.unavailable')}</VisuallyHidden>
       <EmptyState
         icon={TriangleAlert}
         tone="warning"

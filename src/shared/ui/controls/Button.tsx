@@ -20,6 +20,9 @@ const VARIANT_COLORS = {
   onHero: { background: 'onFill', content: 'primaryFill' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
+/** A faded fill would leave its white label unreadable. */
+const DISABLED_COLORS = { background: 'border', content: 'textMuted' } as const;
+
 export type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 export interface Action {
@@ -52,17 +55,16 @@ export function Button({
   const { colors } = useTheme();
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isLoading || isPending;
-  const { background, content } = VARIANT_COLORS[variant];
+  const { background, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <PressableSurface
       accessibilityLabel={accessibilityLabel ?? label}
       aria-busy={isBusy}
-      isDisabled={isDisabled}
       disabled={isDisabled || isBusy}
       onPress={handlePress}
       style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
     >
-      {variant === 'primary' && (
+      {variant === 'primary' && !isDisabled && (
         <LinearGradient
           colors={gradients.button}
           start={{ x: 0, y: 0 }}
@@ -101,11 +103,12 @@ const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
     paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  regular: { minHeight: sizes.button, paddingHorizontal: 20 },
-  compact: { minHeight: sizes.minTarget, paddingHorizontal: spacing.lg },
+  regular: { minHeight: sizes.button },
+  compact: { minHeight: sizes.minTarget },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.gutter,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   tabHeader: { flexWrap: 'wrap', columnGap: spacing.sm, paddingLeft: spacing.lg },
   titles: { flex: 1, paddingRight: spacing.sm },

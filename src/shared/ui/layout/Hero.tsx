@@ -7,8 +7,10 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { LightStatusBar } from './LightStatusBar';
 
+export type HeroVariant = 'hero' | 'urgent';
+
 interface HeroProps {
-  variant?: 'hero' | 'urgent';
+  variant?: HeroVariant;
   children: ReactNode;
 }
 

@@ -1,4 +1,5 @@
-import { spacing } from '@senda/theme';
+import { applyOpacity, gradients, spacing } from '@senda/theme';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, View, type FlatListProps, type StyleProp, type ViewStyle } from 'react-native';
 import {
@@ -7,7 +8,8 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme';
+import { createThemedStyles, useTheme } from '../theme';
+import type { HeroVariant } from './Hero';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl, type RefreshProps } from './useRefreshControl';
 
@@ -22,21 +24,32 @@ interface ScreenProps extends ScreenFrameProps, RefreshProps {
   children: ReactNode;
   /** A `Hero` that scrolls away with the content, in place of `header`. */
   hero?: ReactNode;
+  /** Colours the status bar once `hero` has scrolled from under it. */
+  heroVariant?: HeroVariant;
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
+const FOOTER_FADE_HEIGHT = spacing.lg;
+
 function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const { background } = useTheme().colors;
   return (
-    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gutter }]}>{children}</View>
+    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gutter }]}>
+      <LinearGradient
+        colors={[applyOpacity(background, 0), background]}
+        style={styles.footerFade}
+      />
+      {children}
+    </View>
   );
 }
 
 function useContentPadding(hasFooter: boolean): ViewStyle {
   const bottomInset = useBottomInset();
-  return { paddingBottom: hasFooter ? spacing.gap : bottomInset + spacing.xl };
+  return { paddingBottom: hasFooter ? FOOTER_FADE_HEIGHT : bottomInset + spacing.xl };
 }
 
 function FixedScreen({ header, footer, contentStyle, children }: ScreenProps): ReactElement {
@@ -54,6 +67,7 @@ function FixedScreen({ header, footer, contentStyle, children }: ScreenProps): R
 function ScrollableScreen({
   header,
   hero,
+  heroVariant = 'hero',
   footer,
   contentStyle,
   children,
@@ -85,7 +99,12 @@ function ScrollableScreen({
         <View style={[styles.content, styles.grow, contentPadding, contentStyle]}>{children}</View>
       </KeyboardAwareScrollView>
       {Boolean(hero) && isHeroScrolled && (
-        <View style={[styles.statusBarBackdrop, { height: top }]} />
+        <LinearGradient
+          colors={gradients[heroVariant]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 2, y: 0 }}
+          style={[styles.statusBarBackdrop, { height: top }]}
+        />
       )}
       {Boolean(footer) && (
         <KeyboardStickyView
@@ -141,15 +160,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
   unpadded: { paddingTop: 0, paddingHorizontal: 0 },
   footer: {
     gap: spacing.sm,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.background,
   },
-  statusBarBackdrop: {
+  footerFade: {
     position: 'absolute',
-    top: 0,
+    top: -FOOTER_FADE_HEIGHT,
     left: 0,
     right: 0,
-    backgroundColor: colors.scrim,
+    height: FOOTER_FADE_HEIGHT,
+    pointerEvents: 'none',
   },
+  statusBarBackdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
 }));

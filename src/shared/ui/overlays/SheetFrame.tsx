@@ -120,7 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 36,
     height: 5,
     marginTop: 10,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.sm,
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },

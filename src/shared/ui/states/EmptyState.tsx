@@ -33,5 +33,10 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
-  action: { alignSelf: 'center', maxWidth: '100%', marginTop: spacing.sm },
+  action: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { IconComponent } from '../content/Icon';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { createThemedStyles, useTheme } from '../theme';
 
 interface IllustrationProps {
@@ -18,9 +19,10 @@ const TRAIL_PATH = 'M14 122h26a17 17 0 0 0 0-34h-2a15 15 0 0 1 0-30H168a16 16 0 
 export function Illustration({ icon: Glyph, tone = 'primary' }: IllustrationProps): ReactElement {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const { color, tint } = tones[tone];
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isNarrowScreen && styles.smallFrame]}>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Circle cx={158} cy={104} r={34} fill={colors.accentTint} />
         <Circle cx={110} cy={74} r={68} fill={tint} />
@@ -51,6 +53,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Keeps the text and the action below the picture in view on a small phone.
+  smallFrame: { transform: [{ scale: 0.7 }], marginVertical: -0.15 * HEIGHT },
   tile: {
     width: 80,
     height: 80,

@@ -17,9 +17,9 @@ import { useServices } from '../../../shared/services';
 import {
   Button,
   DiscardSheet,
-  ProgressBar,
   Screen,
   StackHeader,
+  StepProgress,
   useToast,
 } from '../../../shared/ui';
 import { StepHeading } from '../../symptoms/StepHeading';
@@ -75,12 +75,10 @@ export function DrugFormWizard({ treatment, editedMedication }: DrugFormWizardPr
   return (
     <Screen
       key={step}
-      header={
-        <StackHeader title={step === 'drug' ? t('form.title') : values.name} subtitle={stepLabel} />
-      }
+      header={<StackHeader title={step === 'drug' ? t('form.title') : values.name} />}
       footer={step !== 'drug' && footer}
     >
-      <ProgressBar progress={stepNumber / stepCount} label={stepLabel} />
+      <StepProgress progress={stepNumber / stepCount} label={stepLabel} />
       <StepHeading title={t(`form.${step}.title`)} hint={t(`form.${step}.hint`)} />
       {(step === 'product' || step === 'review') && (
         <InteractionBanners check={check} delivery={editedMedication ? 'none' : 'unsaved'} />

@@ -58,7 +58,7 @@ function ClosedAlertCells({ alert }: { alert: Alert }): ReactNode {
           {alert.closingNote}
         </Text>
       </Table.Td>
-      <Table.Td>
+      <Table.Td miw={130}>
         <Text>{alert.closedBy?.name}</Text>
         <Text size="xs" c="dimmed" style={NO_WRAP}>
           {alert.closedAt && formatDayTime(alert.closedAt)}
@@ -91,7 +91,7 @@ export function AlertRow({ alert, onRequestClosure }: AlertRowProps): ReactNode 
           </Box>
         </Group>
       </Table.Td>
-      <Table.Td>
+      <Table.Td miw={140}>
         <Anchor component={Link} to={`/patients/${patient.id}`} c="inherit" fw={600}>
           {patient.name}
         </Anchor>

@@ -45,7 +45,7 @@ export function AccountPage(): ReactNode {
         title={t('navigation.account')}
         description={[name, t(`roles.${role}`), email].join(' · ')}
       />
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
+      <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
         <Stack>
           <PreferencesCard />
           <PasswordCard />

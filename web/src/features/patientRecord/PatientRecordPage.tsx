@@ -1,4 +1,4 @@
-import { Group, Skeleton, Stack } from '@mantine/core';
+import { Group, Skeleton, Stack, VisuallyHidden } from '@mantine/core';
 import { isApiError } from '@senda/api-client';
 import { getPeriodInstants } from '@senda/domain';
 import { useQuery } from '@tanstack/react-query';
@@ -18,9 +18,10 @@ import { RecordHeader } from './RecordHeader';
 import { RecordTabs } from './RecordTabs';
 import { PatientRecordContext, type RecordPatient } from './usePatientRecord';
 
-function RecordSkeleton(): ReactNode {
+function RecordSkeleton({ title }: { title: string }): ReactNode {
   return (
     <Stack>
+      <VisuallyHidden component="h1">{title}</VisuallyHidden>
       <Group gap="sm" wrap="nowrap">
         <Skeleton circle height={56} flex="none" />
         <Skeleton height={36} maw={320} />
@@ -60,15 +61,16 @@ export function PatientRecordPage(): ReactNode {
     queryKey: queryKeys.patient(patientId, 'details'),
     queryFn: () => api.get('/patients/{patientId}', { params: { patientId } }),
   });
+  const title = t(isPatientViewer ? 'ownTitle' : 'title');
   const isUnavailable = isAccessError(query.error) || query.isLoadingError;
 
   return (
     <>
-      {isUnavailable && <PageHeader title={t(isPatientViewer ? 'ownTitle' : 'title')} />}
+      {isUnavailable && <PageHeader title={title} />}
       {isApiError(query.error, 'record_locked') ? (
         <LockedRecord />
       ) : (
-        <QueryState query={query} skeleton={<RecordSkeleton />}>
+        <QueryState query={query} skeleton={<RecordSkeleton title={title} />}>
           {/* The key keeps a half-filled form from passing from one patient to the next. */}
           {patient => <RecordContent key={patient.id} patient={patient} />}
         </QueryState>

@@ -9,6 +9,25 @@ import { PageHeader, PersonAvatar, StatusBadge } from '../../shared/ui';
 import { ExportModal } from './ExportModal';
 import { usePatientRecord } from './usePatientRecord';
 
+function PatientBadges(): ReactNode {
+  const { t } = useTranslation('patientRecord');
+  const { patient } = usePatientRecord();
+
+  return (
+    <>
+      {patient.status !== 'active' && (
+        <StatusBadge tone="warning">{t(`header.${patient.status}`)}</StatusBadge>
+      )}
+      {!patient.isActivated && <StatusBadge tone="primary">{t('header.notActivated')}</StatusBadge>}
+      {patient.isSyncOverdue && (
+        <StatusBadge tone="warning" icon={CloudOff}>
+          {t('header.syncOverdue')}
+        </StatusBadge>
+      )}
+    </>
+  );
+}
+
 function PatientFacts(): ReactNode {
   const { t } = useTranslation('patientRecord');
   const { patient, today, isReadOnly } = usePatientRecord();
@@ -26,17 +45,6 @@ function PatientFacts(): ReactNode {
         ])}
       </Text>
       <Group gap="2px 12px">
-        {patient.status !== 'active' && (
-          <StatusBadge tone="warning">{t(`header.${patient.status}`)}</StatusBadge>
-        )}
-        {!patient.isActivated && (
-          <StatusBadge tone="primary">{t('header.notActivated')}</StatusBadge>
-        )}
-        {patient.isSyncOverdue && (
-          <StatusBadge tone="warning" icon={CloudOff}>
-            {t('header.syncOverdue')}
-          </StatusBadge>
-        )}
         {patient.diagnosis && <Text>{patient.diagnosis}</Text>}
         {patient.allergies && (
           <Text fw={600} c="var(--senda-text)">
@@ -62,6 +70,7 @@ export function RecordHeader(): ReactNode {
         title={patient.name}
         documentTitle={t(isReadOnly ? 'ownTitle' : 'title')}
         leading={<PersonAvatar name={patient.name} size={56} />}
+        badges={<PatientBadges />}
         description={<PatientFacts />}
         actions={
           <>

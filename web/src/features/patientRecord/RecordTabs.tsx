@@ -1,5 +1,5 @@
 import { Group } from '@mantine/core';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMatch } from 'react-router';
 import { useUrlState } from '../../shared/routing';
@@ -31,17 +31,9 @@ export function RecordTabs(): ReactNode {
     ({ path }) => path === currentPath || (path !== 'messages' && path !== 'privacy'),
   );
   const tabs = isReadOnly ? TABS : teamTabs;
-  const containerRef = useRef<HTMLDivElement>(null);
-
-  // On a phone the tabs scroll sideways, and the current one may start outside the screen.
-  useEffect(() => {
-    containerRef.current
-      ?.querySelector('[aria-current]')
-      ?.scrollIntoView({ block: 'nearest', inline: 'center' });
-  }, [currentPath]);
 
   return (
-    <Group ref={containerRef} justify="space-between" gap="sm">
+    <Group justify="space-between" gap="sm">
       <TabLinks
         label={t('tabs.label')}
         tabs={tabs.map(({ name, path }) => ({

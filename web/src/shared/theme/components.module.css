@@ -41,6 +41,9 @@
 }
 
 .chip {
+  --chip-padding: 0.875rem;
+  --chip-checked-padding: 0.5rem;
+
   height: 2.25rem;
   font-weight: 500;
 }
@@ -74,6 +77,11 @@ input:not(:checked, :disabled) + .switchTrack {
 
 .input:not([data-variant='unstyled']):is(:focus, :focus-within) {
   box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+/* Mantine turns an invalid field's placeholder red, which makes it look like a value. */
+.input::placeholder {
+  color: var(--mantine-color-placeholder);
 }
 
 .input:disabled {
@@ -137,7 +145,7 @@ input:not(:checked, :disabled) + .switchTrack {
 
 .segmentIndicator,
 .segmentLabel[data-active]::before {
-  background: var(--sc-color, var(--senda-controlSelected));
+  background: var(--sc-color, var(--senda-surfaceRaised));
   box-shadow: none;
 }
 

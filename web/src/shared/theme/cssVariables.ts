@@ -35,7 +35,6 @@ function createSchemeVariables(theme: Theme): CssVariables {
     ...prefixKeys('--senda-', {
       ...colors,
       control,
-      controlSelected: theme.scheme === 'light' ? colors.surface : colors.background,
     }),
     ...prefixKeys('--senda-chart-', theme.chartColors),
     ...Object.fromEntries(tones.flatMap(tone => Object.entries(createToneVariables(theme, tone)))),

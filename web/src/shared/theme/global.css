@@ -14,6 +14,10 @@ h1 {
   outline-offset: 2px;
 }
 
+a[href^='tel:'] {
+  white-space: nowrap;
+}
+
 .lucide {
   flex: none;
 }

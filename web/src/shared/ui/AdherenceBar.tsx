@@ -23,15 +23,18 @@ export function AdherenceBar({ ratio, width = 76 }: AdherenceBarProps): ReactNod
       </Text>
     );
   }
+  const isLow = ratio < LOW_ADHERENCE_RATIO;
   return (
     <Group gap="xs" wrap="nowrap">
       <Progress
         value={ratio * 100}
-        color={ratio < LOW_ADHERENCE_RATIO ? 'warning' : 'success'}
+        color={isLow ? 'warning' : 'success'}
         w={width}
         aria-label={t('adherence.label')}
       />
-      <Text fw={600}>{formatPercent(ratio)}</Text>
+      <Text fw={600} c={isLow ? 'warning' : undefined}>
+        {formatPercent(ratio)}
+      </Text>
     </Group>
   );
 }

@@ -9,6 +9,7 @@ interface PageHeaderProps {
   title: string;
   /** Replaces `title` in the browser's tab and history, which must not hold a patient's name. */
   documentTitle?: string;
+  badges?: ReactNode;
   description?: ReactNode;
   backTo?: string;
   leading?: ReactNode;
@@ -18,6 +19,7 @@ interface PageHeaderProps {
 export function PageHeader({
   title,
   documentTitle,
+  badges,
   description,
   backTo,
   leading,
@@ -28,7 +30,7 @@ export function PageHeader({
 
   return (
     <Group justify="space-between" gap="sm" mih={44}>
-      <Group gap="sm" wrap="nowrap" flex="1 1 16rem" miw={0}>
+      <Group gap="sm" wrap="nowrap" flex={leading ? '1 1 28rem' : '1 1 10rem'} miw={0}>
         {backTo && (
           <ActionIcon
             component={Link}
@@ -42,7 +44,12 @@ export function PageHeader({
         )}
         {leading}
         <Box miw={0}>
-          <Title order={1}>{title}</Title>
+          <Group gap="2px 12px">
+            <Title order={1} miw={0}>
+              {title}
+            </Title>
+            {badges}
+          </Group>
           {description && (
             <Text component="div" c="dimmed">
               {description}

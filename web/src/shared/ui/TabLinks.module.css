@@ -1,12 +1,11 @@
 .list {
   display: flex;
+  flex-wrap: wrap;
   width: fit-content;
   max-width: 100%;
   padding: 4px;
-  overflow-x: auto;
-  border-radius: var(--mantine-radius-xl);
+  border-radius: 1.25rem;
   background: var(--senda-control);
-  scrollbar-width: thin;
 }
 
 .tab {
@@ -27,7 +26,16 @@
 }
 
 .tab[aria-current='page'] {
-  background: var(--senda-controlSelected);
+  background: var(--senda-surfaceRaised);
   color: var(--senda-text);
   font-weight: 600;
+}
+
+@media (max-width: 56em) {
+  .tab {
+    flex-grow: 1;
+    justify-content: center;
+    min-height: 2.5rem;
+    padding: 0 10px;
+  }
 }

@@ -23,12 +23,22 @@
 }
 
 .list th {
+  vertical-align: bottom;
   white-space: nowrap;
 }
 
 /* A long name wraps before an alert's title does. */
 .list th:first-child {
-  width: 22%;
+  width: 21%;
+}
+
+/* Treatment and Waiting: wide enough for their second line in Spanish. */
+.list th:nth-child(2) {
+  min-width: 9.25rem;
+}
+
+.list th:nth-child(4) {
+  min-width: 5.75rem;
 }
 
 .unbroken {
@@ -47,6 +57,18 @@
   font-weight: 600;
 }
 
+/* On a 1280 monitor Adherence gives up width to the alerts. */
+@media (max-width: 88em) {
+  .list th:nth-child(5) {
+    width: 6rem;
+    white-space: normal;
+  }
+
+  .list :global(.mantine-Progress-root) {
+    max-width: 2.25rem;
+  }
+}
+
 @media (max-width: 56em) {
   .tiles {
     grid-template-columns: repeat(2, minmax(0, 1fr));
@@ -60,7 +82,11 @@
     display: none;
   }
 
-  .list th {
+  .list th:nth-child(2) {
+    min-width: 0;
+  }
+
+  .unbroken {
     white-space: normal;
   }
 

@@ -19,9 +19,9 @@ export function MedicationProgress({
     <>
       {cycleDay && <CycleProgress cycleDay={cycleDay} />}
       {medication.regimen.type !== 'asNeeded' && (
-        <Group justify="space-between">
+        <Group justify="space-between" gap="xs">
           <Text c="dimmed">{t('medication.adherence')}</Text>
-          <AdherenceBar ratio={percent === null ? null : percent / 100} />
+          <AdherenceBar ratio={percent === null ? null : percent / 100} width={64} />
         </Group>
       )}
     </>

@@ -23,7 +23,7 @@ export function PrescriptionActions({
   }
   const actions = [medication.status === 'held' ? 'resume' : 'hold', 'change', 'stop'] as const;
   return (
-    <Group gap="xs" grow={isSummary}>
+    <Group gap="xs" grow={isSummary} preventGrowOverflow={false}>
       {actions
         .filter(action => !isSummary || action !== 'stop')
         .map(action => (
