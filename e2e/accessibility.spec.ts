@@ -69,7 +69,7 @@ for (const [viewer, colorScheme] of [
   ['pharmacist', 'light'],
   ['patient', 'dark'],
 ] as const) {
-  test(`axe finds nothing in the folder as the ${viewer} sees it in ${colorScheme}`, async ({
+  test(`axe finds nothing in the patient record as the ${viewer} sees it in ${colorScheme}`, async ({
     addWeb,
     patient,
     pharmacist,

@@ -11,7 +11,7 @@ export interface Login {
 }
 
 /** A JSON client for a test's set-up. It throws on any error status. */
-export function createJsonClient(baseUrl: string, getAccessToken?: () => Promise<string>) {
+function createJsonClient(baseUrl: string, getAccessToken?: () => Promise<string>) {
   async function sendRequest(method: string, path: string, body?: unknown) {
     const response = await fetch(baseUrl + path, {
       method,

@@ -42,7 +42,7 @@ export interface Config {
   >;
 }
 
-export class ConfigError extends Error {}
+class ConfigError extends Error {}
 
 function deriveKey(secretKey: string, purpose: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secretKey, '', `senda:${purpose}`, KEY_LENGTH_BYTES));

@@ -21,5 +21,3 @@ export const drugColors = {
   purple: { fill: '#BFA6EE', shade: '#8966CE', tint: { light: '#F0E9FC', dark: '#33245E' } },
   grey: { fill: '#BDBCCB', shade: '#87859E', tint: { light: '#F1F0F6', dark: '#2F2D50' } },
 } satisfies Record<string, DrugColor>;
-
-export type DrugColorName = keyof typeof drugColors;

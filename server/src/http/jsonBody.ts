@@ -3,7 +3,7 @@ import express, { type Request, type Response } from 'express';
 import { ApiError } from './ApiError';
 
 export const MAX_BODY_BYTES = 1024 * 1024;
-export const MAX_NESTING_DEPTH = 32;
+const MAX_NESTING_DEPTH = 32;
 
 const parseJson = promisify(express.json({ limit: MAX_BODY_BYTES }));
 

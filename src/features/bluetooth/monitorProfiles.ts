@@ -4,7 +4,7 @@ import type {
   CharacteristicAddress,
 } from '../../shared/services/bluetoothServices';
 
-export const monitorKindSchema = z.enum(['bloodPressure', 'heartRate']);
+const monitorKindSchema = z.enum(['bloodPressure', 'heartRate']);
 export type MonitorKind = z.infer<typeof monitorKindSchema>;
 
 export const monitorSchema = z.object({

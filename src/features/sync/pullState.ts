@@ -24,7 +24,7 @@ export interface PullState {
   hasStaleRows: boolean;
 }
 
-export const INITIAL_PULL_STATE: PullState = {
+const INITIAL_PULL_STATE: PullState = {
   cursor: null,
   centre: null,
   lastSyncedAt: null,

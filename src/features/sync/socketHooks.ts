@@ -4,7 +4,7 @@ import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 're
 import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Null while nobody who may connect is signed in. */
-export function useSocket(): RealtimeClient | null {
+function useSocket(): RealtimeClient | null {
   const { connection } = useRuntime();
   return useSyncExternalStore(connection.subscribe, connection.getSocket);
 }

@@ -56,6 +56,7 @@ describe('Drug Detail', () => {
 
   it('removes a drug stopped offline, with its warning', async () => {
     const { services } = await renderTreatment({}, OWN_WARFARIN);
+    await screen.findAllByText('1 interaction');
     services.server.dropRequests();
 
     await pressButton(/Warfarin 5 mg/);

@@ -1,7 +1,7 @@
 import { createTextSchema, instantSchema, professionalRoleSchema, uuidSchema } from '@senda/domain';
 import { z } from 'zod';
 
-export const clientTypeSchema = z.enum(['phone', 'web']).meta({ id: 'ClientType' });
+const clientTypeSchema = z.enum(['phone', 'web']).meta({ id: 'ClientType' });
 
 /** Describes the session that a request opens. A web session's refresh token goes in a cookie. */
 export const deviceSchema = z.object({

@@ -9,7 +9,7 @@ export const deletionReceiptSchema = z
 export type DeletionReceipt = z.infer<typeof deletionReceiptSchema>;
 
 /** Holds no clinical content, because an administrator needs no CareLink to read it. */
-export const deletionRequestSchema = z
+const deletionRequestSchema = z
   .object({
     id: uuidSchema,
     ...deletionReceiptSchema.shape,

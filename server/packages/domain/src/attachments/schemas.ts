@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { instantSchema, uuidSchema } from '../common';
 
-export const MAX_ATTACHMENT_MEGABYTES = 25;
+const MAX_ATTACHMENT_MEGABYTES = 25;
 export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;
 export const MAX_ATTACHMENTS_PER_RECORD = 5;
 export const MAX_FILE_NAME_LENGTH = 120;
 
-export const attachmentKindSchema = z
-  .enum(['image', 'video', 'pdf'])
-  .meta({ id: 'AttachmentKind' });
+const attachmentKindSchema = z.enum(['image', 'video', 'pdf']).meta({ id: 'AttachmentKind' });
 export type AttachmentKind = z.infer<typeof attachmentKindSchema>;
 
 export const attachmentParentTypeSchema = z

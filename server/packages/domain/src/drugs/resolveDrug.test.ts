@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createCatalog, createDrugBody } from './test/factories';
-import { findDrug, getMedicationName, listActiveIngredients } from './resolveDrug';
+import { findDrug, getMedicationName, resolveIngredients } from './resolveDrug';
 
 const CATALOG = createCatalog(
   createDrugBody('Capecitabine', {
@@ -24,11 +24,13 @@ describe('findDrug', () => {
   );
 });
 
-describe('listActiveIngredients', () => {
+describe('resolveIngredients', () => {
   it('lists each component of free text', () => {
     const reference = { drugId: null, name: 'Tramadol/Paracetamol 37,5 mg/325 mg' };
 
-    expect(listActiveIngredients(CATALOG, reference)).toEqual(['tramadol', 'paracetamol']);
+    const ingredients = resolveIngredients(CATALOG, reference);
+
+    expect(ingredients.map(({ name }) => name)).toEqual(['tramadol', 'paracetamol']);
   });
 });
 

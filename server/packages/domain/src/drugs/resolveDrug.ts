@@ -84,12 +84,6 @@ export function isDrugCheckable(catalog: DrugCatalog, reference: DrugReference):
   );
 }
 
-/** Returns English nonproprietary names in lower case: `Xeloda 500` gives `capecitabine`. */
-export function listActiveIngredients(catalog: DrugCatalog, reference: DrugReference): string[] {
-  const names = resolveIngredients(catalog, reference).map(({ name }) => name);
-  return [...new Set(names)].filter(name => name !== '');
-}
-
 /** Free text keeps the patient's own wording, which is what they read on the pack. */
 export function getLocalizedMedicationName(
   catalog: DrugCatalog,

@@ -13,7 +13,7 @@ export const MAX_DRUG_STRENGTH_LENGTH = 40;
 export const MAX_DRUG_IMPRINT_LENGTH = 8;
 export const MAX_DRUG_ALIAS_COUNT = 40;
 export const MAX_DRUG_PRESENTATION_COUNT = 30;
-export const MAX_LABEL_INTERACTION_TEXT_LENGTH = 100_000;
+const MAX_LABEL_INTERACTION_TEXT_LENGTH = 100_000;
 export const MAX_WASHOUT_DAYS = 365;
 const MAX_NAMED_INGREDIENT_COUNT = 400;
 
@@ -64,7 +64,7 @@ export const drugColorSchema = z
   .meta({ id: 'DrugColor' });
 export type DrugColor = z.infer<typeof drugColorSchema>;
 
-export const drugAppearanceSchema = z
+const drugAppearanceSchema = z
   .object({
     /** Applies to tablets only. */
     shape: drugShapeSchema,
@@ -77,7 +77,7 @@ export const drugAppearanceSchema = z
 export type DrugAppearance = z.infer<typeof drugAppearanceSchema>;
 
 /** Strengths of one drug look different, so each has its own picture. */
-export const drugPresentationSchema = z
+const drugPresentationSchema = z
   .object({
     strength: createTextSchema(MAX_DRUG_STRENGTH_LENGTH, 0),
     form: drugFormSchema,
@@ -88,7 +88,7 @@ export const drugPresentationSchema = z
 export type DrugPresentation = z.infer<typeof drugPresentationSchema>;
 
 /** A combination that raises a red alert, also while the two are `washoutDays` or fewer apart. */
-export const drugContraindicationSchema = z
+const drugContraindicationSchema = z
   .object({
     ingredient: createTextSchema(MAX_DRUG_NAME_LENGTH, 0),
     washoutDays: z.int().min(0).max(MAX_WASHOUT_DAYS),

@@ -6,7 +6,7 @@ import { MEASUREMENT_FINDINGS } from './schemas';
 /** A centre has one measurement protocol, stored under this content key. */
 export const MEASUREMENT_PROTOCOL_KEY = 'default';
 
-export const measurementThresholdsSchema = z
+const measurementThresholdsSchema = z
   .object({
     feverFrom: z.number(),
     raisedTemperatureFrom: z.number(),
@@ -63,7 +63,7 @@ export const STRICTEST_THRESHOLDS: MeasurementThresholds = {
   poorConditionUpTo: 3,
 };
 
-export const measurementStepSchema = z
+const measurementStepSchema = z
   .object({ title: localizedTextSchema, advice: localizedTextSchema })
   .meta({ id: 'MeasurementStep' });
 export type MeasurementStep = z.infer<typeof measurementStepSchema>;

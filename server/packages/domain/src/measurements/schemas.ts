@@ -20,13 +20,11 @@ export const MEASUREMENT_UNITS: Record<MeasurementType, string> = {
   general_condition: '{score}',
 };
 
-export const measurementSourceSchema = z
-  .enum(['manual', 'device'])
-  .meta({ id: 'MeasurementSource' });
+const measurementSourceSchema = z.enum(['manual', 'device']).meta({ id: 'MeasurementSource' });
 export type MeasurementSource = z.infer<typeof measurementSourceSchema>;
 
 /** The protocol rule that a value met. */
-export const measurementFindingSchema = z
+const measurementFindingSchema = z
   .enum([
     'fever',
     'raised_temperature',

@@ -11,7 +11,7 @@ import { MEASUREMENT_TYPES } from '../measurements';
 import { adherenceSchema, scheduleOriginSchema } from '../schedule';
 import { symptomActionSchema, symptomGradeSchema } from '../symptoms';
 
-export const MAX_PERIOD_DAYS = 366;
+const MAX_PERIOD_DAYS = 366;
 
 /** Both dates are inclusive and in the patient's time zone. */
 export const recordPeriodSchema = z

@@ -24,12 +24,12 @@ const outcomeSchema = z.object({
 });
 export type QuestionnaireOutcome = z.infer<typeof outcomeSchema>;
 
-export const answerTriggerSchema = outcomeSchema
+const answerTriggerSchema = outcomeSchema
   .extend({ comparison: z.enum(['at_least', 'at_most']), value: answerNumberSchema })
   .meta({ id: 'AnswerTrigger' });
 export type AnswerTrigger = z.infer<typeof answerTriggerSchema>;
 
-export const questionnaireOptionSchema = outcomeSchema
+const questionnaireOptionSchema = outcomeSchema
   .extend({ id: contentKeySchema, text: localizedTextSchema, points: answerNumberSchema })
   .meta({ id: 'QuestionnaireOption' });
 export type QuestionnaireOption = z.infer<typeof questionnaireOptionSchema>;
@@ -42,7 +42,7 @@ const itemBaseSchema = z.object({
 
 const triggersSchema = z.array(answerTriggerSchema).max(MAX_ANSWER_TRIGGERS);
 
-export const questionnaireItemSchema = z
+const questionnaireItemSchema = z
   .discriminatedUnion('kind', [
     itemBaseSchema.extend({
       kind: z.literal('single_choice'),
@@ -76,7 +76,7 @@ export type QuestionnaireItemOf<Kind extends QuestionnaireItemKind> = Extract<
 >;
 
 /** A band runs from its `minScore` up to the next band's. */
-export const scoreBandSchema = outcomeSchema
+const scoreBandSchema = outcomeSchema
   .extend({ minScore: z.number().min(0), label: localizedTextSchema, advice: localizedTextSchema })
   .meta({ id: 'ScoreBand' });
 export type ScoreBand = z.infer<typeof scoreBandSchema>;
@@ -102,7 +102,7 @@ export const questionnaireSchema = z
   .meta({ id: 'Questionnaire' });
 export type Questionnaire = z.infer<typeof questionnaireSchema>;
 
-export const questionnaireAnswerSchema = z
+const questionnaireAnswerSchema = z
   .object({
     itemId: contentKeySchema,
     /** The option's id for a single choice, otherwise a number. */
@@ -111,7 +111,7 @@ export const questionnaireAnswerSchema = z
   .meta({ id: 'QuestionnaireAnswer' });
 export type QuestionnaireAnswer = z.infer<typeof questionnaireAnswerSchema>;
 
-export const answeredItemSchema = questionnaireAnswerSchema
+const answeredItemSchema = questionnaireAnswerSchema
   .extend({
     question: localizedTextSchema,
     answer: localizedTextSchema,

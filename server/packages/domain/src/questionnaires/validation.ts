@@ -5,7 +5,7 @@ import type { Questionnaire, QuestionnaireItem, QuestionnaireItemOf } from './sc
 import { getScoreRange } from './scoring';
 
 /** The phone shows one button a step. */
-export const MAX_SCALE_STEPS = 11;
+const MAX_SCALE_STEPS = 11;
 
 function reportIf(isBroken: boolean, code: string, path: string): ContentIssue[] {
   return isBroken ? [{ code, path }] : [];

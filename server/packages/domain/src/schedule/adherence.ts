@@ -4,8 +4,8 @@ import { sortTasks } from './tasks';
 import type { Adherence, Task } from './taskSchemas';
 import { isTaskOpen, type TaskTiming } from './taskStatus';
 
-export const ADHERENCE_PERIOD_DAYS = 30;
-export const MIN_LAPSE_LENGTH = 2;
+const ADHERENCE_PERIOD_DAYS = 30;
+const MIN_LAPSE_LENGTH = 2;
 
 type AdherenceTask = TaskTiming & Pick<Task, 'cancelReason' | 'isAsNeeded'>;
 

@@ -17,13 +17,13 @@ export const MAX_CYCLE_NUMBER = 200;
 export const MAX_MEDICATION_NAME_LENGTH = 120;
 export const MAX_STRENGTH_LENGTH = 60;
 export const MAX_MEDICATION_NOTES_LENGTH = 500;
-export const MAX_CHANGE_REASON_LENGTH = 500;
+const MAX_CHANGE_REASON_LENGTH = 500;
 
 export function hasUniqueItems(items: readonly (string | number)[]): boolean {
   return new Set(items).size === items.length;
 }
 
-export const doseQuantitySchema = z.number().min(0.01).max(MAX_DOSE_QUANTITY).multipleOf(0.01);
+const doseQuantitySchema = z.number().min(0.01).max(MAX_DOSE_QUANTITY).multipleOf(0.01);
 export const isoWeekdaysSchema = z
   .array(z.int().min(1).max(7))
   .min(1)

@@ -25,7 +25,7 @@ export const taskKindSchema = z
   .meta({ id: 'TaskKind' });
 export type TaskKind = z.infer<typeof taskKindSchema>;
 
-export const taskStatusSchema = z
+const taskStatusSchema = z
   .enum(['pending', 'postponed', 'done', 'skipped', 'missed', 'cancelled'])
   .meta({ id: 'TaskStatus' });
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
@@ -36,7 +36,7 @@ export const skipReasonSchema = z
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 /** `elapsed`: the due time passed before the task could reach the patient. */
-export const cancelReasonSchema = z
+const cancelReasonSchema = z
   .enum(['held', 'stopped', 'changed', 'paused', 'elapsed', 'removed'])
   .meta({ id: 'CancelReason' });
 export type CancelReason = z.infer<typeof cancelReasonSchema>;

@@ -52,7 +52,7 @@ export const symptomIconSchema = z
 export type SymptomIconName = z.infer<typeof symptomIconSchema>;
 
 /** Raises an answer's action for a patient who takes a matching drug. */
-export const symptomDrugRuleSchema = z
+const symptomDrugRuleSchema = z
   .object({
     drugIds: z.array(contentKeySchema).max(MAX_RULE_DRUGS),
     /** Also covers the drugs that a centre adds later. */
@@ -63,7 +63,7 @@ export const symptomDrugRuleSchema = z
   .meta({ id: 'SymptomDrugRule' });
 export type SymptomDrugRule = z.infer<typeof symptomDrugRuleSchema>;
 
-export const symptomOptionSchema = z
+const symptomOptionSchema = z
   .object({
     id: contentKeySchema,
     label: localizedTextSchema,
@@ -83,7 +83,7 @@ export const symptomOptionSchema = z
   .meta({ id: 'SymptomOption' });
 export type SymptomOption = z.infer<typeof symptomOptionSchema>;
 
-export const symptomQuestionSchema = z
+const symptomQuestionSchema = z
   .object({
     id: contentKeySchema,
     text: localizedTextSchema,

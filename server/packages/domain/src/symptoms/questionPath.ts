@@ -14,10 +14,7 @@ export interface QuestionPath {
   nextQuestion: SymptomQuestion | null;
 }
 
-export function getNextQuestion(
-  protocol: QuestionGraph,
-  option: SymptomOption,
-): SymptomQuestion | null {
+function getNextQuestion(protocol: QuestionGraph, option: SymptomOption): SymptomQuestion | null {
   if (option.redFlag !== null) {
     return null;
   }

@@ -18,7 +18,7 @@ import {
 export const MAX_SYMPTOM_NOTE_LENGTH = 1000;
 const MAX_ACTIVE_DRUGS = 500;
 
-export const symptomReportStatusSchema = z
+const symptomReportStatusSchema = z
   .enum(['open', 'reviewed', 'closed'])
   .meta({ id: 'SymptomReportStatus' });
 export type SymptomReportStatus = z.infer<typeof symptomReportStatusSchema>;
@@ -28,13 +28,13 @@ export type StopRuleDecision = z.infer<typeof stopRuleDecisionSchema>;
 
 export const symptomNoteSchema = createTextSchema(MAX_SYMPTOM_NOTE_LENGTH, 0);
 
-export const symptomAnswerSchema = z
+const symptomAnswerSchema = z
   .object({ questionId: contentKeySchema, optionId: contentKeySchema })
   .meta({ id: 'SymptomAnswer' });
 export type SymptomAnswer = z.infer<typeof symptomAnswerSchema>;
 
 /** An answer with the texts that the patient read and its effect on the result. */
-export const evaluatedSymptomAnswerSchema = z
+const evaluatedSymptomAnswerSchema = z
   .object({
     ...symptomAnswerSchema.shape,
     question: localizedTextSchema,
@@ -50,13 +50,13 @@ export const evaluatedSymptomAnswerSchema = z
   .meta({ id: 'EvaluatedSymptomAnswer' });
 export type EvaluatedSymptomAnswer = z.infer<typeof evaluatedSymptomAnswerSchema>;
 
-export const stopRuleSchema = z
+const stopRuleSchema = z
   .object({ drugId: contentKeySchema, drugName: localizedTextSchema, text: localizedTextSchema })
   .meta({ id: 'StopRule' });
 export type StopRule = z.infer<typeof stopRuleSchema>;
 
 /** An amber report of another category within 24 h, with the advice to telephone now. */
-export const concurrentSymptomSchema = z
+const concurrentSymptomSchema = z
   .object({ reportId: uuidSchema, title: localizedTextSchema, advice: localizedTextSchema })
   .meta({ id: 'ConcurrentSymptom' });
 export type ConcurrentSymptom = z.infer<typeof concurrentSymptomSchema>;

@@ -1,5 +1,5 @@
 import type { AlertLevel } from '../alerts';
-import type { MessageClientEvents, MessageServerEvents } from '../messages/socketEvents';
+import type { MessageServerEvents } from '../messages/socketEvents';
 
 /** Events are prompts to fetch, not the record: a client that missed one loses nothing. */
 export type ServerEvents = MessageServerEvents & {
@@ -9,5 +9,3 @@ export type ServerEvents = MessageServerEvents & {
   'access:changed': () => void;
   'alert:new': (event: { alertId: string; patientId: string; level: AlertLevel }) => void;
 };
-
-export type ClientEvents = MessageClientEvents;
