@@ -29,6 +29,16 @@ function isUnauthorized(error: unknown): error is ApiError {
   return isApiError(error) && error.status === 401;
 }
 
+/**
+ * A new token can expire before its first use, when the system suspends the app between the refresh
+ * and the repeated request. The session is still valid, so the failure is transient.
+ */
+function rethrowExpiryAsTimeout(error: unknown): never {
+  throw isApiError(error, 'access_token_expired')
+    ? new ApiError(NO_RESPONSE_STATUS, 'timeout', error.message)
+    : error;
+}
+
 export function createAccessTokenHolder(options: AccessTokenOptions): AccessTokenHolder {
   let currentSession: TokenSession | null = null;
 
@@ -88,7 +98,7 @@ export function createAccessTokenHolder(options: AccessTokenOptions): AccessToke
     assertCurrentSession(session);
     const isAlreadyRefreshed = session.accessToken !== sentToken;
     const accessToken = isAlreadyRefreshed ? session.accessToken : await refreshAccessToken();
-    return endSessionOnUnauthorized(session, send(accessToken));
+    return endSessionOnUnauthorized(session, send(accessToken).catch(rethrowExpiryAsTimeout));
   }
 
   return {

@@ -107,6 +107,17 @@ describe('a 401 response', () => {
     expect(onSessionEnd).toHaveBeenCalledTimes(1);
   });
 
+  it('keeps the session when the new token expires before the repeated request', async () => {
+    const { api, onSessionEnd } = setUpClient(() => ({
+      status: 401,
+      data: { code: 'access_token_expired' },
+    }));
+
+    await expect(api.get('/sync')).rejects.toMatchObject({ status: 0, code: 'timeout' });
+
+    expect(onSessionEnd).not.toHaveBeenCalled();
+  });
+
   it.each([0, 429, 503])(
     'keeps the session when the refresh fails with status %i',
     async status => {

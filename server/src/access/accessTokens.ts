@@ -19,12 +19,15 @@ export function createAccessToken(services: Services, sessionId: string): Promis
 
 /** Returns the session id of a valid access token, or throws a 401. */
 export async function verifyAccessToken(services: Services, token: string): Promise<string> {
-  const now = services.clock.now();
+  // Reading at the epoch leaves expiry to the check below, which has its own error code.
   const claims =
     claimsByToken.get(token) ??
-    (await readSignedToken(token, services.config.keys.accessToken, claimsSchema, now));
-  if (!claims || claims.exp * 1000 <= now.getTime()) {
-    throw new ApiError(401, 'unauthenticated', 'The access token is missing, invalid or expired');
+    (await readSignedToken(token, services.config.keys.accessToken, claimsSchema, new Date(0)));
+  if (!claims) {
+    throw new ApiError(401, 'unauthenticated', 'The access token is missing or invalid');
+  }
+  if (claims.exp * 1000 <= services.clock.now().getTime()) {
+    throw new ApiError(401, 'access_token_expired', 'The access token has expired');
   }
   claimsByToken.set(token, claims);
   return claims.sessionId;
