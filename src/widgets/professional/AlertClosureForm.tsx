@@ -144,7 +144,11 @@ export function AlertClosureForm({ alert }: { alert: Alert }): ReactElement {
         isDisabled={unseenOccurrences.length > 0}
         isLoading={closure.isPending}
         onPress={handleSubmit(values =>
-          closure.mutate({ ...values, teamNote: values.teamNote || undefined }),
+          closure.mutate({
+            ...values,
+            teamNote: values.teamNote || undefined,
+            pausesFollowUp: isAdmitted ? values.pausesFollowUp : undefined,
+          }),
         )}
       />
       <DiscardSheet guard={guard} />
