@@ -3,6 +3,10 @@ import type { Services } from '../services';
 import { createLockedError, requireAccessLevel } from './accessLevels';
 import type { Actor } from './actor';
 
+async function hasOpenRedAlert({ prisma }: Services, patientId: string): Promise<boolean> {
+  return (await prisma.alert.count({ where: { patientId, level: 'red', status: 'open' } })) > 0;
+}
+
 /**
  * Decides access to one patient's data, for HTTP, sockets and files.
  * A refusal is a 404, so that it does not reveal whether `patientId` exists.
@@ -11,6 +15,7 @@ export async function requirePatientAccess(
   services: Services,
   actor: Actor,
   patientId: string,
+  { servesRedAlerts = false }: { servesRedAlerts?: boolean } = {},
 ): Promise<void> {
   requireAccessLevel(actor, 'patientOrCareTeam');
   if (actor.kind === 'patient') {
@@ -28,7 +33,7 @@ export async function requirePatientAccess(
   if (!link) {
     throw createNotFoundError('patientId');
   }
-  if (link.isLocked) {
+  if (link.isLocked && !(servesRedAlerts && (await hasOpenRedAlert(services, patientId)))) {
     throw createLockedError();
   }
 }

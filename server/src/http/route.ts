@@ -24,6 +24,8 @@ interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Resul
   access: RouteAccess;
   /** For a read that returns no patient data. Every other staff request is audited. */
   skipAudit?: true;
+  /** Stays open to the care team of a locked record for as long as it has an open red alert. */
+  servesRedAlerts?: true;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;

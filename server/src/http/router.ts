@@ -37,7 +37,7 @@ async function authorizeRequest(
   requireAccessLevel(actor, route.access);
   if (PATIENT_SCOPED_ACCESS.includes(route.access)) {
     const { patientId } = parseInput(patientParamsSchema, request.params, 'params');
-    await requirePatientAccess(services, actor, patientId);
+    await requirePatientAccess(services, actor, patientId, route);
   }
   return actor;
 }

@@ -212,6 +212,16 @@ describe('emergency help', () => {
     },
   );
 
+  it('tells a discharged patient within team hours that nobody is watching', async () => {
+    const { services, restoreConnection } = await renderSymptoms();
+    services.server.updatePatient({ status: 'discharged' });
+    await restoreConnection();
+
+    await pressButton('SOS: emergency help');
+
+    expect(screen.getByText('Nobody is watching the app now.')).toBeOnTheScreen();
+  });
+
   it('says that nobody is watching once team hours end', async () => {
     const { services } = await renderSymptoms();
     await pressButton('SOS: emergency help');

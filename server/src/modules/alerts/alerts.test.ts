@@ -92,6 +92,31 @@ describe('raiseAlert', () => {
     expect(await listAlerts()).toHaveLength(1);
   });
 
+  it('replaces the title of a retracted entry with that of a milder repeat', async () => {
+    const sourceId = randomUUID();
+    await raiseTestAlert({ sourceId, severity: 10, title: { en: 'Pain 10', es: 'Dolor 10' } });
+    await writePatientData(server.services, team.patient.id, write =>
+      retractAlertSource(write, sourceId),
+    );
+
+    await raiseTestAlert({ severity: 7 });
+
+    expect(await listAlerts()).toMatchObject([{ title: { en: 'Pain 7' } }]);
+  });
+
+  it('makes the alert of a discharged patient without a care team due at once', async () => {
+    await server.prisma.patient.update({
+      where: { id: team.patient.id },
+      data: { status: 'discharged', careLinks: { deleteMany: {} } },
+    });
+
+    await raiseTestAlert({ level: 'red' });
+
+    expect(
+      await server.prisma.alert.findMany({ where: { patientId: team.patient.id } }),
+    ).toMatchObject([{ dueAt: new Date(START_TIME) }]);
+  });
+
   it('raises again for a source that was retracted', async () => {
     const sourceId = randomUUID();
     await raiseTestAlert({ sourceId });

@@ -11,6 +11,7 @@ import { toLocalDate, toNullableInstant } from '../../database/conversions';
 import type { Prisma } from '../../generated/prisma/client';
 import { createNotFoundError } from '../../http/ApiError';
 import { listSymptomReports } from '../symptoms/queries';
+import { redactAlert, VISIBLE_ALERT } from './lockedRecord';
 import type { Alert, AlertCounts, AlertPage, OverdueAlert } from './schemas';
 
 interface Page {
@@ -21,7 +22,16 @@ interface Page {
 const ownerSelection = { select: { id: true, name: true, role: true } } as const;
 
 const alertRelations = {
-  patient: { select: { id: true, name: true, recordNumber: true, birthDate: true, phone: true } },
+  patient: {
+    select: {
+      id: true,
+      name: true,
+      recordNumber: true,
+      birthDate: true,
+      phone: true,
+      deletionRequestedAt: true,
+    },
+  },
   assignee: ownerSelection,
   closedBy: ownerSelection,
   occurrences: { orderBy: [{ raisedAt: 'asc' }, { version: 'asc' }] },
@@ -41,9 +51,10 @@ function toAlert(row: AlertRow, unclosedReports: SymptomReport[]): Alert {
   const reports = unclosedReports.filter(report =>
     row.occurrences.some(occurrence => occurrence.sourceId === report.id),
   );
-  return {
+  const { deletionRequestedAt, ...patient } = row.patient;
+  const alert: Alert = {
     id: row.id,
-    patient: { ...row.patient, birthDate: toLocalDate(row.patient.birthDate) },
+    patient: { ...patient, birthDate: toLocalDate(patient.birthDate) },
     sourceType: row.sourceType as AlertSourceType,
     sourceId: row.sourceId,
     cause: row.cause,
@@ -66,6 +77,7 @@ function toAlert(row: AlertRow, unclosedReports: SymptomReport[]): Alert {
       retractedAt: toNullableInstant(occurrence.retractedAt),
     })),
   };
+  return deletionRequestedAt ? redactAlert(alert) : alert;
 }
 
 async function listUnclosedReports(database: Database, rows: AlertRow[]): Promise<SymptomReport[]> {
@@ -94,9 +106,10 @@ export async function getAlert(
 
 export async function listAlerts(
   database: Database,
-  where: Prisma.AlertWhereInput,
+  filter: Prisma.AlertWhereInput,
   page: Page,
 ): Promise<AlertPage> {
+  const where = { ...filter, AND: VISIBLE_ALERT };
   const orderBy = where.status === 'closed' ? CLOSURE_ORDER : URGENCY_ORDER;
   const [rows, totalCount] = await Promise.all([
     database.alert.findMany({
@@ -113,7 +126,7 @@ export async function listAlerts(
 }
 
 function createOverdueFilter(centreId: string, now: Date): Prisma.AlertWhereInput {
-  return { status: 'open', dueAt: { lt: now }, patient: { centreId, deletionRequestedAt: null } };
+  return { status: 'open', dueAt: { lt: now }, patient: { centreId }, AND: VISIBLE_ALERT };
 }
 
 export async function countOpenAlerts(
@@ -129,8 +142,8 @@ export async function countOpenAlerts(
       coalesce(array_agg(a.id::text) FILTER (WHERE a.level = 'red'), '{}') AS "redAlertIds"
     FROM alerts a
     JOIN care_links l ON l.patient_id = a.patient_id AND l.professional_id = ${professionalId}::uuid
-    JOIN patients p ON p.id = a.patient_id AND p.deletion_requested_at IS NULL
-    WHERE a.status = 'open'`;
+    JOIN patients p ON p.id = a.patient_id
+    WHERE a.status = 'open' AND (a.level = 'red' OR p.deletion_requested_at IS NULL)`;
   const centreOverdueCount = isAdministrator
     ? await database.alert.count({ where: createOverdueFilter(centreId, now) })
     : 0;

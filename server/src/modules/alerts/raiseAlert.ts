@@ -10,7 +10,9 @@ async function createAlert(write: PatientWrite, request: AlertRequest): Promise<
     select: { redAlertDueMinutes: true, amberAlertDueMinutes: true },
   });
   const dueMinutes = level === 'red' ? centre.redAlertDueMinutes : centre.amberAlertDueMinutes;
-  const dueAt = new Date(now.getTime() + dueMinutes * MINUTE_MS);
+  // A discharged patient may have no care team, and administrators see only overdue alerts.
+  const dueAt =
+    patient.careTeamUserIds.length === 0 ? now : new Date(now.getTime() + dueMinutes * MINUTE_MS);
   const alert = await transaction.alert.create({
     data: {
       patientId: patient.id,
@@ -29,6 +31,22 @@ async function createAlert(write: PatientWrite, request: AlertRequest): Promise<
   return alert.id;
 }
 
+/** A retracted entry has no severity, so that a typing error cannot hide the true entries after it. */
+async function findOpenAmberAlert(
+  { transaction, patient }: PatientWrite,
+  cause: string,
+): Promise<{ id: string; severity: number } | null> {
+  const alert = await transaction.alert.findFirst({
+    where: { patientId: patient.id, status: 'open', cause, level: 'amber' },
+    include: { occurrences: { where: { retractedAt: null }, select: { sourceId: true } } },
+  });
+  if (!alert) {
+    return null;
+  }
+  const isSourceRetracted = alert.occurrences.every(({ sourceId }) => sourceId !== alert.sourceId);
+  return { id: alert.id, severity: isSourceRetracted ? -Infinity : alert.severity };
+}
+
 /**
  * Raises an alert, once for a source, cause and level, unless the source was retracted since.
  * Every red is an alert of its own.
@@ -45,12 +63,7 @@ export async function raiseAlert(write: PatientWrite, request: AlertRequest): Pr
     return;
   }
 
-  const openAlert =
-    level === 'amber'
-      ? await transaction.alert.findFirst({
-          where: { patientId: patient.id, status: 'open', cause, level },
-        })
-      : null;
+  const openAlert = level === 'amber' ? await findOpenAmberAlert(write, cause) : null;
   const alertId = openAlert?.id ?? (await createAlert(write, request));
   await transaction.alertOccurrence.createMany({
     data: { ...occurrenceKey, alertId, version, title, raisedAt: now },

@@ -1,13 +1,18 @@
 import type { AlertClosure } from '@senda/domain';
+import { createLockedError } from '../../access/accessLevels';
 import type { ProfessionalActor } from '../../access/actor';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { changePatientStatus } from '../patients/patientChanges';
 import { closeSymptomReports } from '../symptoms/reportStatus';
 import type { PatientWrite } from '../sync/patientWrite';
 
-async function requireOpenAlert(write: PatientWrite, alertId: string): Promise<void> {
+async function requireOpenAlert(
+  write: PatientWrite,
+  alertId: string,
+): Promise<{ isRecordLocked: boolean }> {
   const alert = await write.transaction.alert.findFirst({
     where: { id: alertId, patientId: write.patient.id },
+    include: { patient: { select: { deletionRequestedAt: true } } },
   });
   if (!alert) {
     throw createNotFoundError('alertId');
@@ -15,6 +20,11 @@ async function requireOpenAlert(write: PatientWrite, alertId: string): Promise<v
   if (alert.status === 'closed') {
     throw new ApiError(409, 'alert_closed', 'The alert is already closed', 'alertId');
   }
+  const isRecordLocked = alert.patient.deletionRequestedAt !== null;
+  if (isRecordLocked && alert.level !== 'red') {
+    throw createLockedError();
+  }
+  return { isRecordLocked };
 }
 
 /** Tells the patient's phone that the team has seen an alert, or the alerts of one record. */
@@ -62,7 +72,7 @@ export async function closeAlert(
   closure: AlertClosure,
 ): Promise<void> {
   const { transaction, now, version } = write;
-  await requireOpenAlert(write, alertId);
+  const { isRecordLocked } = await requireOpenAlert(write, alertId);
   const occurrences = await transaction.alertOccurrence.updateManyAndReturn({
     where: { alertId },
     data: { closedAt: now, version },
@@ -87,6 +97,9 @@ export async function closeAlert(
     },
   });
   await markAlertsSeen(write, { alertId });
+  if (isRecordLocked) {
+    return;
+  }
   if (sourceType === 'symptom') {
     const reportIds = occurrences.map(occurrence => occurrence.sourceId);
     await closeSymptomReports(write, { ...closure, reportIds, professional });
