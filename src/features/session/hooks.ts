@@ -9,6 +9,8 @@ export interface Session {
   account: Account | null;
   /** Why the user was signed out, when it was not their choice. */
   signOutReason: SignOutReason | null;
+  /** True when a forced sign-out left entries in the queue. */
+  hasUnsentEntries: boolean;
 }
 
 export function useSession(): Session {
@@ -17,6 +19,7 @@ export function useSession(): Session {
       stage: selectSessionStage(state),
       account: state.session.account,
       signOutReason: state.session.signOutReason,
+      hasUnsentEntries: state.session.hasUnsentEntries,
     }),
     shallowEqual,
   );

@@ -1,5 +1,5 @@
 import type { BodyOf, ResponseOf } from '@senda/api-client';
-import { selectPendingOperations } from '../sync/syncSlice';
+import { selectUnsentEntryCount } from '../sync/syncSlice';
 import type { SessionDependencies, SessionManager } from './sessionManager';
 import { consentPostponed } from './sessionSlice';
 
@@ -81,11 +81,7 @@ export function createSessionActions(
     },
 
     async countUnsent() {
-      // A read receipt is not something that the patient entered.
-      const operations = selectPendingOperations(reduxStore.getState()).filter(
-        operation => operation.type !== 'message.read',
-      );
-      return operations.length + (await lifecycle.countUnsent());
+      return selectUnsentEntryCount(reduxStore.getState()) + (await lifecycle.countUnsent());
     },
 
     signOut: () => manager.signOut(),

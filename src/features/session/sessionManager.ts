@@ -2,10 +2,12 @@ import { ApiError, type Schemas } from '@senda/api-client';
 import type { Centre } from '@senda/domain';
 import { createMutex } from '../../shared/async/mutex';
 import type { Core, CoreDependencies } from '../runtime/core';
+import { selectUnsentEntryCount } from '../sync/syncSlice';
 import {
   profileLoaded,
   storageFailed,
   signedOut,
+  signOutNoticeLoaded,
   type Account,
   type Profile,
   type SessionState,
@@ -63,6 +65,7 @@ export class SessionManager {
     const { account } = result;
     await this.restore();
     await this.runExclusive(async () => {
+      await this.storage.saveSignOutNotice(null);
       await this.storage.saveProfile({ account, centre: null });
       await this.storage.saveTokens(getTokens(result));
       this.dependencies.api.setAccessToken(result.accessToken);
@@ -161,6 +164,24 @@ export class SessionManager {
       await this.closeAccount(profile.account, 'expired');
     } else {
       reduxStore.dispatch(signedOut(null));
+      await this.loadSignOutNotice();
+    }
+  }
+
+  /** Never rejects: a full disk must not prevent the sign-out. */
+  private async saveSignOutNotice(): Promise<void> {
+    const state = this.dependencies.reduxStore.getState();
+    const notice = {
+      centre: state.sync.snapshot.centre ?? state.session.centre,
+      hasUnsentEntries: selectUnsentEntryCount(state) > 0,
+    };
+    await this.storage.saveSignOutNotice(notice).catch(() => undefined);
+  }
+
+  private async loadSignOutNotice(): Promise<void> {
+    const notice = await this.storage.loadSignOutNotice();
+    if (notice) {
+      this.dependencies.reduxStore.dispatch(signOutNoticeLoaded(notice));
     }
   }
 
@@ -186,6 +207,9 @@ export class SessionManager {
   private endSession(reason: SignOutReason | null): Promise<void> {
     return this.runExclusive(async () => {
       const { account } = this.getState();
+      if (reason === 'expired' && account?.kind === 'patient') {
+        await this.saveSignOutNotice();
+      }
       try {
         if (account) {
           await this.closeAccount(account, reason);
@@ -209,6 +233,7 @@ export class SessionManager {
       await this.storage.deleteTokens();
     }
     await this.storage.saveProfile(null);
+    await this.loadSignOutNotice();
   }
 
   private async clearUserData(userId: string, keepsUnsent: boolean): Promise<void> {

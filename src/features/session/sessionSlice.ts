@@ -12,6 +12,13 @@ export interface Profile {
 
 export type SignOutReason = 'expired' | 'erased';
 
+/** What a patient must still be told after a forced sign-out, until the next sign-in. */
+export interface SignOutNotice {
+  /** Gives the 24-hour line. */
+  centre: Centre | null;
+  hasUnsentEntries: boolean;
+}
+
 export interface SessionState {
   status: 'loading' | 'storageError' | 'ready';
   account: Account | null;
@@ -19,6 +26,8 @@ export interface SessionState {
   /** True when the patient has put off renewed terms until the next launch. */
   isConsentPostponed: boolean;
   signOutReason: SignOutReason | null;
+  /** True when a forced sign-out left entries in the queue. */
+  hasUnsentEntries: boolean;
 }
 
 const initialState: SessionState = {
@@ -27,6 +36,7 @@ const initialState: SessionState = {
   centre: null,
   isConsentPostponed: false,
   signOutReason: null,
+  hasUnsentEntries: false,
 };
 
 export const sessionSlice = createSlice({
@@ -42,10 +52,14 @@ export const sessionSlice = createSlice({
     signedOut(_state, action: PayloadAction<SignOutReason | null>) {
       return { ...initialState, status: 'ready', signOutReason: action.payload };
     },
+    signOutNoticeLoaded(state, action: PayloadAction<SignOutNotice>) {
+      return { ...state, ...action.payload, signOutReason: 'expired' };
+    },
     storageFailed(state) {
       state.status = 'storageError';
     },
   },
 });
 
-export const { profileLoaded, consentPostponed, signedOut, storageFailed } = sessionSlice.actions;
+export const { profileLoaded, consentPostponed, signedOut, signOutNoticeLoaded, storageFailed } =
+  sessionSlice.actions;

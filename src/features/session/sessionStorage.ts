@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import type { CoreDependencies } from '../runtime/core';
 import type { StoredValues } from '../sync/storedValues';
-import type { Profile } from './sessionSlice';
+import type { Profile, SignOutNotice } from './sessionSlice';
 
 const TOKENS_ITEM = 'tokens';
 const PROFILE_KEY = 'profile';
+const SIGN_OUT_NOTICE_KEY = 'signOutNotice';
 const DEVICE_ID_KEY = 'deviceId';
 
 export interface Tokens {
@@ -54,5 +55,13 @@ export class SessionStorage {
 
   saveProfile(profile: Profile | null): Promise<void> {
     return this.storedValues.setValue('device', PROFILE_KEY, profile);
+  }
+
+  loadSignOutNotice(): Promise<SignOutNotice | null> {
+    return this.storedValues.getValue('device', SIGN_OUT_NOTICE_KEY, z.custom<SignOutNotice>());
+  }
+
+  saveSignOutNotice(notice: SignOutNotice | null): Promise<void> {
+    return this.storedValues.setValue('device', SIGN_OUT_NOTICE_KEY, notice);
   }
 }

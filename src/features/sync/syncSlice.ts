@@ -69,3 +69,9 @@ export const selectPendingOperations = createSelector(selectQueue, queue =>
 export const selectRejectedEntries = createSelector(selectQueue, queue =>
   queue.filter(entry => entry.status === 'rejected' || entry.status === 'acknowledged'),
 );
+
+/** A read receipt is not something that the patient entered. */
+export const selectUnsentEntryCount = createSelector(
+  selectPendingOperations,
+  operations => operations.filter(({ type }) => type !== 'message.read').length,
+);

@@ -5,14 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { ScreenProps } from '../../features/navigation';
 import { useSession } from '../../features/session/hooks';
+import { useOptionalCentre } from '../../features/sync/hooks';
 import { Banner, Button, createThemedStyles, Text, useBottomInset } from '../../shared/ui';
 import { StartHero } from '../../widgets/auth/StartHero';
+import { CallTeamButton } from '../../widgets/symptoms/CallTeamButton';
 
 export function StartScreen({ navigation }: ScreenProps<'Start'>): ReactElement {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const { signOutReason } = useSession();
+  const { signOutReason, hasUnsentEntries } = useSession();
+  const hasCentre = useOptionalCentre() !== null;
   const isSessionExpired = signOutReason === 'expired';
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -23,8 +26,12 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>): ReactElement 
             tone={isSessionExpired ? 'warning' : 'primary'}
             icon={Info}
             title={t(`start.${signOutReason}.title`)}
-            message={t(`start.${signOutReason}.message`)}
-          />
+            message={t(
+              hasUnsentEntries ? 'start.expired.unsentMessage' : `start.${signOutReason}.message`,
+            )}
+          >
+            {hasCentre && <CallTeamButton variant="surface" />}
+          </Banner>
         ) : (
           <View style={styles.text}>
             <Text variant="title" align="center" isHeading>
