@@ -9,7 +9,6 @@ import { Text } from './Text';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  value?: string;
   icon?: IconComponent;
   tone?: Tone;
   leading?: ReactNode;
@@ -23,7 +22,6 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
-  value,
   icon,
   tone,
   leading,
@@ -42,11 +40,6 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {Boolean(value) && (
-        <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing ?? (onPress && <Icon icon={ChevronRight} color="textMuted" size={20} />)}
     </>
   );
@@ -73,5 +66,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
 });

@@ -12,7 +12,6 @@ interface OptionCardProps {
   description?: string;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
   trailing?: ReactNode;
   isDisabled?: boolean;
 }
@@ -22,7 +21,6 @@ export function OptionCard({
   description,
   isSelected,
   onPress,
-  role = 'radio',
   trailing,
   isDisabled,
 }: OptionCardProps): ReactElement {
@@ -30,13 +28,13 @@ export function OptionCard({
   const isInSheet = useContext(IsInSheetContext);
   return (
     <PressableSurface
-      role={role}
+      role="radio"
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.card, isInSheet && styles.cardInSheet, isSelected && styles.selectedCard]}
     >
-      <SelectionMark shape={role} isSelected={isSelected} />
+      <SelectionMark shape="radio" isSelected={isSelected} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(description) && (

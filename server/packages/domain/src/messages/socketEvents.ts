@@ -1,4 +1,4 @@
-import type { Message, ReadMessagesEvent, SendMessageEvent } from './schemas';
+import type { ReadMessagesEvent } from './schemas';
 
 export type SocketAcknowledgement<Data> =
   { data: Data } | { error: { status: number; code: string; message: string; field?: string } };
@@ -7,15 +7,4 @@ export type MessageServerEvents = {
   /** Carries no text: the recipient fetches it, so that every read of a message is audited. */
   'message:new': (event: { patientId: string; messageId: string }) => void;
   'message:read': (event: ReadMessagesEvent) => void;
-};
-
-export type MessageClientEvents = {
-  'message:send': (
-    event: SendMessageEvent,
-    acknowledge: (result: SocketAcknowledgement<Message>) => void,
-  ) => void;
-  'message:read': (
-    event: ReadMessagesEvent,
-    acknowledge: (result: SocketAcknowledgement<null>) => void,
-  ) => void;
 };

@@ -7,7 +7,6 @@ export const ACTIVE_STOP_RULE_GROUP = 'activeStopRule';
 export interface ActiveStopRule extends StopRule {
   reportId: string;
   symptomTitle: LocalizedText;
-  reportedAt: string;
 }
 
 /** A retraction does not lift a stop rule: only a professional's decision does. */
@@ -27,7 +26,6 @@ export function findActiveStopRules(reports: readonly SymptomReport[]): ActiveSt
         ...rule,
         reportId: report.id,
         symptomTitle: report.title,
-        reportedAt: report.createdAt,
       });
     }
   }
