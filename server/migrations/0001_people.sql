@@ -70,6 +70,7 @@ CREATE TABLE patients (
   status patient_status NOT NULL DEFAULT 'active',
   status_reason text,
   cardiac_group boolean NOT NULL DEFAULT false,
+  cardiac_group_left_at timestamptz(3),
   consent_at timestamptz(3),
   consent_version integer,
   deletion_requested_at timestamptz(3),

@@ -100,6 +100,7 @@ model Patient {
   status              PatientStatus @default(active)
   statusReason        String?       @map("status_reason")
   cardiacGroup        Boolean       @default(false) @map("cardiac_group")
+  cardiacGroupLeftAt  DateTime?     @map("cardiac_group_left_at") @db.Timestamptz(3)
   consentAt           DateTime?     @map("consent_at") @db.Timestamptz(3)
   consentVersion      Int?          @map("consent_version")
   deletionRequestedAt DateTime?     @map("deletion_requested_at") @db.Timestamptz(3)

@@ -90,7 +90,7 @@ async function undoDose(phone: SimulatedPhone): Promise<void> {
   const task = await drawDose(phone, isTaskAnswered);
   if (task) {
     phone.episode.ledger.undoneTaskIds.add(task.id);
-    await phone.enqueueOperation('dose.undo', { taskId: task.id });
+    await phone.enqueueOperation('dose.undo', { taskId: task.id, takenAt: task.doneAt });
   }
 }
 

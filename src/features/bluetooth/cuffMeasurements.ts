@@ -89,17 +89,26 @@ export function toCuffMeasurements(
   };
 }
 
+/** Lists the readings of a shared cuff that wait for the patient to pick a user, oldest first. */
+export function listWaitingReadings(
+  monitor: PairedMonitor,
+  patient: Pick<Patient, 'id' | 'timeZone'>,
+): CuffMeasurements[] {
+  return monitor.unassignedPayloads
+    .flatMap(payload => toCuffMeasurements(payload, monitor, patient) ?? [])
+    .sort(
+      (first, second) => Date.parse(first.pressure.takenAt) - Date.parse(second.pressure.takenAt),
+    );
+}
+
 /** Returns the newest waiting reading of each user of a shared cuff. */
 export function findLatestPressureByUser(
   monitor: PairedMonitor,
   patient: Pick<Patient, 'id' | 'timeZone'>,
 ): Map<number, RecordMeasurementPayload> {
-  const readings = monitor.unassignedPayloads
-    .flatMap(payload => toCuffMeasurements(payload, monitor, patient) ?? [])
-    .sort(
-      (first, second) => Date.parse(first.pressure.takenAt) - Date.parse(second.pressure.takenAt),
-    );
   return new Map(
-    readings.flatMap(({ userId, pressure }) => (userId === null ? [] : [[userId, pressure]])),
+    listWaitingReadings(monitor, patient).flatMap(({ userId, pressure }) =>
+      userId === null ? [] : [[userId, pressure]],
+    ),
   );
 }

@@ -2,6 +2,7 @@ import {
   answerFollowUp,
   applyWeightRule,
   createMeasurement,
+  getCompletionRange,
   retractMeasurement,
   reviseLaterWeights,
   toMeasurementCompletion,
@@ -41,12 +42,23 @@ export const measurementProjections: Projections = {
     }
     const retractedMeasurement = retractMeasurement(measurement, occurredAt);
     const storedWeights = await queryNearbyWeights(store, measurement);
+    const nearbyMeasurements = await store.listRecords('measurement', {
+      groupKey: measurement.type,
+      ...getCompletionRange(measurement.takenAt),
+    });
+    const remainingCompletions = nearbyMeasurements
+      .filter(({ id, retractedAt }) => id !== measurement.id && !retractedAt)
+      .map(toMeasurementCompletion);
     return {
       measurement: [
         retractedMeasurement,
         ...reviseLaterWeights([retractedMeasurement], storedWeights, await queryThresholds(store)),
       ],
-      task: await projectTaskReopening(context, toMeasurementCompletion(measurement)),
+      task: await projectTaskReopening(
+        context,
+        toMeasurementCompletion(measurement),
+        remainingCompletions,
+      ),
     };
   },
 };

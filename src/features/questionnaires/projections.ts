@@ -1,4 +1,8 @@
-import { createQuestionnaireResponse, toResponseCompletion } from '@senda/domain';
+import {
+  createQuestionnaireResponse,
+  getCompletionRange,
+  toResponseCompletion,
+} from '@senda/domain';
 import { projectTaskCompletion, projectTaskReopening } from '../schedule/taskCompletion';
 import type { Projections } from '../sync/projection';
 
@@ -24,9 +28,20 @@ export const questionnaireProjections: Projections = {
     if (!response || response.retractedAt) {
       return {};
     }
+    const nearbyResponses = await context.store.listRecords('questionnaireResponse', {
+      groupKey: response.questionnaireKey,
+      ...getCompletionRange(response.completedAt),
+    });
+    const remainingCompletions = nearbyResponses
+      .filter(({ id, retractedAt }) => id !== response.id && !retractedAt)
+      .map(toResponseCompletion);
     return {
       questionnaireResponse: [{ ...response, retractedAt: occurredAt }],
-      task: await projectTaskReopening(context, toResponseCompletion(response)),
+      task: await projectTaskReopening(
+        context,
+        toResponseCompletion(response),
+        remainingCompletions,
+      ),
     };
   },
 };

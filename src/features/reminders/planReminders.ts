@@ -6,7 +6,9 @@ import {
   HOUR_MS,
   isTaskOpen,
   isVisitTask,
+  listIntakeSourceIds,
   MISSED_AFTER_MS,
+  omitHeldDuplicateDoses,
   sortTasks,
   type StopRule,
   type Medication,
@@ -112,12 +114,14 @@ function countDueDoses(tasks: Task[], time: Date): number {
 /** A button skips Dose Confirm, so it is offered only when that screen would show no warning. */
 function listDoseActions(task: Task, fireAt: Date, input: ReminderInput): NotificationAction[] {
   const medication = input.medications.find(({ id }) => id === task.refId);
-  const intakes = input.tasks.filter(other => other.refId === task.refId && other.doneAt !== null);
-  if (
-    !medication ||
-    countDueDoses(input.tasks, fireAt) !== 1 ||
-    findEarlyIntakeWarning(task, fireAt.toISOString(), medication, intakes) !== null
-  ) {
+  if (!medication || countDueDoses(input.tasks, fireAt) !== 1) {
+    return [];
+  }
+  const sourceIds = listIntakeSourceIds(medication, input.medications, task.localDate);
+  const intakes = input.tasks.filter(
+    other => other.doneAt !== null && sourceIds.some(id => id === other.refId),
+  );
+  if (findEarlyIntakeWarning(task, fireAt.toISOString(), medication, intakes) !== null) {
     return [];
   }
   const canPostpone = getPostponeOption(task, NOTIFICATION_POSTPONE_MINUTES, fireAt).isAllowed;
@@ -146,7 +150,9 @@ function addDoseDetails(reminder: Reminder, input: ReminderInput): Reminder {
 
 export function planReminders(input: ReminderInput): ReminderPlan {
   const nowMs = input.now.getTime();
-  const openTasks = input.tasks.filter(task => isTaskOpen(task, input.now));
+  const openTasks = omitHeldDuplicateDoses(input.tasks, input.medications).filter(task =>
+    isTaskOpen(task, input.now),
+  );
   const reminders = groupIntoReminders(openTasks, input.now);
   const current = reminders.filter(reminder => reminder.fireAtMs <= nowMs);
   const future = reminders.filter(reminder => reminder.fireAtMs > nowMs);

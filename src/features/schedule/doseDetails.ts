@@ -2,7 +2,8 @@ import {
   addDays,
   findDrug,
   getPatternLengthDays,
-  isMedicationCurrent,
+  isDuplicateOfHeldDrug,
+  listIntakeSourceIds,
   type Drug,
   type Medication,
   type StopRule,
@@ -23,7 +24,9 @@ export interface IntakeDetails {
   medication: Medication;
   drug: Drug | null;
   stopRule: StopRule | null;
-  /** Recent and future tasks of the medication and of ended medications of the same drug. */
+  /** True for the patient's own entry of a drug that the team has put on hold. */
+  isHeldDuplicate: boolean;
+  /** Recent and future tasks of the medications that `listIntakeSourceIds` returns. */
   medicationTasks: Task[];
 }
 
@@ -44,15 +47,9 @@ async function queryIntakeDetails(
   const drug = findDrug(await queryDrugCatalog(store), medication);
   const stopRules = await queryDoseStopRules(store, day);
   const lookbackDays = Math.max(MIN_LOOKBACK_DAYS, getPatternLengthDays(medication.regimen));
-  // A prescription that replaces another of the same drug must know of this morning's intake.
-  const predecessors = (await store.listRecords('medication')).filter(
-    other =>
-      other.id !== medicationId &&
-      other.drugId === drug?.id &&
-      !isMedicationCurrent(other, localDate),
-  );
+  const medications = await store.listRecords('medication');
   const taskLists = await Promise.all(
-    [medication, ...predecessors].map(({ id }) =>
+    listIntakeSourceIds(medication, medications, localDate).map(id =>
       queryDoseTasks(store, id, addDays(localDate, -lookbackDays)),
     ),
   );
@@ -60,6 +57,7 @@ async function queryIntakeDetails(
     medication,
     drug,
     stopRule: stopRules.find(rule => rule.drugId === (medication.drugId ?? drug?.id)) ?? null,
+    isHeldDuplicate: isDuplicateOfHeldDrug(medication, medications, localDate),
     medicationTasks: taskLists.flat(),
   };
 }

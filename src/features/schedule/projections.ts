@@ -1,5 +1,6 @@
 import {
   cancelTask,
+  canUndoDoseAnswer,
   confirmDose,
   createAppointmentTask,
   createAsNeededTask,
@@ -88,7 +89,9 @@ export const scheduleProjections: Projections = {
   'dose.undo': async ({ payload, occurredAt }, context) => {
     const task = await context.store.getRecord('task', payload.taskId);
     const doseContext = task?.refId && (await queryDoseContext(context, task.refId, occurredAt));
-    return task && doseContext ? { task: [undoDoseAnswer(task, doseContext)] } : {};
+    return task && doseContext && canUndoDoseAnswer(task, payload)
+      ? { task: [undoDoseAnswer(task, doseContext)] }
+      : {};
   },
 
   'dose.logAsNeeded': async ({ payload, occurredAt }, context) => {

@@ -31,11 +31,13 @@ export async function projectTaskCompletion(
   return task ? [task] : [];
 }
 
-/** Returns the task, if any, that a queued retraction reopens. */
+/** Returns the task, if any, that a queued retraction reopens or credits to another entry. */
 export async function projectTaskReopening(
-  { store }: CompletionContext,
+  { store, patient }: CompletionContext,
   completion: TaskCompletion,
+  remainingCompletions: TaskCompletion[],
 ): Promise<Task[]> {
-  const task = reopenCompletedTask(await queryCandidateTasks(store, completion), completion);
+  const tasks = await queryCandidateTasks(store, completion);
+  const task = reopenCompletedTask(tasks, completion, remainingCompletions, patient.timeZone);
   return task ? [task] : [];
 }

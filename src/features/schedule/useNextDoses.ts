@@ -1,4 +1,11 @@
-import { addDays, getReminderTime, isTaskOpen, TASK_HORIZON_DAYS, type Task } from '@senda/domain';
+import {
+  addDays,
+  getReminderTime,
+  isTaskOpen,
+  omitHeldDuplicateDoses,
+  TASK_HORIZON_DAYS,
+  type Task,
+} from '@senda/domain';
 import { useNow, useToday } from '../../shared/services';
 import { usePatient, useRecordQuery } from '../sync/hooks';
 import type { RecordStore } from '../sync/recordStore';
@@ -8,12 +15,14 @@ const NEARBY_DAYS = 2;
 
 /** Reads the whole horizon only in a rest period, when the next days hold no dose. */
 async function queryDoseCandidates(store: RecordStore, today: string): Promise<Task[]> {
+  const medications = await store.listRecords('medication');
+
   async function queryDoses(dayCount: number): Promise<Task[]> {
     const tasks = await queryTasks(store, {
       fromDate: addDays(today, -NEARBY_DAYS),
       toDate: addDays(today, dayCount),
     });
-    return tasks.filter(task => task.kind === 'dose');
+    return omitHeldDuplicateDoses(tasks, medications).filter(task => task.kind === 'dose');
   }
   const nearbyDoses = await queryDoses(NEARBY_DAYS);
   const hasLaterDose = nearbyDoses.some(

@@ -15,6 +15,7 @@ import { usePatient, useSyncNow } from '../../features/sync/hooks';
 import { useNow } from '../../shared/services';
 import { Banner, Button, IconButton, QueryState, Screen, TabHeader } from '../../shared/ui';
 import { PairedMonitorShortcuts } from '../../widgets/bluetooth/PairedMonitorShortcuts';
+import { WaitingReadingsBanner } from '../../widgets/bluetooth/WaitingReadingsBanner';
 import {
   MeasurementTile,
   MeasurementTileSkeleton,
@@ -57,6 +58,7 @@ export function MeasurementsScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title={t('title')} actions={actions} />} onRefresh={syncNow}>
+      <WaitingReadingsBanner />
       {unanswered && (
         <Banner
           tone="warning"

@@ -62,6 +62,25 @@ describe('device pairing', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('advises a call for a dangerous reading before the patient picks a user', async () => {
+    await readCuff([encodeCuffPayload({ systolic: 185, diastolic: 95, userId: 1 })]);
+
+    expect(await screen.findByText('If the reading of 185/95 mmHg is yours')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Call the oncology line' })).toBeOnTheScreen();
+  });
+
+  it.each(['Schedule', 'Measurements'] as const)(
+    'says on the %s tab that the team does not have the waiting readings',
+    async tab => {
+      await readCuff([encodeCuffPayload({ systolic: 185, diastolic: 95, userId: 1 })]);
+      await screen.findByText('Which reading is yours?');
+
+      navigateTo('Tabs', { screen: tab });
+
+      expect(await screen.findByText(/Your team will not get them until/)).toBeOnTheScreen();
+    },
+  );
+
   it('remembers a monitor until the patient forgets it', async () => {
     await readCuff([encodeCuffPayload({ systolic: 120, diastolic: 80 })]);
     await screen.findByText('Reading saved');

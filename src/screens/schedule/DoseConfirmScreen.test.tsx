@@ -166,6 +166,22 @@ describe('warnings', () => {
     expect(screen.getByText(/brivudine/i)).toBeOnTheScreen();
   });
 
+  it('shows the team’s hold on the patient’s own entry of the held drug', async () => {
+    const { medication } = startTreatment();
+    await renderSchedule({
+      records: {
+        medication: [
+          { ...medication, origin: 'patient' },
+          { ...medication, id: crypto.randomUUID(), status: 'held' },
+        ],
+      },
+    });
+
+    await pressButton(/^09:00, Capecitabine/);
+
+    expect(await screen.findByText('On hold: do not take it')).toBeOnTheScreen();
+  });
+
   it('shows the centre’s stop rule in place of an invitation to take the dose', async () => {
     const stopRules = [
       {

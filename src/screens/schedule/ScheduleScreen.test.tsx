@@ -136,6 +136,20 @@ describe('a phone in another time zone', () => {
     expect(screen.queryByText(/Madrid/)).toBeNull();
   });
 
+  it('names the dose that a move would leave out', async () => {
+    await renderSchedule({
+      medication: { doseTimes: createDoseTimes(['15:00', '21:00']) },
+      deviceTimeZone: 'Asia/Tokyo',
+      time: '01-12 10:00',
+    });
+
+    await pressButton('Use Tokyo time');
+
+    expect(
+      await screen.findByText('The 15:00 dose of Capecitabine will be left out'),
+    ).toBeOnTheScreen();
+  });
+
   it('warns of a shortened gap before it moves the schedule', async () => {
     await renderSchedule({ deviceTimeZone: 'Asia/Tokyo', time: '01-12 10:00' });
 

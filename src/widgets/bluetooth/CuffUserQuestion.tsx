@@ -9,6 +9,7 @@ import { usePatient } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
 import { Button, OptionCard } from '../../shared/ui';
 import { StepHeading } from '../symptoms/StepHeading';
+import { WaitingReadingAdvice } from './WaitingReadingAdvice';
 
 interface CuffUserQuestionProps {
   monitor: PairedMonitor;
@@ -28,6 +29,7 @@ export function CuffUserQuestion({ monitor, onAnswer }: CuffUserQuestionProps): 
 
   return (
     <>
+      <WaitingReadingAdvice monitor={monitor} />
       <StepHeading title={t('user.title')} hint={t('user.hint')} />
       <View role="radiogroup" aria-label={t('user.title')} style={styles.options}>
         {[...findLatestPressureByUser(monitor, patient)].map(([userId, pressure]) => (

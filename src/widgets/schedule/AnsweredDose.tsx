@@ -16,7 +16,7 @@ export function AnsweredDose({ task }: { task: Task }): ReactElement {
   const reportAnswer = useAnswerFeedback();
 
   async function undoAnswer(): Promise<void> {
-    await enqueueOperation('dose.undo', { taskId: task.id });
+    await enqueueOperation('dose.undo', { taskId: task.id, takenAt: task.doneAt });
     reportAnswer(t('dose.undoneToast'));
   }
 

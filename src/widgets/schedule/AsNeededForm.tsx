@@ -44,7 +44,8 @@ export function AsNeededForm({ details, regimen }: AsNeededFormProps): ReactElem
   const intakeTime = useIntakeTime(null);
   const [taskId] = useState(useCreateId());
   const name = getMedicationName(useDrugCatalog(), medication, language);
-  const suspension = getDoseSuspension(medication, usePatient());
+  const patient = usePatient();
+  const suspension = details.isHeldDuplicate ? 'held' : getDoseSuspension(medication, patient);
 
   const dose = getScheduledDose(medication, regimen);
   const otherTasks = details.medicationTasks.filter(task => task.id !== taskId);
@@ -54,13 +55,14 @@ export function AsNeededForm({ details, regimen }: AsNeededFormProps): ReactElem
   const hasWarning = isOverMaximum || suspension !== null || stopRule !== null;
 
   async function logIntake(): Promise<void> {
+    const takenAt = intakeTime.resolveTakenAt();
     await enqueueOperation('dose.logAsNeeded', {
       taskId,
       medicationId: medication.id,
       dose,
-      takenAt: intakeTime.resolveTakenAt(),
+      takenAt,
     });
-    reportAnswer(t('dose.takenToast'), taskId);
+    reportAnswer(t('dose.takenToast'), { taskId, takenAt });
   }
 
   return (

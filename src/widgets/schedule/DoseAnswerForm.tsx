@@ -69,8 +69,9 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
   const intakeTime = useIntakeTime(isRetrospective ? task.dueAt : null);
 
   const isMissed = getTaskStatus(task, now) === 'missed';
-  const suspension =
-    getDoseSuspension(medication, patient) ?? (task.status === 'cancelled' ? 'removed' : null);
+  const suspension = details.isHeldDuplicate
+    ? 'held'
+    : (getDoseSuspension(medication, patient) ?? (task.status === 'cancelled' ? 'removed' : null));
   const earlyWarning = findEarlyIntakeWarning(
     task,
     intakeTime.takenAt,
@@ -82,11 +83,9 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
   const hasWarning = isWithheld || isMissed || earlyWarning !== null;
 
   async function confirmIntake(): Promise<void> {
-    await enqueueOperation(
-      'dose.confirm',
-      createDoseConfirmation(task, intakeTime.resolveTakenAt()),
-    );
-    reportAnswer(t('dose.takenToast'), task.id);
+    const takenAt = intakeTime.resolveTakenAt();
+    await enqueueOperation('dose.confirm', createDoseConfirmation(task, takenAt));
+    reportAnswer(t('dose.takenToast'), { taskId: task.id, takenAt });
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDoseStopRules } from '../../features/schedule/doseStopRules';
 import { usePatient } from '../../features/sync/hooks';
 import { Banner } from '../../shared/ui';
+import { WaitingReadingsBanner } from '../bluetooth/WaitingReadingsBanner';
 import { ReminderBanners } from '../reminders/ReminderBanners';
 import { StopRuleBanner } from '../symptoms/StopRuleBanner';
 import { MedicationChangeCards } from './MedicationChangeCards';
@@ -20,6 +21,7 @@ export function ScheduleNotices(): ReactElement {
         <StopRuleBanner key={rule.drugId} rule={rule} />
       ))}
       <MedicationChangeCards />
+      <WaitingReadingsBanner />
       {status === 'active' ? (
         <>
           <TimeZonePrompt />

@@ -29,7 +29,7 @@ export function SkipForm({ task }: { task: Task }): ReactElement {
     if (reason) {
       await enqueueOperation('dose.skip', { taskId: task.id, reason, note: note.trim() });
       guard.allowLeaving();
-      reportAnswer(t('skip.toast'), task.id);
+      reportAnswer(t('skip.toast'), { taskId: task.id, takenAt: null });
     }
   }
 

@@ -4,6 +4,8 @@ import {
   getTimeZoneCity,
   MINUTE_MS,
   moveTasksToTimeZone,
+  type ShortenedGap,
+  type Task,
 } from '@senda/domain';
 import Globe from 'lucide-react-native/icons/globe';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -29,30 +31,56 @@ import {
 
 const declinedMoveSchema = z.string();
 
-function ShortenedGapWarnings(): ReactElement {
+function MoveWarnings(): ReactElement {
   const { t } = useTranslation('schedule');
   const now = useNow();
   const { local, home } = useScheduleZones();
   const tasksQuery = useTasks(getReconciliationRange(home.timeZone, now));
   const drugNames = getMedicationNamesById(useDrugCatalog(), useMedications().data ?? []);
+
+  function renderOmittedDose({ id, refId, title, localTime }: Task): ReactElement {
+    const name = drugNames.get(refId ?? '')?.[local.language] ?? title;
+    return (
+      <Banner
+        key={id}
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('timeZone.omittedTitle', { name, time: local.formatLocalTime(localTime) })}
+        message={t('timeZone.omittedMessage')}
+      />
+    );
+  }
+
+  function renderGap(gap: ShortenedGap): ReactElement {
+    const name = drugNames.get(gap.medicationId)?.[local.language] ?? gap.medicationName;
+    return (
+      <Banner
+        key={gap.medicationId}
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('timeZone.gapTitle', { name })}
+        message={t('timeZone.gapMessage', {
+          gap: local.formatDuration(gap.gapMinutes * MINUTE_MS),
+          previousGap: local.formatDuration(gap.previousGapMinutes * MINUTE_MS),
+        })}
+      />
+    );
+  }
+
   return (
     <QueryState query={tasksQuery} skeleton={<Skeleton />}>
-      {tasks =>
-        moveTasksToTimeZone(tasks, local.timeZone, now).shortenedGaps.map(gap => (
-          <Banner
-            key={gap.medicationId}
-            tone="warning"
-            icon={TriangleAlert}
-            title={t('timeZone.gapTitle', {
-              name: drugNames.get(gap.medicationId)?.[local.language] ?? gap.medicationName,
-            })}
-            message={t('timeZone.gapMessage', {
-              gap: local.formatDuration(gap.gapMinutes * MINUTE_MS),
-              previousGap: local.formatDuration(gap.previousGapMinutes * MINUTE_MS),
-            })}
-          />
-        ))
-      }
+      {tasks => {
+        const plannedDoses = tasks.filter(
+          ({ kind, status }) => kind === 'dose' && status !== 'cancelled',
+        );
+        const { changedTasks, shortenedGaps } = moveTasksToTimeZone(
+          plannedDoses,
+          local.timeZone,
+          now,
+        );
+        const omittedDoses = changedTasks.filter(({ status }) => status === 'cancelled');
+        return [...omittedDoses.map(renderOmittedDose), ...shortenedGaps.map(renderGap)];
+      }}
     </QueryState>
   );
 }
@@ -116,7 +144,7 @@ export function TimeZonePrompt(): ReactElement | null {
         onConfirm={moveSchedule}
         onClose={() => setIsSheetOpen(false)}
       >
-        <ShortenedGapWarnings />
+        <MoveWarnings />
       </ConfirmSheet>
     </>
   );

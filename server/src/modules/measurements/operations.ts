@@ -4,6 +4,7 @@ import {
   createMeasurement,
   createMeasurementAlert,
   findMeasurementIssues,
+  getCompletionRange,
   getWeightContextRange,
   MEASUREMENT_PROTOCOL_KEY,
   mergeThresholds,
@@ -19,20 +20,17 @@ import {
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { raiseAlert, retractAlertSource } from '../alerts/raiseAlert';
 import { getContentVersion } from '../content/publishedContent';
+import { requireMonitorAccess } from '../patients/cardiacGroup';
 import { completeTasks, reopenTask } from '../schedule/taskCompletion';
 import type { PatientWrite } from '../sync/patientWrite';
 import { insertMeasurements } from './bulkQueries';
 import { loadMeasurements, toMeasurement } from './records';
 
-function validatePayload(write: PatientWrite, payload: RecordMeasurementPayload): void {
+function validatePayload(payload: RecordMeasurementPayload): void {
   const [issue] = findMeasurementIssues(payload);
   if (issue) {
     const field = `payload.${issue.field}`;
     throw new ApiError(422, issue.code, `${field} is not accepted for type ${payload.type}`, field);
-  }
-  if (payload.source === 'device' && !write.patient.cardiacGroup) {
-    const message = 'The source "device" requires a patient in the cardiac group';
-    throw new ApiError(403, 'cardiac_group_required', message, 'payload.source');
   }
 }
 
@@ -139,7 +137,7 @@ export async function recordMeasurements(
   operations: OperationOf<'measurement.record'>[],
 ): Promise<void> {
   const payloads = operations.map(operation => operation.payload);
-  payloads.forEach(payload => validatePayload(write, payload));
+  payloads.forEach(validatePayload);
   const protocol = await loadProtocol(
     write,
     payloads.map(payload => payload.protocolVersion),
@@ -147,6 +145,7 @@ export async function recordMeasurements(
   const { thresholds } = protocol;
 
   const measurements = createMeasurements(payloads, thresholds, write.now);
+  await requireMonitorAccess(write, measurements);
   const storedWeights = await loadNearbyWeights(write, measurements);
   const inserted = await insertMeasurements(
     write,
@@ -176,6 +175,24 @@ export async function storeFollowUpAnswer(
   await raiseAlerts(write, [answeredMeasurement], await loadProtocol(write));
 }
 
+async function reopenMeasurementTask(write: PatientWrite, measurement: Measurement): Promise<void> {
+  const { from, to } = getCompletionRange(measurement.takenAt);
+  const remainingRows = await write.transaction.measurement.findMany({
+    where: {
+      patientId: write.patient.id,
+      type: measurement.type,
+      takenAt: { gte: from, lt: to },
+      retractedAt: null,
+    },
+    orderBy: { takenAt: 'asc' },
+  });
+  await reopenTask(
+    write,
+    toMeasurementCompletion(measurement),
+    remainingRows.map(toMeasurement).map(toMeasurementCompletion),
+  );
+}
+
 export async function storeMeasurementRetraction(
   write: PatientWrite,
   { payload }: OperationOf<'measurement.retract'>,
@@ -188,7 +205,7 @@ export async function storeMeasurementRetraction(
   const retractedMeasurement = retractMeasurement(measurement, write.now.toISOString());
   await updateMeasurements(write, [retractedMeasurement]);
   await retractAlertSource(write, measurement.id);
-  await reopenTask(write, toMeasurementCompletion(measurement));
+  await reopenMeasurementTask(write, measurement);
 
   const storedWeights = await loadNearbyWeights(write, [measurement]);
   const revisedWeights = reviseLaterWeights(

@@ -113,6 +113,7 @@ export async function updatePatient(
       ...changes,
       birthDate: birthDate && parseBirthDate(birthDate, patient.timeZone, now),
       searchText: createSearchText({ name, recordNumber }),
+      cardiacGroupLeftAt: current.cardiacGroup && changes.cardiacGroup === false ? now : undefined,
     },
   });
   return toPatientDetails(row, now);

@@ -1,6 +1,7 @@
 import {
   createQuestionnaireAlert,
   createQuestionnaireResponse,
+  getCompletionRange,
   toResponseCompletion,
   type OperationOf,
 } from '@senda/domain';
@@ -10,7 +11,7 @@ import { raiseAlert, retractAlertSource } from '../alerts/raiseAlert';
 import { getContentVersion } from '../content/publishedContent';
 import { completeTasks, reopenTask } from '../schedule/taskCompletion';
 import type { PatientWrite } from '../sync/patientWrite';
-import { loadQuestionnaireResponses } from './records';
+import { loadQuestionnaireResponses, toQuestionnaireResponse } from './records';
 
 /** Scores the raw answers by the version that the patient answered. */
 export async function submitQuestionnaire(
@@ -73,5 +74,20 @@ export async function retractQuestionnaireResponse(
     data: { retractedAt: now, version },
   });
   await retractAlertSource(write, response.id);
-  await reopenTask(write, toResponseCompletion(response));
+
+  const { from, to } = getCompletionRange(response.completedAt);
+  const remainingRows = await transaction.questionnaireResponse.findMany({
+    where: {
+      patientId: patient.id,
+      questionnaireKey: response.questionnaireKey,
+      completedAt: { gte: from, lt: to },
+      retractedAt: null,
+    },
+    orderBy: { completedAt: 'asc' },
+  });
+  await reopenTask(
+    write,
+    toResponseCompletion(response),
+    remainingRows.map(toQuestionnaireResponse).map(toResponseCompletion),
+  );
 }

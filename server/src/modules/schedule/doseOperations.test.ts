@@ -99,6 +99,20 @@ describe('dose.confirm', () => {
     expect((await scenario.getTask('01-12 09:00')).status).toBe('done');
   });
 
+  it.each([
+    ['01-12 09:30', []],
+    ['01-12 09:31', [{ title: { en: 'Capecitabine: dose may have been taken twice' } }]],
+  ])('from a second phone for an intake at %s raises %j', async (time, expectedAlerts) => {
+    await scenario.addPrescription();
+    const shownTask = await scenario.getTask('01-12 09:00');
+    scenario.setTime('01-12 10:00');
+    await scenario.confirmDose(shownTask);
+
+    await scenario.confirmDose(shownTask, parseMadridTime(time).toISOString());
+
+    expect(await scenario.listAlerts()).toMatchObject(expectedAlerts);
+  });
+
   it('rejects a dose of another patient’s medication', async () => {
     const otherScenario = await createScheduleScenario(server);
     await otherScenario.addPrescription();
@@ -149,6 +163,32 @@ describe('dose.postpone', () => {
 });
 
 describe('dose.undo', () => {
+  it.each([
+    ['its skip', 'done', null],
+    ['its own confirmation', 'done', '2027-01-12T08:10:00.000Z'],
+    ['the stored intake', 'pending', '2027-01-12T08:00:00.000Z'],
+  ])('by a second phone of %s leaves a taken dose %s', async (_title, expectedStatus, takenAt) => {
+    await confirmOfflineDuring(() => Promise.resolve());
+    const { id: taskId } = await scenario.getTask('01-12 09:00');
+
+    await scenario.patient.pushOperation('dose.undo', { taskId, takenAt });
+
+    expect((await scenario.getTask('01-12 09:00')).status).toBe(expectedStatus);
+  });
+
+  it('withdraws an intake whose time the server replaced', async () => {
+    await scenario.addPrescription();
+    const shownTask = await scenario.getTask('01-12 09:00');
+    await scenario.confirmDose(shownTask);
+
+    await scenario.patient.pushOperation('dose.undo', {
+      taskId: shownTask.id,
+      takenAt: shownTask.dueAt,
+    });
+
+    expect((await scenario.getTask('01-12 09:00')).status).toBe('pending');
+  });
+
   it('cancels a held dose again and annotates its alert, which stays open', async () => {
     await confirmOfflineDuring(medication => scenario.changeStatus(medication, 'hold'));
     const { id: taskId } = await scenario.getTask('01-12 09:00');

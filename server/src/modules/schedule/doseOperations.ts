@@ -1,5 +1,6 @@
 import {
   addDays,
+  canUndoDoseAnswer,
   confirmDose,
   countIntakesWithNewIntake,
   createAsNeededTask,
@@ -8,7 +9,6 @@ import {
   findAsNeededConflict,
   findDoseConflict,
   getConfirmedTaskId,
-  isTaskAnswered,
   isTaskOpen,
   postponeDose,
   resolveClientTime,
@@ -108,7 +108,7 @@ export async function storeDoseUndo(
   operation: OperationOf<'dose.undo'>,
 ): Promise<void> {
   const task = await requireDoseTask(write, operation.payload.taskId);
-  if (!isTaskAnswered(task)) {
+  if (!canUndoDoseAnswer(task, operation.payload)) {
     return;
   }
   const medication = await requireMedication(write, task.refId, 'payload.taskId');

@@ -44,8 +44,13 @@ export async function completeTasks(
   await saveTasks(write, doneTasks);
 }
 
-/** Reopens the task that a retracted entry had completed. */
-export async function reopenTask(write: PatientWrite, completion: TaskCompletion): Promise<void> {
-  const task = reopenCompletedTask(await listCandidateTasks(write, [completion]), completion);
-  await saveTasks(write, task ? [{ ...task, receivedAt: null }] : []);
+/** Reopens the task that a retracted entry had completed, unless another entry completes it. */
+export async function reopenTask(
+  write: PatientWrite,
+  completion: TaskCompletion,
+  remainingCompletions: TaskCompletion[],
+): Promise<void> {
+  const tasks = await listCandidateTasks(write, [completion]);
+  const task = reopenCompletedTask(tasks, completion, remainingCompletions, write.patient.timeZone);
+  await saveTasks(write, task ? [task] : []);
 }

@@ -43,14 +43,14 @@ describe('createMeasurementAlert', () => {
   });
 
   it.each([
-    ['2027-01-12T09:59:00.000Z', 'Advice shown: Call the oncology line now'],
+    ['2027-01-12T09:59:00.000Z', 'Protocol step: Call the oncology line now'],
     [
       '2027-01-12T14:00:00.000Z',
-      'Taken 5 h before it arrived · Advice shown: Call the oncology line now',
+      'Taken 5 h before it arrived · Protocol step: Call the oncology line now',
     ],
     [
       '2027-01-15T14:00:00.000Z',
-      'Taken 3 days before it arrived · Advice shown: Call the oncology line now',
+      'Taken 3 days before it arrived · Protocol step: Call the oncology line now',
     ],
   ])('details a 09:00 fever received at %s as "%s"', (receivedAt, expectedDetail) => {
     expect(createAlert({ value1: 38.4, receivedAt })?.detail?.en).toBe(expectedDetail);

@@ -13,7 +13,8 @@ import type { Measurement } from './schemas';
 import { findWeightChange, WEIGHT_WINDOW_DAYS, type WeightChange } from './weight';
 
 const UNWELL_SUFFIX: LocalizedText = { en: 'and feeling unwell', es: 'con malestar' };
-const ADVICE_PREFIX: LocalizedText = { en: 'Advice shown', es: 'Indicación mostrada' };
+/** Not "advice shown": an offline phone may have applied an earlier, laxer protocol. */
+const ADVICE_PREFIX: LocalizedText = { en: 'Protocol step', es: 'Paso del protocolo' };
 const IRREGULAR_PULSE_NOTE: LocalizedText = {
   en: 'The monitor detected an irregular pulse',
   es: 'El tensiómetro detectó un pulso irregular',

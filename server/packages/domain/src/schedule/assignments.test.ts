@@ -109,10 +109,22 @@ describe('reopenCompletedTask', () => {
   const tasks = markDone(createTasks(), '01-12 08:00', reading.completedAt);
 
   it('reopens the task that the retracted entry completed', () => {
-    expect(reopenCompletedTask(tasks, reading)).toMatchObject({ status: 'pending', doneAt: null });
+    expect(reopenCompletedTask(tasks, reading, [], MADRID)).toMatchObject({
+      status: 'pending',
+      doneAt: null,
+    });
+  });
+
+  it.each([
+    ['01-12 08:10', 'done'],
+    ['01-12 19:00', 'pending'],
+  ])('with a remaining reading at %s leaves the morning task %s', (time, expectedStatus) => {
+    expect(reopenCompletedTask(tasks, reading, [createReading(time)], MADRID)?.status).toBe(
+      expectedStatus,
+    );
   });
 
   it('leaves a task that another entry completed', () => {
-    expect(reopenCompletedTask(tasks, createReading('01-12 08:20'))).toBeNull();
+    expect(reopenCompletedTask(tasks, createReading('01-12 08:20'), [reading], MADRID)).toBeNull();
   });
 });

@@ -1,16 +1,18 @@
-import { getLocalDate, getLocalTime } from '../common';
+import { getLocalDate, getLocalTime, MINUTE_MS } from '../common';
 import { getScheduledDose, isSameDose } from './medications';
 import type { Dose, Medication } from './medicationSchemas';
-import type { AsNeededIntake, DoseConfirmation, DoseSkip } from './operationSchemas';
+import type { AsNeededIntake, DoseConfirmation, DoseSkip, DoseUndo } from './operationSchemas';
 import { getDoseSuspension, reconcileDoseTasks, type SchedulePatient } from './reconciliation';
 import { cancelTask, createTask, getScheduledTaskId, isTaskAnswered } from './tasks';
 import type { DoseEvent, Task } from './taskSchemas';
 import { DOSE_MISSED_AFTER_MS } from './taskStatus';
 
 const MAX_HISTORY_LENGTH = 50;
+/** Confirmations of one dose from two phones count as one intake when they are this close. */
+const SAME_INTAKE_TOLERANCE_MS = 30 * MINUTE_MS;
 
 /** How a confirmed dose departs from what the team asks for now. */
-export type DoseConflict = 'held' | 'stopped' | 'paused' | 'changed';
+export type DoseConflict = 'held' | 'stopped' | 'paused' | 'changed' | 'repeated';
 
 export interface DoseContext {
   medication: Medication;
@@ -88,6 +90,17 @@ export function confirmDose(
   };
 }
 
+/** Returns the time of the latest confirmation when it describes another intake than `doneAt`. */
+export function findRepeatedIntakeTime({ doneAt, history }: Task): string | null {
+  const takenAt = history.at(-1)?.takenAt;
+  if (!doneAt || !takenAt) {
+    return null;
+  }
+  return Math.abs(Date.parse(takenAt) - Date.parse(doneAt)) > SAME_INTAKE_TOLERANCE_MS
+    ? takenAt
+    : null;
+}
+
 /** Compares the result of `confirmDose` with the task as it was stored. A moved time is no conflict. */
 export function findDoseConflict(
   storedTask: Task | null,
@@ -95,7 +108,7 @@ export function findDoseConflict(
   { medication, patient }: DoseContext,
 ): DoseConflict | null {
   if (storedTask?.status === 'done') {
-    return null;
+    return findRepeatedIntakeTime(doneTask) ? 'repeated' : null;
   }
   const { cancelReason, dueAt, doneAt } = doneTask;
   if (cancelReason !== null && cancelReason !== 'elapsed' && cancelReason !== 'removed') {
@@ -122,6 +135,17 @@ export function skipDose(task: Task, skip: Pick<DoseSkip, 'reason' | 'note'>, no
     notes: skip.note,
     remindAt: null,
   };
+}
+
+/** False for an intake that another phone recorded: withdrawing it would ask for the dose again. */
+export function canUndoDoseAnswer(task: Task, { takenAt }: DoseUndo): boolean {
+  if (task.doneAt === null || takenAt === undefined) {
+    return isTaskAnswered(task);
+  }
+  // An uncertain `doneAt` is the receipt time, which the phone may not know yet.
+  return (
+    takenAt !== null && (task.isTimeUncertain || Date.parse(takenAt) === Date.parse(task.doneAt))
+  );
 }
 
 /** Withdraws an answer. The dose then follows the current plan, which may have changed since. */

@@ -28,6 +28,15 @@ export const doseSkipSchema = z
   .meta({ id: 'DoseSkip' });
 export type DoseSkip = z.infer<typeof doseSkipSchema>;
 
+export const doseUndoSchema = z
+  .object({
+    taskId: uuidSchema,
+    /** The intake that is withdrawn, or null for a skip. Without it, any answer is withdrawn. */
+    takenAt: instantSchema.nullish(),
+  })
+  .meta({ id: 'DoseUndo' });
+export type DoseUndo = z.infer<typeof doseUndoSchema>;
+
 export const asNeededIntakeSchema = z
   .object({
     /** Client UUID of the task that records the intake. */

@@ -10,6 +10,7 @@ import {
   asNeededIntakeSchema,
   doseConfirmationSchema,
   doseSkipSchema,
+  doseUndoSchema,
   POSTPONE_MINUTES,
 } from './operationSchemas';
 import { getTaskGroupKey } from './tasks';
@@ -41,7 +42,7 @@ export const scheduleOperationPayloads = {
   'dose.confirm': doseConfirmationSchema,
   'dose.skip': doseSkipSchema,
   'dose.postpone': z.object({ taskId: uuidSchema, minutes: z.literal(POSTPONE_MINUTES) }),
-  'dose.undo': z.object({ taskId: uuidSchema }),
+  'dose.undo': doseUndoSchema,
   'dose.logAsNeeded': asNeededIntakeSchema,
   'medication.add': ownMedicationSchema,
   'medication.update': ownMedicationSchema,
