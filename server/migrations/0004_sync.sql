@@ -15,6 +15,7 @@ CREATE TABLE content_versions (
   body jsonb NOT NULL,
   published_at timestamptz(3) NOT NULL,
   published_by_id uuid REFERENCES professionals,
+  is_withdrawn boolean NOT NULL DEFAULT false,
   PRIMARY KEY (centre_id, kind, key, version)
 );
 

@@ -15,12 +15,13 @@ model ContentVersion {
   kind           String
   key            String
   version        Int
-  /// The centre's `contentVersion` at publication.
+  /// The centre's `contentVersion` when the row last changed.
   contentVersion Int      @map("content_version")
   body           Json
   publishedAt    DateTime @map("published_at") @db.Timestamptz(3)
   /// Null for starter content.
   publishedById  String?  @map("published_by_id") @db.Uuid
+  isWithdrawn    Boolean  @default(false) @map("is_withdrawn")
 
   @@id([centreId, kind, key, version])
   @@map("content_versions")

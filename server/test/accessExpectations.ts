@@ -28,7 +28,7 @@ function listForKinds(
   return kinds.map(kind => template.replace('*', kind));
 }
 
-const CONTENT_WRITES = ['save*Draft', 'discard*Draft', 'publish*'];
+const CONTENT_WRITES = ['save*Draft', 'discard*Draft', 'publish*', 'withdraw*', 'restore*'];
 
 /**
  * The status that each outsider gets, by operationId or socket event; an outsider who is not listed

@@ -6,8 +6,16 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecordQuery } from '../sync/hooks';
 import { loadQuestionnaireSession, type QuestionnaireSession } from './draft';
 
+/** Includes the withdrawn ones, because an assignment outlasts a withdrawal. */
 export function useQuestionnaires(): UseQueryResult<ContentOf<'questionnaire'>[]> {
   return useRecordQuery(['questionnaires'], store => store.listContent('questionnaire'));
+}
+
+/** The questionnaires that the patient may answer without an assignment. */
+export function useAvailableQuestionnaires(): UseQueryResult<ContentOf<'questionnaire'>[]> {
+  return useRecordQuery(['questionnaires', 'available'], async store =>
+    (await store.listContent('questionnaire')).filter(content => !content.isWithdrawn),
+  );
 }
 
 /** Loads once for each visit: a version that syncs meanwhile must not replace the questions on screen. */
@@ -70,7 +78,9 @@ export function useQuestionnaireResult(
       response,
       previousResponse: previousResponse ?? null,
       content: await store.getContent('questionnaire', questionnaireKey, questionnaireVersion),
-      suggestedSymptoms: symptomProtocols.filter(({ key }) => symptomKeys.includes(key)),
+      suggestedSymptoms: symptomProtocols.filter(
+        ({ key, isWithdrawn }) => !isWithdrawn && symptomKeys.includes(key),
+      ),
     };
   });
 }

@@ -45,7 +45,9 @@ export function useWizardData(): UseQueryResult<WizardData> {
     async store => {
       const protocols = await store.listContent('symptomProtocol');
       return {
-        protocols: protocols.sort((first, second) => first.body.sortOrder - second.body.sortOrder),
+        protocols: protocols
+          .filter(protocol => !protocol.isWithdrawn)
+          .sort((first, second) => first.body.sortOrder - second.body.sortOrder),
         triageContext: await queryTriageContext(store, {
           createdAt: clock.now().toISOString(),
           timeZone,

@@ -4,7 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../features/navigation';
-import { useQuestionnaireResponses, useQuestionnaires } from '../../features/questionnaires/hooks';
+import {
+  useQuestionnaireResponses,
+  useAvailableQuestionnaires,
+} from '../../features/questionnaires/hooks';
 import { useSyncNow } from '../../features/sync/hooks';
 import {
   EmptyState,
@@ -24,7 +27,7 @@ export function QuestionnairesScreen({ navigation }: ScreenProps<'Questionnaires
   const { t } = useTranslation('questionnaires');
   const syncNow = useSyncNow();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const questionnairesQuery = useQuestionnaires();
+  const questionnairesQuery = useAvailableQuestionnaires();
   const responsesQuery = useQuestionnaireResponses(limit);
   const responses = responsesQuery.data ?? [];
 

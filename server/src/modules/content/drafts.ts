@@ -1,6 +1,5 @@
 import {
   contentDefinitions,
-  normalizeSearchText,
   type ContentBodyOf,
   type ContentIssue,
   type ContentKind,
@@ -10,6 +9,7 @@ import type { Database } from '../../database/client';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import type { Services } from '../../services';
 import { writeCentreData } from './centreWrite';
+import { findEntryKeys, type EntrySearch } from './entrySearch';
 
 /** One item as its editor sees it. */
 export interface ContentEntry<Kind extends ContentKind> {
@@ -19,13 +19,12 @@ export interface ContentEntry<Kind extends ContentKind> {
     body: ContentBodyOf<Kind>;
     publishedAt: string;
     isStarterContent: boolean;
+    isWithdrawn: boolean;
   } | null;
   draft: { body: ContentBodyOf<Kind>; updatedAt: string; issues: ContentIssue[] } | null;
 }
 
-interface EntryFilter {
-  q: string;
-  onlyDrafts: boolean;
+interface EntryFilter extends EntrySearch {
   limit: number;
   offset: number;
 }
@@ -60,6 +59,7 @@ async function loadEntries<Kind extends ContentKind>(
         body: version.body as ContentBodyOf<Kind>,
         publishedAt: version.publishedAt.toISOString(),
         isStarterContent: version.publishedById === null,
+        isWithdrawn: version.isWithdrawn,
       },
       draft: draft && {
         body: draft.body as ContentBodyOf<Kind>,
@@ -76,18 +76,11 @@ export async function listEntries<Kind extends ContentKind>(
   kind: Kind,
   filter: EntryFilter,
 ): Promise<{ items: ContentEntry<Kind>[]; totalCount: number }> {
-  const rows = await services.prisma.$queryRaw<{ key: string }[]>`
-    SELECT key FROM (
-      SELECT centre_id, kind, key FROM content_drafts
-      UNION SELECT centre_id, kind, key FROM content_versions WHERE NOT ${filter.onlyDrafts}
-    ) items
-    WHERE centre_id = ${centreId}::uuid AND kind = ${kind}
-      AND strpos(translate(key, '-_', '  '), ${normalizeSearchText(filter.q)}) > 0
-    ORDER BY key`;
-  const keys = rows.slice(filter.offset, filter.offset + filter.limit).map(row => row.key);
+  const matchingKeys = await findEntryKeys(services.prisma, centreId, kind, filter);
+  const keys = matchingKeys.slice(filter.offset, filter.offset + filter.limit);
   return {
     items: await loadEntries(services.prisma, centreId, kind, keys),
-    totalCount: rows.length,
+    totalCount: matchingKeys.length,
   };
 }
 
@@ -162,5 +155,28 @@ export async function publishDraft<Kind extends ContentKind>(
     });
     // Matching updatedAt keeps a draft that a colleague saved during this transaction.
     await transaction.contentDraft.deleteMany({ where: { ...where, updatedAt: draft.updatedAt } });
+  });
+}
+
+/** Withdraws or restores the newest version. Publishing another version also restores the item. */
+export async function setWithdrawal(
+  services: Services,
+  actor: ProfessionalActor,
+  { kind, key, isWithdrawn }: { kind: ContentKind; key: string; isWithdrawn: boolean },
+): Promise<void> {
+  requireEditor(actor, kind);
+  if (isWithdrawn && contentDefinitions[kind].isRequired?.(key)) {
+    throw new ApiError(409, 'content_required', `${kind} ${key} cannot be withdrawn`, 'key');
+  }
+  const where = { centreId: actor.centreId, kind, key };
+  await writeCentreData(services, actor.centreId, async ({ transaction, contentVersion }) => {
+    const version = await transaction.contentVersion.count({ where });
+    if (version === 0) {
+      throw createNotFoundError('key');
+    }
+    await transaction.contentVersion.updateMany({
+      where: { ...where, version },
+      data: { isWithdrawn, contentVersion },
+    });
   });
 }

@@ -10,7 +10,7 @@ export interface ContentScope {
 
 interface CurrentContent {
   item: ContentOf<ContentKind>;
-  /** The centre's content counter at publication. */
+  /** The centre's content counter when the item last changed. */
   contentVersion: number;
 }
 
@@ -27,7 +27,8 @@ async function loadCurrentContent(
     return cachedEntries;
   }
   const rows = await database.$queryRaw<(ContentOf<ContentKind> & { contentVersion: number })[]>`
-    SELECT DISTINCT ON (kind, key) kind, key, version, body, content_version AS "contentVersion"
+    SELECT DISTINCT ON (kind, key) kind, key, version, body,
+      is_withdrawn AS "isWithdrawn", content_version AS "contentVersion"
     FROM content_versions WHERE centre_id = ${scope.centreId}::uuid
     ORDER BY kind, key, version DESC`;
   const entries = rows.map(({ contentVersion, ...item }) => ({ item, contentVersion }));
@@ -75,5 +76,13 @@ export async function getContentVersion<Kind extends ContentKind>(
   const row = await database.contentVersion.findFirst({
     where: { centreId: scope.centreId, kind, key, version },
   });
-  return row && { kind, key, version, body: row.body as ContentBodyOf<Kind> };
+  return (
+    row && {
+      kind,
+      key,
+      version,
+      body: row.body as ContentBodyOf<Kind>,
+      isWithdrawn: row.isWithdrawn,
+    }
+  );
 }

@@ -91,6 +91,19 @@ it('filters the list to the items with a draft', async () => {
   expect(response.body).toMatchObject({ totalCount: 1, items: [{ key: 'fever' }] });
 });
 
+it.each(['Capecitabina', 'xeloda'])('finds a drug by the name %s', async q => {
+  const response = await administrator.api.get('/content/drug').query({ q });
+
+  expect(response.body.items).toMatchObject([{ key: 'capecitabine' }]);
+});
+
+it('orders the list by the names in the requested language', async () => {
+  const response = await administrator.api.get('/content/symptomProtocol?language=es');
+
+  const titles = response.body.items.map(entry => entry.published.body.title.es);
+  expect(titles).toEqual(titles.toSorted(new Intl.Collator('es').compare));
+});
+
 it.each([
   ['pharmacist', 204],
   ['nurse', 403],

@@ -3,13 +3,21 @@ import {
   contentKeySchema,
   createTextSchema,
   instantSchema,
+  languageSchema,
   type ContentBodyOf,
   type ContentKind,
 } from '@senda/domain';
 import { z } from 'zod';
 import { createNotFoundError } from '../../http/ApiError';
 import { defineRoute, pageQuerySchema, type Route } from '../../http/route';
-import { discardDraft, getEntry, listEntries, publishDraft, saveDraft } from './drafts';
+import {
+  discardDraft,
+  getEntry,
+  listEntries,
+  publishDraft,
+  saveDraft,
+  setWithdrawal,
+} from './drafts';
 import { getContentVersion, listPublishedContent } from './publishedContent';
 
 const params = z.object({ key: contentKeySchema });
@@ -20,7 +28,13 @@ export function createContentRoutes(kind: ContentKind): Route[] {
   const name = kind.charAt(0).toUpperCase() + kind.slice(1);
   const body: z.ZodType<ContentBodyOf<ContentKind>> = contentDefinitions[kind].schema;
   const publishedSchema = z
-    .object({ kind: z.literal(kind), key: z.string(), version: z.int(), body })
+    .object({
+      kind: z.literal(kind),
+      key: z.string(),
+      version: z.int(),
+      body,
+      isWithdrawn: z.boolean(),
+    })
     .meta({ id: `Published${name}` });
   const entrySchema = z
     .object({
@@ -31,6 +45,7 @@ export function createContentRoutes(kind: ContentKind): Route[] {
           body,
           publishedAt: instantSchema,
           isStarterContent: z.boolean(),
+          isWithdrawn: z.boolean(),
         })
         .nullable(),
       draft: z.object({ body, updatedAt: instantSchema, issues: z.array(issueSchema) }).nullable(),
@@ -77,6 +92,7 @@ export function createContentRoutes(kind: ContentKind): Route[] {
       query: pageQuerySchema.extend({
         q: createTextSchema(100, 0).default(''),
         status: z.enum(['all', 'draft']).default('all'),
+        language: languageSchema.default('en'),
       }),
       response: z.object({ items: z.array(entrySchema), totalCount: z.int() }),
       handle: ({ services, actor, query }) =>
@@ -132,6 +148,26 @@ export function createContentRoutes(kind: ContentKind): Route[] {
         await publishDraft(services, actor, kind, key);
         return getEntry(services, actor.centreId, kind, key);
       },
+    }),
+    defineRoute({
+      method: 'post',
+      path: `/content/${kind}/{key}/withdrawal`,
+      operationId: `withdraw${name}`,
+      summary: 'Stop offering a published item; records that name it still use it',
+      access: editorAccess,
+      params,
+      handle: ({ services, actor, params: { key } }) =>
+        setWithdrawal(services, actor, { kind, key, isWithdrawn: true }),
+    }),
+    defineRoute({
+      method: 'delete',
+      path: `/content/${kind}/{key}/withdrawal`,
+      operationId: `restore${name}`,
+      summary: 'Offer a withdrawn item again',
+      access: editorAccess,
+      params,
+      handle: ({ services, actor, params: { key } }) =>
+        setWithdrawal(services, actor, { kind, key, isWithdrawn: false }),
     }),
   ];
 }

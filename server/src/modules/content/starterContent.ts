@@ -3,7 +3,7 @@ import type { Database } from '../../database/client';
 
 /** An item that every new centre starts with, as its version 1. */
 export type StarterContent = {
-  [Kind in ContentKind]: Omit<ContentOf<Kind>, 'version'>;
+  [Kind in ContentKind]: Pick<ContentOf<Kind>, 'kind' | 'key' | 'body'>;
 }[ContentKind];
 
 /** Call it in the transaction that creates the centre. */

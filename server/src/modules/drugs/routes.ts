@@ -16,6 +16,8 @@ export const searchDrugsRoute = defineRoute({
   response: z.object({ items: z.array(drugSchema) }),
   handle: async ({ services, actor, query: { q, limit } }) => {
     const catalog = await loadDrugCatalog(services.prisma, actor);
-    return { items: q === '' ? catalog.drugs.slice(0, limit) : searchDrugs(catalog, q, limit) };
+    return {
+      items: q === '' ? catalog.searchableDrugs.slice(0, limit) : searchDrugs(catalog, q, limit),
+    };
   },
 });

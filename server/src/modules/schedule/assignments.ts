@@ -24,7 +24,8 @@ async function findTitle(
   { kind, refId }: AssignmentInput,
 ): Promise<LocalizedText | undefined> {
   if (kind === 'questionnaire') {
-    return (await getContentVersion(transaction, patient, 'questionnaire', refId))?.body.title;
+    const content = await getContentVersion(transaction, patient, 'questionnaire', refId);
+    return content?.isWithdrawn ? undefined : content?.body.title;
   }
   const { data: measurementType } = measurementTypeSchema.safeParse(refId);
   return measurementType && MEASUREMENT_NAMES[measurementType];

@@ -44,6 +44,7 @@ const contentSchema = createUnionSchema<Content>(
       key: z.string(),
       version: z.int(),
       body: contentDefinitions[kind].schema,
+      isWithdrawn: z.boolean(),
     }),
   ),
 ).meta({ id: 'Content' });

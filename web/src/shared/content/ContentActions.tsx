@@ -1,12 +1,14 @@
 import { Button, Group, Text } from '@mantine/core';
-import type { ContentKind } from '@senda/domain';
+import { contentDefinitions, type ContentKind } from '@senda/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../ui';
 import type { ContentEntry } from './contentApi';
 import type { ContentDraft } from './useContentDraft';
+import { WithdrawalButton } from './WithdrawalButton';
 
 interface ContentActionsProps<Kind extends ContentKind> {
+  kind: Kind;
   entry: ContentEntry<Kind>;
   draft: ContentDraft<Kind>;
   /** Each shows what blocks its action, and returns whether the action may go ahead. */
@@ -15,6 +17,7 @@ interface ContentActionsProps<Kind extends ContentKind> {
 }
 
 export function ContentActions<Kind extends ContentKind>({
+  kind,
   entry,
   draft,
   checkCanSave,
@@ -28,6 +31,13 @@ export function ContentActions<Kind extends ContentKind>({
   return (
     <Group gap="sm">
       {isDirty && <Text c="dimmed">{t('content.unsaved')}</Text>}
+      {entry.published && !contentDefinitions[kind].isRequired?.(entry.key) && (
+        <WithdrawalButton
+          kind={kind}
+          contentKey={entry.key}
+          isWithdrawn={entry.published.isWithdrawn}
+        />
+      )}
       {entry.draft && (
         <Button variant="subtle" color="danger" onClick={() => setDialog('discard')}>
           {t('content.discardDraft')}

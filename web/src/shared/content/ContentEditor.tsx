@@ -131,6 +131,7 @@ function LoadedEditor<Kind extends ContentKind>({
             <Text c="dimmed">{t('content.readOnly')}</Text>
           ) : (
             <ContentActions
+              kind={kind}
               entry={entry}
               draft={draft}
               checkCanSave={() => checkNoIssues(shapeIssues)}

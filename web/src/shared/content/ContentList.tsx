@@ -36,13 +36,14 @@ export function ContentList<Kind extends ContentKind>({
   creation,
 }: ContentListProps<Kind>): ReactNode {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
+  const { formatDay, language } = useFormat();
   const canEdit = useCanEditContent(kind);
   const [isCreating, setIsCreating] = useState(false);
   const url = useUrlState();
   const filter = {
     q: url.getText('q'),
     status: url.getOption('status', STATUSES),
+    language,
     ...url.pageRange,
   };
   const entriesQuery = useQuery({

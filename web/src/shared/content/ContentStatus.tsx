@@ -1,6 +1,6 @@
 import { Group } from '@mantine/core';
 import type { ContentKind } from '@senda/domain';
-import { Check, Pencil } from 'lucide-react';
+import { Check, EyeOff, Pencil } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../ui';
@@ -16,7 +16,12 @@ export function ContentStatus<Kind extends ContentKind>({
 
   return (
     <Group gap={6}>
-      {published && (
+      {published?.isWithdrawn && (
+        <StatusBadge tone="neutral" icon={EyeOff}>
+          {t('content.withdrawn', { version: published.version })}
+        </StatusBadge>
+      )}
+      {published && !published.isWithdrawn && (
         <StatusBadge tone="success" icon={Check}>
           {t('content.published', { version: published.version })}
         </StatusBadge>

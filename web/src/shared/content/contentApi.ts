@@ -1,4 +1,4 @@
-import type { ContentBodyOf, ContentKind } from '@senda/domain';
+import type { ContentBodyOf, ContentKind, Language } from '@senda/domain';
 import { api } from '../api';
 
 export interface ContentEntry<Kind extends ContentKind> {
@@ -8,6 +8,7 @@ export interface ContentEntry<Kind extends ContentKind> {
     body: ContentBodyOf<Kind>;
     publishedAt: string;
     isStarterContent: boolean;
+    isWithdrawn: boolean;
   } | null;
   draft: { body: ContentBodyOf<Kind>; updatedAt: string } | null;
 }
@@ -20,6 +21,7 @@ export interface ContentPage<Kind extends ContentKind> {
 interface ContentFilter {
   q: string;
   status: 'all' | 'draft';
+  language: Language;
   limit: number;
   offset: number;
 }
@@ -64,6 +66,14 @@ export async function publishDraft<Kind extends ContentKind>(
 
 export async function discardDraft(kind: ContentKind, key: string): Promise<void> {
   await api.delete(`${getBasePath(kind)}/{key}/draft`, { params: { key } });
+}
+
+export async function withdrawEntry(kind: ContentKind, key: string): Promise<void> {
+  await api.post(`${getBasePath(kind)}/{key}/withdrawal`, { params: { key } });
+}
+
+export async function restoreEntry(kind: ContentKind, key: string): Promise<void> {
+  await api.delete(`${getBasePath(kind)}/{key}/withdrawal`, { params: { key } });
 }
 
 /** The body that an editor works on: the draft, or else the published version. */

@@ -17,12 +17,15 @@ export interface Ingredient {
 /** A centre's published drugs, indexed for search and for the interaction check. */
 export interface DrugCatalog {
   drugs: Drug[];
+  /** `drugs` without the withdrawn ones, which the interaction check still needs. */
+  searchableDrugs: Drug[];
   drugById: Map<string, Drug>;
   ingredientsByNameKey: Map<string, Ingredient[]>;
 }
 
 export const EMPTY_DRUG_CATALOG: DrugCatalog = {
   drugs: [],
+  searchableDrugs: [],
   drugById: new Map(),
   ingredientsByNameKey: new Map(),
 };
@@ -31,7 +34,9 @@ export function listDrugNames(drug: DrugBody): string[] {
   return [drug.name.en, drug.name.es, drug.activeIngredient, ...drug.brands, ...drug.synonyms];
 }
 
-export function createDrugCatalog(contents: { key: string; body: DrugBody }[]): DrugCatalog {
+export function createDrugCatalog(
+  contents: { key: string; body: DrugBody; isWithdrawn?: boolean }[],
+): DrugCatalog {
   const drugs = contents.map(({ key, body }) => ({ ...body, id: key }));
   const ingredientsByNameKey = new Map<string, Ingredient[]>();
 
@@ -79,5 +84,10 @@ export function createDrugCatalog(contents: { key: string; body: DrugBody }[]): 
     findOrAddIngredients(name);
   }
 
-  return { drugs, drugById: new Map(drugs.map(drug => [drug.id, drug])), ingredientsByNameKey };
+  return {
+    drugs,
+    searchableDrugs: drugs.filter((_drug, index) => !contents[index]?.isWithdrawn),
+    drugById: new Map(drugs.map(drug => [drug.id, drug])),
+    ingredientsByNameKey,
+  };
 }

@@ -47,7 +47,7 @@ export function searchDrugs(
   if (query.text === '') {
     return [];
   }
-  return catalog.drugs
+  return catalog.searchableDrugs
     .map(drug => ({
       drug,
       rank: Math.min(...getSearchTerms(drug).map(name => rankName(name, query))),

@@ -25,5 +25,6 @@ export const measurementContentDefinitions = {
   measurementProtocol: defineContent({
     schema: measurementProtocolSchema,
     findIssues: findMeasurementProtocolIssues,
+    isRequired: () => true,
   }),
 };

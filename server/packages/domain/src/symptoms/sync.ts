@@ -7,7 +7,7 @@ import {
   symptomRetractPayloadSchema,
 } from './reportSchemas';
 import { ACTIVE_STOP_RULE_GROUP, hasActiveStopRule } from './stopRules';
-import { findSymptomProtocolIssues } from './validation';
+import { findSymptomProtocolIssues, hasRequiredRedFlags } from './validation';
 
 export const symptomRecordDefinitions = {
   symptomReport: defineRecord({
@@ -28,5 +28,6 @@ export const symptomContentDefinitions = {
   symptomProtocol: defineContent({
     schema: symptomProtocolSchema,
     findIssues: findSymptomProtocolIssues,
+    isRequired: hasRequiredRedFlags,
   }),
 };

@@ -35,6 +35,10 @@ const REQUIRED_RED_FLAGS = new Map<string, NamedRedFlag[]>([
   ['other', ['confusion']],
 ]);
 
+export function hasRequiredRedFlags(category: string): boolean {
+  return REQUIRED_RED_FLAGS.has(category);
+}
+
 function reportIf(
   isInvalid: boolean,
   code: SymptomProtocolIssueCode,

@@ -16,12 +16,14 @@ export type ContentKind = keyof typeof definitions;
 type BodyByKind = { [Kind in ContentKind]: z.infer<(typeof definitions)[Kind]['schema']> };
 export type ContentBodyOf<Kind extends ContentKind> = BodyByKind[Kind];
 
-/** A published version. It never changes, so an answer can be evaluated by it at any later time. */
+/** A published version. Its body never changes, so an answer can be evaluated by it at any time. */
 export interface ContentOf<Kind extends ContentKind> {
   kind: Kind;
   key: string;
   version: number;
   body: ContentBodyOf<Kind>;
+  /** A withdrawn item is not offered for new records. Records that already name it still use it. */
+  isWithdrawn: boolean;
 }
 
 export type Content = { [Kind in ContentKind]: ContentOf<Kind> }[ContentKind];

@@ -28,6 +28,8 @@ export interface ContentDefinition<Body> {
   schema: z.ZodType<Body>;
   /** The rules that a body must meet to be published. */
   findIssues: (body: Body, key: string) => ContentIssue[];
+  /** True for an item that a centre may replace but not withdraw. */
+  isRequired?: (key: string) => boolean;
 }
 
 export function defineContent<Body>(definition: ContentDefinition<Body>): ContentDefinition<Body> {

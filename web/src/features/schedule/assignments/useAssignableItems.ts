@@ -23,10 +23,12 @@ export function useAssignableItems(): AssignableItems {
         value,
         label: localize(MEASUREMENT_NAMES[value]),
       })),
-      questionnaire: questionnaires.map(({ key, body }) => ({
-        value: key,
-        label: localize(body.title),
-      })),
+      questionnaire: questionnaires
+        .filter(content => !content.isWithdrawn)
+        .map(({ key, body }) => ({
+          value: key,
+          label: localize(body.title),
+        })),
     },
   };
 }
