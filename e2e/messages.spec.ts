@@ -3,6 +3,7 @@ import type { WebSocketRoute } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { SERVER_DIRECTORY } from './support/locations';
 import { getPhoneMessages, getWebMessages, writeMessage } from './support/messages';
+import type { Phone } from './support/phone';
 import type { Web } from './support/web';
 
 /** Call before the page opens its socket, which the browser's offline mode alone does not close. */
@@ -18,6 +19,16 @@ async function createOutageSwitch({ page }: Web) {
     await page.context().setOffline(value);
     await Promise.all(sockets.splice(0).map(socket => socket.close()));
   };
+}
+
+const FIXTURE_DIRECTORY = path.join(SERVER_DIRECTORY, 'test/fixtures');
+
+async function sendPhoto({ page }: Phone) {
+  await page.getByRole('button', { name: 'Attach a file' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from gallery' }).click();
+  await (await fileChooser).setFiles(path.join(FIXTURE_DIRECTORY, 'photo-with-gps.jpg'));
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
 test('acceptance 9: a message appears in the open thread without a refresh, and the patient sees it read', async ({
@@ -85,21 +96,38 @@ test('a photo reaches the console and a PDF reaches the phone', async ({
   patient,
   pharmacist,
 }) => {
-  const fixtureDirectory = path.join(SERVER_DIRECTORY, 'test/fixtures');
   await web.signIn(pharmacist, `/messages/${patient.id}`);
   await phone.signIn(patient);
   await phone.openTab('Messages');
 
-  await phone.page.getByRole('button', { name: 'Attach a file' }).click();
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.page.getByRole('button', { name: 'Choose from gallery' }).click();
-  await (await fileChooser).setFiles(path.join(fixtureDirectory, 'photo-with-gps.jpg'));
-  await phone.page.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendPhoto(phone);
   await web.page
     .locator('input[type=file]')
-    .setInputFiles(path.join(fixtureDirectory, 'leaflet.pdf'));
+    .setInputFiles(path.join(FIXTURE_DIRECTORY, 'leaflet.pdf'));
   await writeMessage(web, 'Please read this');
 
   await expect(web.page.getByRole('button', { name: 'Photo, 1 of 1' })).toBeVisible();
   await expect(phone.page.getByRole('button', { name: /leaflet/ })).toBeVisible();
+});
+
+test("professional mode shows a patient's photo from memory", async ({
+  phone,
+  addPhone,
+  patient,
+  pharmacist,
+}) => {
+  await phone.signIn(patient);
+  await phone.openTab('Messages');
+  await sendPhoto(phone);
+  const professionalPhone = await addPhone();
+  const { page } = professionalPhone;
+  await professionalPhone.signIn(pharmacist);
+  await professionalPhone.openTab('Messages');
+
+  await page.getByRole('button', { name: /Carmen Ortega/ }).click();
+
+  const photo = page.locator('img[src^="data:image/jpeg"]');
+  await expect
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
 });

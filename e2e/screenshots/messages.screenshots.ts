@@ -102,4 +102,7 @@ test('messages', async ({
   await professionalPhone.page.getByRole('button', { name: /Carmen Ortega/ }).click();
   await expect(getPhoneMessages(professionalPhone)).toHaveCount(4);
   await capturePhone(professionalPhone, 'messages-professional-thread');
+  await professionalPhone.setFlightMode(true);
+  await writeMessage(professionalPhone, 'Please send a photo tomorrow.');
+  await capturePhone(professionalPhone, 'messages-professional-offline');
 });

@@ -87,7 +87,7 @@ export class SimulatedProfessional {
       this.setSocketOpen(this.socket === null);
     }
     if (this.random.drawBoolean(0.4)) {
-      await this.sendMessage();
+      this.sendMessage();
     }
     if (this.random.drawBoolean(0.25)) {
       await this.changePrescription().catch((error: unknown) => {
@@ -123,7 +123,7 @@ export class SimulatedProfessional {
     }));
   }
 
-  private sendMessage(): Promise<void> {
+  private sendMessage(): void {
     const { patient, clock, ledger, statistics } = this.episode;
     const event = {
       messageId: this.random.createUuid(),
@@ -134,7 +134,7 @@ export class SimulatedProfessional {
     };
     ledger.teamMessageIds.push(event.messageId);
     statistics.countEvent('professional: message');
-    return this.outbox.addMessage(
+    this.outbox.addMessage(
       createPendingMessage(event, {
         senderUserId: this.user.userId,
         senderName: this.user.name,

@@ -15,8 +15,8 @@ async function sendBothMessages(firstError?: ApiError) {
     sendMessage.mockRejectedValueOnce(firstError);
   }
   const outbox = new MessageOutbox();
-  await outbox.addMessage(FIRST_MESSAGE);
-  await outbox.addMessage(SECOND_MESSAGE);
+  outbox.addMessage(FIRST_MESSAGE);
+  outbox.addMessage(SECOND_MESSAGE);
   outbox.setSocket({
     isConnected: () => true,
     subscribeToConnection: () => () => undefined,

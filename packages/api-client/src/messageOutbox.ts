@@ -11,7 +11,7 @@ function isFinalRefusal(error: unknown): boolean {
 }
 
 /**
- * Sends a professional's messages in order, and holds them while there is no connection.
+ * Sends a professional's messages in order, and holds them in memory while there is no connection.
  * A patient's messages are in the sync queue instead.
  */
 export class MessageOutbox {
@@ -22,9 +22,6 @@ export class MessageOutbox {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isSending = false;
-
-  /** `saveUnsent` makes the outbox durable: it receives the unsent entries after each change. */
-  constructor(private readonly saveUnsent?: (entries: ThreadEntry[]) => Promise<void>) {}
 
   /** Includes sent entries, which a thread shows until it has fetched them. */
   readonly getEntries = (): ThreadEntry[] => this.entries;
@@ -45,7 +42,6 @@ export class MessageOutbox {
     void this.sendNext();
   }
 
-  /** Replaces the entries without saving them. */
   setEntries(entries: ThreadEntry[]): void {
     this.entries = entries;
     this.listeners.forEach(listener => listener());
@@ -53,19 +49,13 @@ export class MessageOutbox {
   }
 
   /** Also retries a failed message, which moves to the end. */
-  addMessage(message: Message): Promise<void> {
+  addMessage(message: Message): void {
     const otherEntries = this.entries.filter(entry => entry.message.id !== message.id);
-    return this.saveEntries([...otherEntries, { message, status: 'pending' }]);
+    this.setEntries([...otherEntries, { message, status: 'pending' }]);
   }
 
-  discardMessage(messageId: string): Promise<void> {
-    return this.saveEntries(this.entries.filter(entry => entry.message.id !== messageId));
-  }
-
-  private async saveEntries(entries: ThreadEntry[]): Promise<void> {
-    this.setEntries(entries);
-    // The message is sent from memory regardless, so a rejection would invite a second copy.
-    await this.saveUnsent?.(this.listUnsent()).catch(() => undefined);
+  discardMessage(messageId: string): void {
+    this.setEntries(this.entries.filter(entry => entry.message.id !== messageId));
   }
 
   private async sendNext(): Promise<void> {
@@ -86,9 +76,7 @@ export class MessageOutbox {
     this.isSending = false;
     if (result) {
       this.failureCount = 0;
-      await this.saveEntries(
-        this.entries.map(entry => (entry.message.id === messageId ? result : entry)),
-      );
+      this.setEntries(this.entries.map(entry => (entry.message.id === messageId ? result : entry)));
     } else {
       this.failureCount += 1;
       this.retryTimer = setTimeout(() => void this.sendNext(), getRetryDelayMs(this.failureCount));

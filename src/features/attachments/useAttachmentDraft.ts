@@ -32,7 +32,7 @@ export interface AttachmentDraft {
   removeFile: (file: LocalFile) => Promise<void>;
   /** Queues the files of `ids`. It never rejects, so that a failed file cannot fail its report. */
   enqueue: (parentId: string) => Promise<void>;
-  /** Uploads the files of `ids` at once, for a professional, who has no queue. */
+  /** Uploads the files of `ids` at once and deletes them, for a professional, who has no queue. */
   upload: (target: { patientId: string; parentId: string }) => Promise<void>;
 }
 
@@ -115,6 +115,8 @@ export function useAttachmentDraft(
       }).finally(() => updateItem(file.id, { status: 'ready' }));
     }
     clearSubmittedItems();
+    // A failure must not cost the message; `useFileCleanup` deletes what is left.
+    await Promise.allSettled(readyFiles.map(removeFile));
   }
 
   return {

@@ -1,8 +1,10 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../../shared/services';
 import type { FileReference } from '../navigation/params/attachments';
+import { useSession } from '../session/hooks';
 import { useApi } from '../sync/hooks';
 import { findLocalUri, getFileLocation } from './localFiles';
+import { useTemporaryFileUri } from './useTemporaryFileUri';
 
 const CONTENT_PATHS = {
   patient: '/attachments/{id}/content',
@@ -10,9 +12,9 @@ const CONTENT_PATHS = {
 } as const;
 
 /** Resolves to a local copy of `file`, which is downloaded once and then also works offline. */
-export function useFileUri(
+function useCachedFileUri(
   file: FileReference | null,
-  variant: 'full' | 'thumbnail' = 'full',
+  variant: 'full' | 'thumbnail',
 ): UseQueryResult<string> {
   const { fileStorage } = useServices();
   const api = useApi();
@@ -35,4 +37,15 @@ export function useFileUri(
     // A file moves when it is queued and when it is sent, and the system may empty the cache.
     refetchOnMount: 'always',
   });
+}
+
+/** Resolves to a URI that shows `file`. Professional mode caches no patient's file. */
+export function useFileUri(
+  file: FileReference | null,
+  variant: 'full' | 'thumbnail' = 'full',
+): UseQueryResult<string> {
+  const isTemporary = useSession().account?.kind !== 'patient' && file?.owner === 'patient';
+  const temporaryQuery = useTemporaryFileUri(isTemporary ? file : null, variant);
+  const cachedQuery = useCachedFileUri(isTemporary ? null : file, variant);
+  return isTemporary ? temporaryQuery : cachedQuery;
 }

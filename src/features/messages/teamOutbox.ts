@@ -1,32 +1,26 @@
 import { MessageOutbox } from '@senda/api-client';
-import { messageSchema } from '@senda/domain';
-import { z } from 'zod';
 import type { Core } from '../runtime/core';
 
-const OUTBOX_KEY = 'messageOutbox';
+/**
+ * A professional's unsent messages. They stay in memory, because professional mode stores no
+ * patient data. After a forced sign-out they wait for the same user's next sign-in.
+ */
+export function createTeamOutbox({ connection, lifecycle, getUserId }: Core): MessageOutbox {
+  const outbox = new MessageOutbox();
 
-const storedEntriesSchema = z.array(
-  z.object({ message: messageSchema, status: z.enum(['pending', 'failed']) }),
-);
-
-/** A professional's unsent messages, which survive a restart and a forced sign-out. */
-export function createTeamOutbox({ connection, lifecycle, storedValues }: Core): MessageOutbox {
-  const outbox = new MessageOutbox(entries => storedValues.setValue('user', OUTBOX_KEY, entries));
-
-  async function attachSocket(): Promise<void> {
+  connection.subscribe(() => {
     const socket = connection.getSocket();
-    outbox.setSocket(socket);
-    const storedEntries =
-      socket && (await storedValues.getValue('user', OUTBOX_KEY, storedEntriesSchema));
-    if (storedEntries && socket === connection.getSocket()) {
-      outbox.setEntries(storedEntries);
+    if (socket) {
+      outbox.setEntries(
+        outbox.getEntries().filter(({ message }) => message.senderUserId === getUserId()),
+      );
     }
-  }
-
-  connection.subscribe(() => void attachSocket());
+    outbox.setSocket(socket);
+  });
   lifecycle.register({
     countUnsent: () => Promise.resolve(outbox.listUnsent().length),
-    clearData: () => Promise.resolve(outbox.setEntries([])),
+    clearData: ({ keepsUnsent }) =>
+      Promise.resolve(outbox.setEntries(keepsUnsent ? outbox.listUnsent() : [])),
   });
   return outbox;
 }

@@ -134,7 +134,7 @@ export function useTeamThread(patientId: string): Thread {
         senderRole: account.role,
       };
       setMessageId(createUuid());
-      await teamOutbox.addMessage(createPendingMessage(event, sender));
+      teamOutbox.addMessage(createPendingMessage(event, sender));
     },
     retryMessage: message => teamOutbox.addMessage(message),
     discardMessage: message => teamOutbox.discardMessage(message.id),

@@ -8,8 +8,8 @@ export interface Thread {
   hasOlder: boolean;
   loadOlder: () => void;
   sendMessage: (body: string, attachments: AttachmentDraft) => Promise<void>;
-  retryMessage: (message: Message) => Promise<void>;
-  discardMessage: (message: Message) => Promise<void>;
+  retryMessage: (message: Message) => Promise<void> | void;
+  discardMessage: (message: Message) => Promise<void> | void;
   /** Null while a read cannot be recorded. Its identity is stable otherwise. */
   markRead: ((messageIds: string[]) => Promise<unknown>) | null;
 }

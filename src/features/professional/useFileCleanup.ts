@@ -6,8 +6,8 @@ import { useToast } from '../../shared/ui';
 import { clearDirectory } from '../attachments/localFiles';
 
 /**
- * A native viewer needs a photo, video or PDF on disk. This deletes those files whenever the
- * calling route is on top, at which point no viewer or message draft is open.
+ * Deletes the files of an abandoned message draft, or of a viewer that was open when the app was
+ * killed. It runs whenever the calling route is on top, at which point neither is open.
  */
 export function useFileCleanup(): void {
   const { fileStorage } = useServices();

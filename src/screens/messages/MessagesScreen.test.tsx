@@ -2,15 +2,10 @@ import type { Message } from '@senda/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMessage } from '../../../server/packages/domain/src/messages/test/factories';
 import { navigateTo, renderApp } from '../../../test/render';
-import {
-  restartApp,
-  signInPatient,
-  signInProfessional,
-  TEST_CENTRE,
-  TEST_PATIENT,
-} from '../../../test/server';
+import { signInPatient, signInProfessional, TEST_CENTRE, TEST_PATIENT } from '../../../test/server';
 import { createTestServices } from '../../../test/services';
 import { MESSAGE_PAGE_SIZE } from '../../features/messages/patientThread';
+import { getRuntime } from '../../features/runtime/runtime';
 
 async function writeMessage(text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Message'), text);
@@ -127,6 +122,14 @@ describe('a patient', () => {
     );
   });
 
+  it('is told after discharge that messages may not be read', async () => {
+    const { server } = await openMessages();
+
+    act(() => server.updatePatient({ status: 'discharged' }));
+
+    expect(await screen.findByText(/messages may not be read/)).toBeVisible();
+  });
+
   it('is told outside team hours that nobody is reading, and can call', async () => {
     const { services } = await openMessages([], '2027-01-12T22:00:00+01:00');
 
@@ -171,20 +174,34 @@ describe('a professional', () => {
     ).toHaveProperty('since', expect.any(Number));
   });
 
-  it('has an offline reply sent after a restart', async () => {
+  async function writeOfflineReply() {
     const { services, server } = await openThread();
     act(() => services.flightMode.set(true));
     await writeMessage('Send a photo');
-    screen.unmount();
-    services.flightMode.set(false);
+    return { services, server };
+  }
 
-    await renderApp({ services: restartApp(services) });
+  it('is told to keep the app open while a reply waits', async () => {
+    await writeOfflineReply();
 
-    await waitFor(() =>
-      expect(server.listRecords('message').map(({ body }) => body)).toEqual([
-        'My hands are sore',
-        'Send a photo',
-      ]),
+    expect(screen.getByText('Keep Senda open until it is sent')).toBeVisible();
+  });
+
+  it('has an offline reply sent on reconnection', async () => {
+    const { services, server } = await writeOfflineReply();
+
+    act(() => services.flightMode.set(false));
+
+    await waitFor(() => expect(server.listRecords('message')[1]?.body).toBe('Send a photo'));
+  });
+
+  it('stores no offline reply on the phone', async () => {
+    const { services } = await writeOfflineReply();
+
+    const rows = await getRuntime(services).database.query(
+      'SELECT data FROM stored_values UNION SELECT data FROM operations',
     );
+
+    expect(JSON.stringify(rows)).not.toContain('Send a photo');
   });
 });

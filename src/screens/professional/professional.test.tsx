@@ -66,7 +66,7 @@ describe('patient folder', () => {
     expect(services.telephone.callNumber).toHaveBeenCalledWith(TEST_PATIENT.phone);
   });
 
-  it('leaves no opened file on the phone', async () => {
+  it('deletes leftover files on the return to the tabs', async () => {
     const { services } = await renderProfessionalApp();
     navigateTo('ProfessionalPatient', { patientId });
     await screen.findByText(/Colon cancer/);
@@ -86,6 +86,33 @@ describe('patient folder', () => {
     act(() => services.server.emitEvent('access:changed'));
 
     await waitFor(() => expect(screen.queryByText(/Colon cancer/)).not.toBeOnTheScreen());
+  });
+});
+
+describe('attachment', () => {
+  function openFile(kind): void {
+    const files = [{ owner: 'patient', id: 'file-1', kind, title: 'Rash' }];
+    navigateTo('ProfessionalPatient', { patientId });
+    navigateTo('FileViewer', { files, initialIndex: 0 });
+  }
+
+  it('is deleted from the phone when its viewer closes', async () => {
+    const { sizeBytesByUri } = (await renderProfessionalApp()).services.fileStorage;
+    openFile('pdf');
+    await waitFor(() => expect(sizeBytesByUri.size).toBe(1));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    await waitFor(() => expect(sizeBytesByUri.size).toBe(0));
+  });
+
+  it('is not written to the phone when it is a photo', async () => {
+    const { server, fileStorage } = (await renderProfessionalApp()).services;
+
+    openFile('image');
+
+    await waitFor(() => expect(server.countRequests('GET /attachments/file-1/content')).toBe(1));
+    expect(fileStorage.downloadedUrls).toEqual([]);
   });
 });
 

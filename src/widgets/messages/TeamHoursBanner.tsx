@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOutsideTeamHours } from '../../features/symptoms/hooks';
-import { useCentre } from '../../features/sync/hooks';
+import { useCentre, usePatient } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
 import { createThemedStyles, Icon, PressableSurface, Text, usePhoneCall } from '../../shared/ui';
 
@@ -19,18 +19,22 @@ export function TeamHoursBanner(): ReactElement {
   const { formatTeamHours } = useFormatter();
   const { teamHours, urgentPhone } = useCentre();
   const isClosed = useIsOutsideTeamHours();
+  // A discharged patient may have no care team left.
+  const isDischarged = usePatient().status === 'discharged';
+  const isWarning = isClosed || isDischarged;
+  const hoursText = t(isClosed ? 'teamHours.closed' : 'teamHours.open', {
+    hours: formatTeamHours(teamHours),
+  });
   const callNumber = usePhoneCall();
   return (
     <PressableSurface
       onPress={() => callNumber(urgentPhone)}
-      style={[styles.banner, isClosed && styles.closed]}
+      style={[styles.banner, isWarning && styles.warning]}
     >
-      <Icon icon={isClosed ? Moon : Clock} color={isClosed ? 'warning' : 'textMuted'} />
+      <Icon icon={isClosed ? Moon : Clock} color={isWarning ? 'warning' : 'textMuted'} />
       <View style={styles.text}>
         <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {t(isClosed ? 'teamHours.closed' : 'teamHours.open', {
-            hours: formatTeamHours(teamHours),
-          })}
+          {isDischarged ? t('teamHours.discharged') : hoursText}
         </Text>
         <Text variant="secondaryStrong" color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('teamHours.callNow')}
@@ -49,6 +53,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.banner,
     backgroundColor: colors.surfaceMuted,
   },
-  closed: { backgroundColor: colors.warningTint },
+  warning: { backgroundColor: colors.warningTint },
   text: { flex: 1, gap: spacing.xxs },
 }));

@@ -47,9 +47,7 @@ export function MessageComposer({
         attachmentIds: attachments.ids,
         sentAt: serverClock.now().toISOString(),
       };
-      await outbox.addMessage(
-        createPendingMessage(event, { senderUserId, senderName, senderRole }),
-      );
+      outbox.addMessage(createPendingMessage(event, { senderUserId, senderName, senderRole }));
     },
     onSuccess: () => {
       setText('');

@@ -92,8 +92,8 @@ export function Thread({ patient }: { patient: RecordPatient }): ReactNode {
                     )}
                     <MessageBubble
                       row={row}
-                      onRetry={() => void outbox.addMessage(row.message)}
-                      onDiscard={() => void outbox.discardMessage(row.message.id)}
+                      onRetry={() => outbox.addMessage(row.message)}
+                      onDiscard={() => outbox.discardMessage(row.message.id)}
                     />
                   </Fragment>
                 ))}
