@@ -187,3 +187,25 @@ test('new consent terms ask the patient again when the app next opens', async ({
 
   await expect(phone.page.getByText(terms)).toBeVisible();
 });
+
+test('a withdrawn protocol leaves the phone, and returns when it is restored', async ({
+  web,
+  phone,
+  patient,
+  pharmacist,
+}) => {
+  const { page } = web;
+  await phone.signIn(patient);
+  await phone.openTab('Symptoms');
+  await phone.page.getByRole('button', { name: 'Report symptom' }).click();
+  const category = phone.page.getByRole('button', { name: 'Constipation' });
+  await expect(category).toBeVisible();
+  await web.signIn(pharmacist, '/protocols/symptoms/constipation');
+
+  await page.getByRole('button', { name: 'Withdraw' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click();
+  await expect(category).toBeHidden();
+  await page.getByRole('button', { name: 'Restore' }).click();
+
+  await expect(category).toBeVisible();
+});

@@ -13,7 +13,11 @@ export function createWebAppRouter(webDirectory: string): Router {
       fallthrough: false,
     }),
   );
-  router.use(express.static(root));
-  router.get('/{*path}', (_request, response) => response.sendFile('index.html', { root }));
+  router.use(express.static(root, { index: false }));
+  // Without no-store, Back after a sign-out can restore the page and its data from the browser's
+  // back/forward cache.
+  router.get('/{*path}', (_request, response) =>
+    response.set('Cache-Control', 'no-store').sendFile('index.html', { root }),
+  );
   return router;
 }

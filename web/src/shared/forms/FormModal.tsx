@@ -3,6 +3,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import classes from './FormModal.module.css';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface FormModalProps {
   /** Omit it and mount the modal only while it is open, so that its form starts clean each time. */
@@ -10,7 +11,7 @@ interface FormModalProps {
   title: string;
   submitLabel: string;
   size?: ModalProps['size'];
-  /** Closing asks before it discards input. */
+  /** Closing the modal or leaving the page asks before it discards input. */
   isDirty?: boolean;
   isPending?: boolean;
   isDestructive?: boolean;
@@ -91,6 +92,7 @@ export function FormModal({
         }}
         onClose={() => setIsConfirmingDiscard(false)}
       />
+      <UnsavedChangesGuard isDirty={opened && isDirty && !isPending} />
     </>
   );
 }

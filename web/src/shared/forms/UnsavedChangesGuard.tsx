@@ -1,21 +1,25 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, useId, type ReactNode } from 'react';
 import { useBeforeUnload, useBlocker } from 'react-router';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { unsavedFormIds } from './unsavedForms';
 
-/** Asks before the page is left while `isDirty`. The router supports one guard at a time. */
-export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }): ReactNode {
+function NavigationBlocker(): ReactNode {
+  const formId = useId();
   const blocker = useBlocker(
-    ({ currentLocation, nextLocation }) =>
-      isDirty && currentLocation.pathname !== nextLocation.pathname,
+    ({ currentLocation, nextLocation }) => currentLocation.pathname !== nextLocation.pathname,
   );
+  useEffect(() => {
+    unsavedFormIds.add(formId);
+    return () => void unsavedFormIds.delete(formId);
+  }, [formId]);
   useBeforeUnload(
     useCallback(
       event => {
-        if (isDirty) {
+        if (unsavedFormIds.has(formId)) {
           event.preventDefault();
         }
       },
-      [isDirty],
+      [formId],
     ),
   );
 
@@ -26,4 +30,10 @@ export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }): ReactNod
       onClose={() => blocker.reset?.()}
     />
   );
+}
+
+/** Asks before the page is left while `isDirty`. */
+export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }): ReactNode {
+  // The router consults only the last blocker, so a clean form must not register one.
+  return isDirty && <NavigationBlocker />;
 }

@@ -22,6 +22,7 @@ export function SearchInput({ label, value, onChange }: SearchInputProps): React
   return (
     <TextInput
       type="search"
+      autoComplete="off"
       aria-label={label}
       placeholder={label}
       maxLength={MAX_SEARCH_LENGTH}
