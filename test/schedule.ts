@@ -1,12 +1,11 @@
 import type { MedicationChange, MedicationInput, RecordsByType } from '@senda/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { STARTER_DRUGS } from '../server/data/drugs';
 import {
   parseMadridTime,
   startTreatment,
   type Treatment,
 } from '../server/packages/domain/src/schedule/test/factories';
-import { pressButton } from './interactions';
 import { renderApp } from './render';
 import { signInPatient } from './server';
 import { createTestServices } from './services';
@@ -69,13 +68,4 @@ export function createChangeRecords(
     acknowledgedAt: null,
   };
   return { medication: [after.medication], task: after.tasks, medicationChange: [change] };
-}
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
-
-export async function pickValue(fieldName: RegExp, value: string) {
-  await pressButton(fieldName);
-  fireEvent.changeText(screen.getByTestId('date-time-picker'), value);
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/interactions';
+import { pickValue, pressButton } from '../../../test/interactions';
 import { OWN_WARFARIN, renderTreatment } from '../../../test/medications';
 
 async function chooseDrug(query: string, resultName: string): Promise<void> {
@@ -18,11 +18,6 @@ async function saveWithDefaults(): Promise<void> {
   await continueTo('When do you take it?');
   await continueTo('Check and save');
   await pressButton('Save');
-}
-
-async function pickValue(fieldName: RegExp, value: string): Promise<void> {
-  await pressButton(fieldName);
-  fireEvent.changeText(screen.getByTestId('date-time-picker'), value);
 }
 
 describe('adding a drug', () => {

@@ -3,12 +3,10 @@ import {
   createReport,
   createText,
 } from '../../../server/packages/domain/src/symptoms/test/factories';
-import { pressButton } from '../../../test/interactions';
+import { findButton, pickValue, pressButton } from '../../../test/interactions';
 import {
-  findButton,
   findTask,
   parseMadridTime,
-  pickValue,
   renderSchedule,
   setTreatmentStatus,
   startTreatment,

@@ -1,16 +1,14 @@
 import { createAppointmentTask, type AppointmentInput } from '@senda/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { pressButton } from '../../../test/interactions';
+import { findButton, pickValue, pressButton } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/render';
 import {
   changeTreatment,
   createChangeRecords,
   createDoseTimes,
-  findButton,
   MADRID,
   parseMadridTime,
-  pickValue,
   renderSchedule,
   setTreatmentStatus,
   setUpSchedule,

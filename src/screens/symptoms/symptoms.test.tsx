@@ -7,6 +7,7 @@ import {
   createSymptomPayload,
   type SymptomScenario,
 } from '../../../server/test/symptoms';
+import { pressButton } from '../../../test/interactions';
 import { navigateTo, renderApp } from '../../../test/render';
 import { signInPatient, TEST_CENTRE } from '../../../test/server';
 import { createTestServices } from '../../../test/services';
@@ -53,11 +54,6 @@ async function renderSymptoms(scenarios: SymptomScenario[] = []) {
         await runtime.sync.syncNow();
       }),
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function answerQuestions(answers: RegExp[]) {

@@ -4,6 +4,7 @@ import {
   createTextSchema,
   instantSchema,
   languageSchema,
+  MAX_SEARCH_LENGTH,
   type ContentBodyOf,
   type ContentKind,
 } from '@senda/domain';
@@ -90,7 +91,7 @@ export function createContentRoutes(kind: ContentKind): Route[] {
       access: 'professional',
       skipAudit: true,
       query: pageQuerySchema.extend({
-        q: createTextSchema(100, 0).default(''),
+        q: createTextSchema(MAX_SEARCH_LENGTH, 0).default(''),
         status: z.enum(['all', 'draft']).default('all'),
         language: languageSchema.default('en'),
       }),

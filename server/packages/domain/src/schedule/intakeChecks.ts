@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, DAY_MS, MINUTE_MS } from '../common';
 import { getDoseSchedule, getPatternLengthDays } from './cycles';
-import { convertTimeToMinutes } from './medications';
+import { convertTimeToMinutes } from './doseIndexes';
 import type { Medication } from './medicationSchemas';
 import { isDoseDate, listDatesInRange } from './occurrences';
 import type { Task } from './taskSchemas';

@@ -1,70 +1,18 @@
 import { addDays, getLocalDate } from '../common';
 import type { InteractionSubject } from '../drugs';
+import { assignDoseIndexes } from './doseIndexes';
 import type {
   Dose,
-  DoseTime,
   DoseTimeInput,
   Medication,
   MedicationInput,
   MedicationPhase,
 } from './medicationSchemas';
-import type { Task } from './taskSchemas';
 
 export const ENDING_SOON_DAYS = 7;
 export const MAX_USUAL_UNIT_COUNT = 8;
 
 const REGIMEN_PRIORITY = { onOff: 0, cycleDays: 0, daily: 1, weekdays: 1, asNeeded: 2 };
-
-export function convertTimeToMinutes(localTime: string): number {
-  return Number(localTime.slice(0, 2)) * 60 + Number(localTime.slice(3));
-}
-
-/**
- * Gives each input the `doseIndex` of the nearest previous time, and the lowest free index when
- * none is left. Clients never choose an index, so deleting 09:00 and adding 11:00 is a move of the
- * same dose rather than a second one.
- */
-export function assignDoseIndexes(
-  previousTimes: readonly DoseTime[],
-  inputs: readonly DoseTimeInput[],
-): DoseTime[] {
-  const candidates = inputs
-    .flatMap(({ time }) =>
-      previousTimes.map(previous => ({
-        time,
-        doseIndex: previous.doseIndex,
-        distance: Math.abs(convertTimeToMinutes(time) - convertTimeToMinutes(previous.time)),
-      })),
-    )
-    .sort((first, second) => first.distance - second.distance);
-
-  const indexesByTime = new Map<string, number>();
-  const usedIndexes = new Set<number>();
-  for (const { time, doseIndex } of candidates) {
-    if (!indexesByTime.has(time) && !usedIndexes.has(doseIndex)) {
-      indexesByTime.set(time, doseIndex);
-      usedIndexes.add(doseIndex);
-    }
-  }
-
-  function claimFreeIndex(): number {
-    let doseIndex = 0;
-    while (usedIndexes.has(doseIndex)) {
-      doseIndex += 1;
-    }
-    usedIndexes.add(doseIndex);
-    return doseIndex;
-  }
-
-  return [...inputs]
-    .sort((first, second) => first.time.localeCompare(second.time))
-    .map(({ time, quantity, extraUnits }) => ({
-      doseIndex: indexesByTime.get(time) ?? claimFreeIndex(),
-      time,
-      quantity,
-      extraUnits: extraUnits ?? null,
-    }));
-}
 
 export function createMedication(
   identity: Pick<Medication, 'id' | 'origin' | 'prescriberName'>,
@@ -131,52 +79,6 @@ export function isMedicationCurrent(
 ): boolean {
   const phase = getMedicationPhase(medication, today);
   return phase !== 'stopped' && phase !== 'finished';
-}
-
-/**
- * Returns the ids whose intakes count as `medication`'s: its own, those of ended entries of the same
- * drug, and those of a duplicate by the other author. Two current prescriptions of one drug are
- * separate, since a prescriber may combine strengths that way.
- */
-export function listIntakeSourceIds(
-  medication: Medication,
-  medications: readonly Medication[],
-  localDate: string,
-): string[] {
-  const duplicates = medications.filter(
-    other =>
-      other.id !== medication.id &&
-      other.drugId !== null &&
-      other.drugId === medication.drugId &&
-      (other.origin !== medication.origin || !isMedicationCurrent(other, localDate)),
-  );
-  return [medication, ...duplicates].map(({ id }) => id);
-}
-
-/** True for the patient's own entry of a drug whose current prescriptions are all on hold. */
-export function isDuplicateOfHeldDrug(
-  { origin, drugId }: Medication,
-  medications: readonly Medication[],
-  localDate: string,
-): boolean {
-  if (origin !== 'patient' || drugId === null) {
-    return false;
-  }
-  const phases = medications
-    .filter(other => other.origin === 'prescribed' && other.drugId === drugId)
-    .map(other => getMedicationPhase(other, localDate));
-  return phases.includes('held') && !phases.includes('active');
-}
-
-/** Removes the doses that a hold does not cancel because the patient added the drug a second time. */
-export function omitHeldDuplicateDoses(
-  tasks: readonly Task[],
-  medications: readonly Medication[],
-): Task[] {
-  return tasks.filter(task => {
-    const medication = medications.find(({ id }) => id === task.refId);
-    return !medication || !isDuplicateOfHeldDrug(medication, medications, task.localDate);
-  });
 }
 
 /** The earlier of the end date and the stop date; null for a treatment with neither. */
