@@ -46,7 +46,7 @@ const professionalRoutes: RouteObject[] = [
   ...collectRoutes('pages'),
   {
     path: 'protocols',
-    lazy: { Component: async () => (await import('./layout/ProtocolsLayout')).ProtocolsLayout },
+    lazy: async () => ({ Component: (await import('./layout/ProtocolsLayout')).ProtocolsLayout }),
     children: [
       { index: true, element: <Navigate to="symptoms" replace /> },
       ...collectRoutes('protocolTabs'),
@@ -54,7 +54,7 @@ const professionalRoutes: RouteObject[] = [
   },
   {
     path: 'centre',
-    lazy: { Component: async () => (await import('./layout/CentreLayout')).CentreLayout },
+    lazy: async () => ({ Component: (await import('./layout/CentreLayout')).CentreLayout }),
     children: collectRoutes('centreTabs'),
   },
 ];
@@ -63,10 +63,9 @@ const signedInRoutes: RouteObject[] = [
   { Component: ProfessionalGate, children: professionalRoutes },
   {
     path: 'patients/:patientId',
-    lazy: {
-      Component: async () =>
-        (await import('../features/patientRecord/PatientRecordPage')).PatientRecordPage,
-    },
+    lazy: async () => ({
+      Component: (await import('../features/patientRecord/PatientRecordPage')).PatientRecordPage,
+    }),
     children: collectRoutes('patientRecordTabs'),
   },
   { path: '*', Component: NotFoundPage },

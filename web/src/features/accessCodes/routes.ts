@@ -4,7 +4,7 @@ export const accessCodeRoutes: AreaRoutes = {
   pages: [
     {
       path: 'access-codes',
-      lazy: { Component: async () => (await import('./AccessCodesPage')).AccessCodesPage },
+      lazy: async () => ({ Component: (await import('./AccessCodesPage')).AccessCodesPage }),
     },
   ],
 };

@@ -2,6 +2,9 @@ import type { AreaRoutes } from '../../shared/routing';
 
 export const alertRoutes: AreaRoutes = {
   pages: [
-    { path: 'alerts', lazy: { Component: async () => (await import('./AlertsPage')).AlertsPage } },
+    {
+      path: 'alerts',
+      lazy: async () => ({ Component: (await import('./AlertsPage')).AlertsPage }),
+    },
   ],
 };

@@ -4,7 +4,7 @@ export const auditRoutes: AreaRoutes = {
   centreTabs: [
     {
       path: 'audit-log',
-      lazy: { Component: async () => (await import('./AuditLogPage')).AuditLogPage },
+      lazy: async () => ({ Component: (await import('./AuditLogPage')).AuditLogPage }),
     },
   ],
 };

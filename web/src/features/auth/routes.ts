@@ -2,14 +2,14 @@ import type { RouteObject } from 'react-router';
 import type { AreaRoutes } from '../../shared/routing';
 
 export const signedOutRoutes: RouteObject[] = [
-  { path: 'sign-in', lazy: { Component: async () => (await import('./SignInPage')).SignInPage } },
+  { path: 'sign-in', lazy: async () => ({ Component: (await import('./SignInPage')).SignInPage }) },
   {
     path: 'invitation',
-    lazy: { Component: async () => (await import('./InvitationPage')).InvitationPage },
+    lazy: async () => ({ Component: (await import('./InvitationPage')).InvitationPage }),
   },
   {
     path: 'recovery',
-    lazy: { Component: async () => (await import('./RecoveryPage')).RecoveryPage },
+    lazy: async () => ({ Component: (await import('./RecoveryPage')).RecoveryPage }),
   },
 ];
 
@@ -17,7 +17,7 @@ export const accountRoutes: AreaRoutes = {
   pages: [
     {
       path: 'account',
-      lazy: { Component: async () => (await import('./AccountPage')).AccountPage },
+      lazy: async () => ({ Component: (await import('./AccountPage')).AccountPage }),
     },
   ],
 };

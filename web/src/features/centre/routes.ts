@@ -5,14 +5,14 @@ export const centreRoutes: AreaRoutes = {
   pages: [
     {
       path: 'setup/:section?',
-      lazy: { Component: async () => (await import('./SetupPage')).SetupPage },
+      lazy: async () => ({ Component: (await import('./SetupPage')).SetupPage }),
     },
   ],
   centreTabs: [
     { index: true, element: null, loader: () => replace('/centre/settings/contact') },
     {
       path: 'settings/:section?',
-      lazy: { Component: async () => (await import('./SettingsPage')).SettingsPage },
+      lazy: async () => ({ Component: (await import('./SettingsPage')).SettingsPage }),
     },
   ],
 };

@@ -4,7 +4,7 @@ export const deletionRoutes: AreaRoutes = {
   centreTabs: [
     {
       path: 'deletion-requests',
-      lazy: { Component: async () => (await import('./DeletionQueuePage')).DeletionQueuePage },
+      lazy: async () => ({ Component: (await import('./DeletionQueuePage')).DeletionQueuePage }),
     },
   ],
 };

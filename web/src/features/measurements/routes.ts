@@ -4,15 +4,15 @@ export const measurementRoutes: AreaRoutes = {
   patientRecordTabs: [
     {
       path: 'measurements',
-      lazy: { Component: async () => (await import('./MeasurementsTab')).MeasurementsTab },
+      lazy: async () => ({ Component: (await import('./MeasurementsTab')).MeasurementsTab }),
     },
   ],
   protocolTabs: [
     {
       path: 'measurements',
-      lazy: {
-        Component: async () => (await import('./MeasurementProtocolPage')).MeasurementProtocolPage,
-      },
+      lazy: async () => ({
+        Component: (await import('./MeasurementProtocolPage')).MeasurementProtocolPage,
+      }),
     },
   ],
 };

@@ -4,13 +4,13 @@ export const messageRoutes: AreaRoutes = {
   pages: [
     {
       path: 'messages/:patientId?',
-      lazy: { Component: async () => (await import('./MessagesPage')).MessagesPage },
+      lazy: async () => ({ Component: (await import('./MessagesPage')).MessagesPage }),
     },
   ],
   patientRecordTabs: [
     {
       path: 'messages',
-      lazy: { Component: async () => (await import('./MessagesTab')).MessagesTab },
+      lazy: async () => ({ Component: (await import('./MessagesTab')).MessagesTab }),
     },
   ],
 };

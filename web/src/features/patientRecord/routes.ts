@@ -4,12 +4,15 @@ export const patientRecordRoutes: AreaRoutes = {
   patientRecordTabs: [
     {
       index: true,
-      lazy: { Component: async () => (await import('./overview/OverviewTab')).OverviewTab },
+      lazy: async () => ({ Component: (await import('./overview/OverviewTab')).OverviewTab }),
     },
     {
       path: 'timeline',
-      lazy: { Component: async () => (await import('./timeline/TimelineTab')).TimelineTab },
+      lazy: async () => ({ Component: (await import('./timeline/TimelineTab')).TimelineTab }),
     },
-    { path: 'privacy', lazy: { Component: async () => (await import('./PrivacyTab')).PrivacyTab } },
+    {
+      path: 'privacy',
+      lazy: async () => ({ Component: (await import('./PrivacyTab')).PrivacyTab }),
+    },
   ],
 };

@@ -4,19 +4,19 @@ export const patientRoutes: AreaRoutes = {
   pages: [
     {
       path: 'patients',
-      lazy: { Component: async () => (await import('./list/PatientListPage')).PatientListPage },
+      lazy: async () => ({ Component: (await import('./list/PatientListPage')).PatientListPage }),
     },
   ],
   patientRecordTabs: [
     {
       path: 'care-team',
-      lazy: { Component: async () => (await import('./details/CareTeamTab')).CareTeamTab },
+      lazy: async () => ({ Component: (await import('./details/CareTeamTab')).CareTeamTab }),
     },
   ],
   centreTabs: [
     {
       path: 'care-teams',
-      lazy: { Component: async () => (await import('./CareTeamsPage')).CareTeamsPage },
+      lazy: async () => ({ Component: (await import('./CareTeamsPage')).CareTeamsPage }),
     },
   ],
 };

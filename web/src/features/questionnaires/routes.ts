@@ -4,19 +4,19 @@ export const questionnaireRoutes: AreaRoutes = {
   pages: [
     {
       path: 'questionnaires',
-      lazy: { Component: async () => (await import('./QuestionnairesPage')).QuestionnairesPage },
+      lazy: async () => ({ Component: (await import('./QuestionnairesPage')).QuestionnairesPage }),
     },
     {
       path: 'questionnaires/:key',
-      lazy: {
-        Component: async () => (await import('./QuestionnaireEditorPage')).QuestionnaireEditorPage,
-      },
+      lazy: async () => ({
+        Component: (await import('./QuestionnaireEditorPage')).QuestionnaireEditorPage,
+      }),
     },
   ],
   patientRecordTabs: [
     {
       path: 'questionnaires',
-      lazy: { Component: async () => (await import('./QuestionnairesTab')).QuestionnairesTab },
+      lazy: async () => ({ Component: (await import('./QuestionnairesTab')).QuestionnairesTab }),
     },
   ],
 };

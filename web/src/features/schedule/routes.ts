@@ -4,7 +4,7 @@ export const scheduleRoutes: AreaRoutes = {
   patientRecordTabs: [
     {
       path: 'treatment',
-      lazy: { Component: async () => (await import('./TreatmentTab')).TreatmentTab },
+      lazy: async () => ({ Component: (await import('./TreatmentTab')).TreatmentTab }),
     },
   ],
 };

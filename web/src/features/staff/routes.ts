@@ -2,6 +2,6 @@ import type { AreaRoutes } from '../../shared/routing';
 
 export const staffRoutes: AreaRoutes = {
   centreTabs: [
-    { path: 'staff', lazy: { Component: async () => (await import('./StaffPage')).StaffPage } },
+    { path: 'staff', lazy: async () => ({ Component: (await import('./StaffPage')).StaffPage }) },
   ],
 };

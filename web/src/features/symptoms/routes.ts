@@ -4,19 +4,21 @@ export const symptomRoutes: AreaRoutes = {
   patientRecordTabs: [
     {
       path: 'symptoms',
-      lazy: { Component: async () => (await import('./SymptomsTab')).SymptomsTab },
+      lazy: async () => ({ Component: (await import('./SymptomsTab')).SymptomsTab }),
     },
   ],
   protocolTabs: [
     {
       path: 'symptoms',
-      lazy: { Component: async () => (await import('./editor/ProtocolListPage')).ProtocolListPage },
+      lazy: async () => ({
+        Component: (await import('./editor/ProtocolListPage')).ProtocolListPage,
+      }),
     },
     {
       path: 'symptoms/:category',
-      lazy: {
-        Component: async () => (await import('./editor/ProtocolEditorPage')).ProtocolEditorPage,
-      },
+      lazy: async () => ({
+        Component: (await import('./editor/ProtocolEditorPage')).ProtocolEditorPage,
+      }),
     },
   ],
 };

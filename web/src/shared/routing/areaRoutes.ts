@@ -1,6 +1,9 @@
 import type { RouteObject } from 'react-router';
 
-/** The lazy routes that one feature area adds. Paths are relative to the parent named here. */
+/**
+ * The lazy routes that one feature area adds. Paths are relative to the parent named here.
+ * `lazy` must be a function: with the object form, a failed import renders a blank page.
+ */
 export interface AreaRoutes {
   /** Under `/`, for professionals. */
   pages?: RouteObject[];
