@@ -1,11 +1,11 @@
 import {
   getMedicationName,
-  MEASUREMENT_NAMES,
   measurementTypeSchema,
   type DrugProduct,
   type MeasurementType,
   type Task,
 } from '@senda/domain';
+import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../shared/localisation';
 import { useDrugCatalog } from '../medications/useDrugCatalog';
 import { useRecordQuery } from '../sync/hooks';
@@ -20,6 +20,7 @@ export interface TaskSubject {
 }
 
 export function useTaskSubject(task: Task): TaskSubject {
+  const { t } = useTranslation('measurements');
   const { language, localizeText } = useFormatter();
   const catalog = useDrugCatalog();
   const { data: medications } = useMedications();
@@ -43,7 +44,7 @@ export function useTaskSubject(task: Task): TaskSubject {
   if (task.kind === 'measure') {
     const { data: measurementType } = measurementTypeSchema.safeParse(task.refId);
     return measurementType
-      ? { ...subject, measurementType, title: localizeText(MEASUREMENT_NAMES[measurementType]) }
+      ? { ...subject, measurementType, title: t(`types.${measurementType}`) }
       : subject;
   }
   return questionnaire ? { ...subject, title: localizeText(questionnaire.body.title) } : subject;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOptionalCentre } from '../../features/sync/hooks';
@@ -17,7 +18,7 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement 
         tone="warning"
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('common:actions.retry'), onPress: onRetry }}
+        action={{ label: t('common:actions.retry'), icon: RotateCw, onPress: onRetry }}
       />
       {hasCentre && <CallTeamButton variant="dangerTinted" />}
     </Screen>

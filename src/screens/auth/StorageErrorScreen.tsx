@@ -1,5 +1,6 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Phone from 'lucide-react-native/icons/phone';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionActions } from '../../features/session/hooks';
@@ -15,7 +16,7 @@ export function StorageErrorScreen(): ReactElement {
         tone="warning"
         title={t('storageError.title')}
         message={t('storageError.message')}
-        action={{ label: t('common:actions.retry'), onPress: restore }}
+        action={{ label: t('common:actions.retry'), icon: RotateCw, onPress: restore }}
       />
       <Banner tone="danger" icon={Phone} message={t('storageError.urgent')} />
     </Screen>

@@ -44,8 +44,8 @@ export function MeasurementsScreen(): ReactElement {
 
   const actions = (
     <>
-      <EmergencyButton />
       <IconButton icon={Plus} label={t('addReading')} onPress={() => setIsChoosingType(true)} />
+      <EmergencyButton />
     </>
   );
   const skeleton = (

@@ -1,5 +1,5 @@
 import {
-  formatDoseTimes,
+  formatDoseLines,
   formatMedicationName,
   formatRegimen,
   type MedicationInput,
@@ -8,7 +8,7 @@ import { spacing } from '@senda/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../shared/localisation';
-import { Text } from '../../shared/ui';
+import { Text, useIsNarrowScreen } from '../../shared/ui';
 import { DrugImage } from './DrugImage';
 
 interface MedicationSummaryProps {
@@ -27,17 +27,13 @@ export function MedicationSummary({
   trailing,
 }: MedicationSummaryProps): ReactElement {
   const { language, formatLocalTime } = useFormatter();
-  const { regimen, doseTimes } = medication;
+  const isNarrowScreen = useIsNarrowScreen();
+  const { regimen } = medication;
   // One line a dose: a line break inside a joined text would separate an amount from its time.
-  const doseLines =
-    regimen.type === 'asNeeded'
-      ? [formatDoseTimes(medication, language)]
-      : doseTimes.map(doseTime =>
-          formatDoseTimes({ ...medication, doseTimes: [doseTime] }, language, formatLocalTime),
-        );
+  const doseLines = formatDoseLines(medication, language, formatLocalTime);
   return (
     <View style={styles.row}>
-      <DrugImage medication={medication} size={52} />
+      <DrugImage medication={medication} size={isNarrowScreen ? 40 : 52} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{formatMedicationName(medication)}</Text>
         <Text variant="secondary" color="textMuted">

@@ -8,7 +8,7 @@ import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactElement } from 'react';
 import type { TaskSubject } from '../../features/schedule/useTaskSubject';
 import { IconCircle, type IconComponent } from '../../shared/ui';
-import { MEASUREMENT_ICONS } from '../measurements/measurementIcons';
+import { MeasurementTypeIcon } from '../measurements/MeasurementTypeIcon';
 import { DrugImage } from '../medications/DrugImage';
 
 const KIND_APPEARANCES: Record<TaskKind, { icon: IconComponent; tone: Tone }> = {
@@ -29,12 +29,8 @@ export function TaskIcon({ kind, subject, size }: TaskIconProps): ReactElement {
   if (subject?.product) {
     return <DrugImage medication={subject.product} size={size} />;
   }
-  const { icon, tone } = KIND_APPEARANCES[kind];
-  return (
-    <IconCircle
-      icon={subject?.measurementType ? MEASUREMENT_ICONS[subject.measurementType] : icon}
-      tone={tone}
-      size={size}
-    />
-  );
+  if (subject?.measurementType) {
+    return <MeasurementTypeIcon type={subject.measurementType} size={size} />;
+  }
+  return <IconCircle {...KIND_APPEARANCES[kind]} size={size} />;
 }

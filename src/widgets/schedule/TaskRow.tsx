@@ -7,7 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useScheduleZones } from '../../features/schedule/useScheduleZones';
 import { useTaskSubject } from '../../features/schedule/useTaskSubject';
-import { createThemedStyles, Icon, PressableSurface, Text } from '../../shared/ui';
+import {
+  createThemedStyles,
+  Icon,
+  PressableSurface,
+  Text,
+  useIsNarrowScreen,
+} from '../../shared/ui';
 import { TaskIcon } from './TaskIcon';
 import { useTaskStatusLabel } from './useTaskStatusLabel';
 
@@ -17,6 +23,7 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
   const styles = useStyles();
   const { isTravelling, local, home, homeCity } = useScheduleZones();
   const subject = useTaskSubject(task);
+  const isNarrowScreen = useIsNarrowScreen();
   const status = useTaskStatusLabel(task);
   const time = local.formatTime(task.dueAt);
   const dateOnPhone = getLocalDate(task.dueAt, local.timeZone);
@@ -50,7 +57,7 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
         .filter(Boolean)
         .join(', ')}
       onPress={openTask}
-      style={styles.row}
+      style={[styles.row, isNarrowScreen && styles.narrowRow]}
     >
       <View style={local.uses24HourClock ? styles.timeColumn : styles.wideTimeColumn}>
         {otherWeekday && (
@@ -86,13 +93,14 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
           </Text>
         )}
       </View>
-      <TaskIcon kind={task.kind} subject={subject} size={44} />
+      <TaskIcon kind={task.kind} subject={subject} size={isNarrowScreen ? 36 : 44} />
     </PressableSurface>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  narrowRow: { gap: spacing.xs },
   timeColumn: { minWidth: 50 },
   wideTimeColumn: { minWidth: 78 },
   time: { fontVariant: ['tabular-nums'] },

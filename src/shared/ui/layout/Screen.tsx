@@ -87,6 +87,8 @@ function ScrollableScreen({
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        // A page can end level with the footer, and then nothing else shows that it continues.
+        persistentScrollbar
         scrollEventThrottle={16}
         onScroll={
           hero

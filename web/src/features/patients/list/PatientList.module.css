@@ -29,7 +29,7 @@
 
 /* A long name wraps before an alert's title does. */
 .list th:first-child {
-  width: 21%;
+  width: 19.5%;
 }
 
 /* Treatment and Waiting: wide enough for their second line in Spanish. */
@@ -82,8 +82,13 @@
     display: none;
   }
 
-  .list th:nth-child(2) {
-    min-width: 0;
+  .list :is(th, td) {
+    padding-inline: 5px;
+  }
+
+  .list th:is(:nth-child(2), :nth-child(4), :nth-child(5)) {
+    width: 5.25rem;
+    min-width: 5.25rem;
   }
 
   .unbroken {
@@ -92,5 +97,6 @@
 
   .list th:first-child {
     width: 19%;
+    min-width: 8rem;
   }
 }

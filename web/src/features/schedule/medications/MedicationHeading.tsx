@@ -18,6 +18,8 @@ import { useDrugCatalogQuery } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { useMedicationChanges } from '../queries';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The picture, name, status and dose of a current medication. */
 export function MedicationHeading({ medication }: { medication: Medication }): ReactNode {
   const { t } = useTranslation('schedule');
@@ -35,7 +37,10 @@ export function MedicationHeading({ medication }: { medication: Medication }): R
       <Box miw={0}>
         <Group gap="2px 8px">
           <Text component="h3" size="md" fw={600}>
-            {formatMedicationName({ ...medication, name })}
+            {formatMedicationName({
+              name,
+              strength: medication.strength.replaceAll(' ', NO_BREAK_SPACE),
+            })}
           </Text>
           {phase === 'held' && (
             <StatusBadge tone="warning" icon={CirclePause}>
