@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import type { SymptomOption, SymptomQuestion } from './protocolSchemas';
-import { createDrugRule, createProtocol, createQuestion, createText } from './test/factories';
+import {
+  createDrugRule,
+  createOption,
+  createProtocol,
+  createQuestion,
+  createText,
+} from './test/factories';
 import { findSymptomProtocolIssues } from './validation';
 
 describe('findSymptomProtocolIssues', () => {
@@ -75,6 +81,23 @@ describe('findSymptomProtocolIssues', () => {
     );
 
     expect(issues).toEqual([{ code: 'missing_translation', path: 'stopRuleText' }]);
+  });
+
+  it('refuses a fever protocol in which only a higher temperature than 38.0 °C is urgent', () => {
+    const options = [
+      createOption('from_38', { action: 'contact24h' }),
+      createOption('over_39', { redFlag: 'fever', action: 'urgent' }),
+    ];
+
+    const issues = findSymptomProtocolIssues(
+      createProtocol({ ...createQuestion('temperature'), options }),
+      'fever',
+    );
+
+    expect(issues).toContainEqual({
+      code: 'action_below_minimum',
+      path: 'questions.0.options.0.action',
+    });
   });
 
   it('refuses a protocol that drops a red flag of its category', () => {

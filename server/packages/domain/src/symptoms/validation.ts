@@ -39,6 +39,9 @@ export function hasRequiredRedFlags(category: string): boolean {
   return REQUIRED_RED_FLAGS.has(category);
 }
 
+/** The fever protocol's answers of 38.0 °C or more, each of which must stay urgent. */
+const FEVER_OPTION_IDS = ['from_38', 'over_39', 'over_40'];
+
 function reportIf(
   isInvalid: boolean,
   code: SymptomProtocolIssueCode,
@@ -138,6 +141,21 @@ function checkQuestions(protocol: SymptomProtocol): SymptomProtocolIssue[] {
   });
 }
 
+/** Covers an answer whose red flag was removed while another answer still has it. */
+function checkFeverOptions({ questions }: SymptomProtocol): SymptomProtocolIssue[] {
+  return questions.flatMap(({ options }, questionIndex) =>
+    options.flatMap((option, optionIndex) =>
+      reportIf(
+        FEVER_OPTION_IDS.includes(option.id) &&
+          option.redFlag === null &&
+          option.action !== 'urgent',
+        'action_below_minimum',
+        `questions.${questionIndex}.options.${optionIndex}.action`,
+      ),
+    ),
+  );
+}
+
 /** Lists the reasons that `protocol` cannot be published under the content key `category`. */
 export function findSymptomProtocolIssues(
   protocol: SymptomProtocol,
@@ -153,6 +171,7 @@ export function findSymptomProtocolIssues(
       return reportIf(isMissing, `missing_red_flag_${redFlag}`, 'questions');
     }),
     ...checkQuestions(protocol),
+    ...(category === 'fever' ? checkFeverOptions(protocol) : []),
     ...SYMPTOM_ACTIONS.flatMap(action =>
       checkRequiredText(protocol.advice[action], `advice.${action}`),
     ),
