@@ -37,7 +37,7 @@ async function handleEvent(
     await requirePatientAccess(services, actor, payload.patientId);
     await recordAudit(services, actor, {
       action: event.name,
-      isWrite: true,
+      isWrite: event.isWrite,
       patientId: payload.patientId,
     });
     return { data: (await event.handle({ services, actor, payload })) ?? null };

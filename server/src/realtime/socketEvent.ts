@@ -5,6 +5,8 @@ import type { Services } from '../services';
 interface SocketEventDefinition<Payload extends { patientId: string }> {
   name: string;
   payload: z.ZodType<Payload>;
+  /** Whether the audit log records the event as a change or as a read. */
+  isWrite: boolean;
   /** Runs after `requirePatientAccess` and the audit entry. The result is the acknowledgement's `data`. */
   handle(context: { services: Services; actor: Actor; payload: Payload }): Promise<unknown>;
 }

@@ -3,6 +3,7 @@ import { createLockedError } from '../../access/accessLevels';
 import type { ProfessionalActor } from '../../access/actor';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { changePatientStatus } from '../patients/patientChanges';
+import { lockStaffing } from '../staff/staffing';
 import { closeSymptomReports } from '../symptoms/reportStatus';
 import type { PatientWrite } from '../sync/patientWrite';
 
@@ -45,6 +46,8 @@ export async function assignAlert(
 ): Promise<void> {
   await requireOpenAlert(write, alertId);
   if (assigneeId) {
+    // A concurrent removal would leave the alert, and its silenced alarm, with a former member.
+    await lockStaffing(write.transaction, write.patient.centreId);
     const linkCount = await write.transaction.careLink.count({
       where: {
         patientId: write.patient.id,

@@ -7,6 +7,7 @@ export const messageSocketEvents: SocketEvent[] = [
   defineSocketEvent({
     name: 'message:send',
     payload: sendMessageEventSchema,
+    isWrite: true,
     handle: ({ services, actor, payload }) =>
       writePatientData(services, payload.patientId, write =>
         sendMessage(write, getMessageSender(actor), payload),
@@ -15,6 +16,7 @@ export const messageSocketEvents: SocketEvent[] = [
   defineSocketEvent({
     name: 'message:read',
     payload: readMessagesEventSchema,
+    isWrite: false,
     handle: ({ services, actor, payload }) =>
       writePatientData(services, payload.patientId, write =>
         markMessagesRead(write, actor.kind === 'patient' ? 'patient' : 'team', payload),

@@ -37,7 +37,7 @@ export const staffRoutes: Route[] = [
     access: 'professional',
     body: coverSchema,
     handle: ({ services, actor, body }) =>
-      handOverPatients(services, actor, { ...body, keepsAccess: true }),
+      handOverPatients(services, actor, actor.professionalId, { ...body, keepsAccess: true }),
   }),
   defineRoute({
     method: 'get',
@@ -103,8 +103,8 @@ export const staffRoutes: Route[] = [
     access: 'administrator',
     params: staffParamsSchema,
     body: handoverSchema,
-    handle: ({ services, actor: { centreId }, params, body }) =>
-      handOverPatients(services, { centreId, ...params }, body),
+    handle: ({ services, actor, params, body }) =>
+      handOverPatients(services, actor, params.professionalId, body),
   }),
   defineRoute({
     method: 'post',
@@ -114,8 +114,8 @@ export const staffRoutes: Route[] = [
     access: 'administrator',
     params: staffParamsSchema,
     body: z.object({ successorId: uuidSchema.nullable().default(null) }),
-    handle: ({ services, actor: { centreId }, params, body }) =>
-      deactivateStaffMember(services, { centreId, ...params }, body.successorId),
+    handle: ({ services, actor, params, body }) =>
+      deactivateStaffMember(services, actor, params.professionalId, body.successorId),
   }),
   defineRoute({
     method: 'delete',

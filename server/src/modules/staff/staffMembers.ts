@@ -1,4 +1,5 @@
 import type { Handover, StaffInput } from '@senda/domain';
+import type { ProfessionalActor } from '../../access/actor';
 import type { Database } from '../../database/client';
 import type { Professional } from '../../generated/prisma/client';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
@@ -109,6 +110,7 @@ export function issueStaffCode(
 /** Adds the successor to each of the member's care teams and gives them the member's open alerts. */
 async function addSuccessor(
   transaction: Database,
+  actor: ProfessionalActor,
   member: Professional,
   successorId: string,
   now: Date,
@@ -122,10 +124,18 @@ async function addSuccessor(
     );
   }
   await requireActiveProfessionals(transaction, member.centreId, [successorId], 'successorId');
+  // The route's own audit entry names neither the patients nor the successor.
   await transaction.$executeRaw`
-    INSERT INTO care_links (patient_id, professional_id, granted_at)
-    SELECT patient_id, ${successorId}::uuid, ${now} FROM care_links WHERE professional_id = ${member.id}::uuid
-    ON CONFLICT DO NOTHING`;
+    WITH new_links AS (
+      INSERT INTO care_links (patient_id, professional_id, granted_at)
+      SELECT patient_id, ${successorId}::uuid, ${now} FROM care_links
+      WHERE professional_id = ${member.id}::uuid
+      ON CONFLICT DO NOTHING RETURNING *
+    )
+    INSERT INTO audit_entries (centre_id, professional_id, patient_id, action, is_write, subject, created_at)
+    SELECT ${actor.centreId}::uuid, ${actor.professionalId}::uuid, patient_id, 'grantCareLink', true,
+      professional_id::text, granted_at
+    FROM new_links`;
   await transaction.alert.updateMany({
     where: { assigneeId: member.id, status: 'open' },
     data: { assigneeId: successorId },
@@ -134,26 +144,30 @@ async function addSuccessor(
 
 export async function handOverPatients(
   services: Services,
-  target: StaffTarget,
+  actor: ProfessionalActor,
+  professionalId: string,
   { successorId, keepsAccess }: Handover,
 ): Promise<void> {
+  const target = { centreId: actor.centreId, professionalId };
   await writeStaffMember(services, target, async (transaction, member) => {
-    await addSuccessor(transaction, member, successorId, services.clock.now());
+    await addSuccessor(transaction, actor, member, successorId, services.clock.now());
     if (!keepsAccess) {
       await deleteCareLinks(transaction, { professionalId: member.id });
     }
   });
-  await notifyAccessChange(services, [target.professionalId, successorId]);
+  await notifyAccessChange(services, [professionalId, successorId]);
 }
 
 /** Ends the member's sessions, codes and CareLinks, so that a later reactivation restores no access. */
 export async function deactivateStaffMember(
   services: Services,
-  target: StaffTarget,
+  actor: ProfessionalActor,
+  professionalId: string,
   successorId: string | null,
 ): Promise<void> {
   const now = services.clock.now();
-  const { professionalId, centreId } = target;
+  const { centreId } = actor;
+  const target = { centreId, professionalId };
   const userId = await writeStaffMember(services, target, async (transaction, member) => {
     await transaction.professional.update({
       where: { id: professionalId },
@@ -161,7 +175,7 @@ export async function deactivateStaffMember(
     });
     await requireAdministrator(transaction, centreId);
     if (successorId) {
-      await addSuccessor(transaction, member, successorId, now);
+      await addSuccessor(transaction, actor, member, successorId, now);
     }
     await requireCareTeams(transaction, { careLinks: { some: { professionalId } } });
     await deleteCareLinks(transaction, { professionalId });
