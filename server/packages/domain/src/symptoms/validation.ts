@@ -1,4 +1,4 @@
-import { findMissingLanguages, LANGUAGES, type LocalizedText } from '../common';
+import { createIssueIf, checkRequiredText, checkOptionalText } from '../sync/contentIssues';
 import type { ContentIssue } from '../sync/definitions';
 import { getMinimumAction, isMilderAction, SYMPTOM_ACTIONS } from './actions';
 import type { RedFlag, SymptomOption, SymptomProtocol, SymptomQuestion } from './protocolSchemas';
@@ -42,23 +42,6 @@ export function hasRequiredRedFlags(category: string): boolean {
 /** The fever protocol's answers of 38.0 °C or more, each of which must stay urgent. */
 const FEVER_OPTION_IDS = ['from_38', 'over_39', 'over_40'];
 
-function reportIf(
-  isInvalid: boolean,
-  code: SymptomProtocolIssueCode,
-  path: string,
-): SymptomProtocolIssue[] {
-  return isInvalid ? [{ code, path }] : [];
-}
-
-function checkRequiredText(text: LocalizedText, path: string): SymptomProtocolIssue[] {
-  return reportIf(findMissingLanguages(text).length > 0, 'missing_translation', path);
-}
-
-function checkOptionalText(text: LocalizedText, path: string): SymptomProtocolIssue[] {
-  const isEmpty = findMissingLanguages(text).length === LANGUAGES.length;
-  return isEmpty ? [] : checkRequiredText(text, path);
-}
-
 function hasDuplicateId(items: readonly { id: string }[], index: number): boolean {
   return items.findIndex(item => item.id === items[index]?.id) !== index;
 }
@@ -91,8 +74,8 @@ function checkOption(
   return [
     ...checkRequiredText(option.label, `${path}.label`),
     ...checkOptionalText(option.hint, `${path}.hint`),
-    ...reportIf(isBelowMinimum, 'action_below_minimum', `${path}.action`),
-    ...reportIf(isDeadEnd, 'dead_end', `${path}.nextQuestionId`),
+    ...createIssueIf(isBelowMinimum, 'action_below_minimum', `${path}.action`),
+    ...createIssueIf(isDeadEnd, 'dead_end', `${path}.nextQuestionId`),
     ...option.drugRules.flatMap((rule, index) => {
       const rulePath = `${path}.drugRules.${index}`;
       const matchesNoDrug = rule.drugIds.length === 0 && !rule.matchesEveryAnticancerDrug;
@@ -100,9 +83,9 @@ function checkOption(
       // Without an alert, nobody would be asked to lift the stop rule.
       const isSilentStop = rule.isStopRule && rule.action === 'selfcare';
       return [
-        ...reportIf(matchesNoDrug, 'drug_rule_without_drugs', `${rulePath}.drugIds`),
-        ...reportIf(isLowering, 'drug_rule_lowers_action', `${rulePath}.action`),
-        ...reportIf(isSilentStop, 'stop_rule_without_alert', `${rulePath}.action`),
+        ...createIssueIf(matchesNoDrug, 'drug_rule_without_drugs', `${rulePath}.drugIds`),
+        ...createIssueIf(isLowering, 'drug_rule_lowers_action', `${rulePath}.action`),
+        ...createIssueIf(isSilentStop, 'stop_rule_without_alert', `${rulePath}.action`),
       ];
     }),
   ];
@@ -123,17 +106,21 @@ function checkQuestions(protocol: SymptomProtocol): SymptomProtocolIssue[] {
     const path = `questions.${index}`;
     const isLateRedFlag = hasRedFlag(question) && questionsAfterGrading.includes(question);
     return [
-      ...reportIf(hasDuplicateId(questions, index), 'duplicate_id', path),
-      ...reportIf(!reachableQuestions.has(question), 'unreachable_question', path),
-      ...reportIf(collectDescendants(protocol, question).has(question), 'question_loop', path),
-      ...reportIf(isLateRedFlag, 'red_flag_not_first', path),
-      ...reportIf(question.options.length < 2, 'too_few_options', path),
+      ...createIssueIf(hasDuplicateId(questions, index), 'duplicate_id', path),
+      ...createIssueIf(!reachableQuestions.has(question), 'unreachable_question', path),
+      ...createIssueIf(collectDescendants(protocol, question).has(question), 'question_loop', path),
+      ...createIssueIf(isLateRedFlag, 'red_flag_not_first', path),
+      ...createIssueIf(question.options.length < 2, 'too_few_options', path),
       ...checkRequiredText(question.text, `${path}.text`),
       ...checkOptionalText(question.hint, `${path}.hint`),
       ...question.options.flatMap((option, optionIndex) => {
         const optionPath = `${path}.options.${optionIndex}`;
         return [
-          ...reportIf(hasDuplicateId(question.options, optionIndex), 'duplicate_id', optionPath),
+          ...createIssueIf(
+            hasDuplicateId(question.options, optionIndex),
+            'duplicate_id',
+            optionPath,
+          ),
           ...checkOption(protocol, option, optionPath),
         ];
       }),
@@ -145,7 +132,7 @@ function checkQuestions(protocol: SymptomProtocol): SymptomProtocolIssue[] {
 function checkFeverOptions({ questions }: SymptomProtocol): SymptomProtocolIssue[] {
   return questions.flatMap(({ options }, questionIndex) =>
     options.flatMap((option, optionIndex) =>
-      reportIf(
+      createIssueIf(
         FEVER_OPTION_IDS.includes(option.id) &&
           option.redFlag === null &&
           option.action !== 'urgent',
@@ -168,7 +155,7 @@ export function findSymptomProtocolIssues(
     ...checkRequiredText(protocol.title, 'title'),
     ...(REQUIRED_RED_FLAGS.get(category) ?? []).flatMap(redFlag => {
       const isMissing = !options.some(option => option.redFlag === redFlag);
-      return reportIf(isMissing, `missing_red_flag_${redFlag}`, 'questions');
+      return createIssueIf(isMissing, `missing_red_flag_${redFlag}`, 'questions');
     }),
     ...checkQuestions(protocol),
     ...(category === 'fever' ? checkFeverOptions(protocol) : []),
