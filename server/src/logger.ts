@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 /** Omits the message, because database and parser errors quote the values that caused them. */
 function serializeError(error: unknown): object {
@@ -17,6 +17,11 @@ function serializeError(error: unknown): object {
   };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+/** Writes in blocks, at least once a second and at exit, instead of once for each request. */
+function createBufferedOutput(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 1000 });
+}
+
+export function createLogger(level: string, destination = createBufferedOutput()): Logger {
   return pino({ level, base: null, serializers: { err: serializeError } }, destination);
 }

@@ -1,6 +1,7 @@
 import {
   addDays,
   completeMatchingTask,
+  getCompletionDates,
   getCompletionRange,
   reopenCompletedTask,
   type Task,
@@ -27,11 +28,30 @@ async function listCandidateTasks(
   });
 }
 
+/** Costs much less than loading the tasks, and every stored reading pays for it. */
+async function hasPendingTask(
+  { transaction, patient }: PatientWrite,
+  completions: TaskCompletion[],
+): Promise<boolean> {
+  const { fromDate, toDate } = getCompletionDates(completions, patient.timeZone);
+  const refIds = [...new Set(completions.map(completion => completion.refId))];
+  const rows = await transaction.$queryRaw<unknown[]>`
+    SELECT id FROM tasks
+    WHERE patient_id = ${patient.id}::uuid AND ref_id = ANY (${refIds}::text[])
+      AND local_date BETWEEN ${fromDate}::date AND ${toDate}::date
+      AND status NOT IN ('done', 'cancelled')
+    LIMIT 1`;
+  return rows.length > 0;
+}
+
 /** Marks the assigned tasks that new measurements or questionnaire responses fulfil. */
 export async function completeTasks(
   write: PatientWrite,
   completions: TaskCompletion[],
 ): Promise<void> {
+  if (completions.length === 0 || !(await hasPendingTask(write, completions))) {
+    return;
+  }
   let tasks = await listCandidateTasks(write, completions);
   const doneTasks: Task[] = [];
   for (const completion of completions) {
