@@ -219,3 +219,14 @@ describe('visits', () => {
     expect(await findButton(/^11:30, Blood test.*Attended/)).toBeOnTheScreen();
   });
 });
+
+it('marks a due dose under a stop rule as "Call first"', async () => {
+  const { medication } = startTreatment({ drugId: 'brivudine', name: 'Brivudine' });
+
+  await renderSchedule({
+    time: '01-12 10:00',
+    records: { medication: [{ ...medication, id: crypto.randomUUID() }] },
+  });
+
+  expect(await findButton(/^09:00, Capecitabine.*Call first/)).toBeOnTheScreen();
+});

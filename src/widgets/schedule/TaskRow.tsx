@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDoseStopRules } from '../../features/schedule/doseStopRules';
 import { useScheduleZones } from '../../features/schedule/useScheduleZones';
 import { useTaskSubject } from '../../features/schedule/useTaskSubject';
 import {
@@ -24,7 +25,8 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
   const { isTravelling, local, home, homeCity } = useScheduleZones();
   const subject = useTaskSubject(task);
   const isNarrowScreen = useIsNarrowScreen();
-  const status = useTaskStatusLabel(task);
+  const hasStopRule = useDoseStopRules().some(rule => rule.drugId === subject.product?.drugId);
+  const status = useTaskStatusLabel(task, hasStopRule);
   const time = local.formatTime(task.dueAt);
   const dateOnPhone = getLocalDate(task.dueAt, local.timeZone);
   const otherWeekday =

@@ -15,7 +15,7 @@ export interface TaskStatusLabel {
   color: ColorName;
 }
 
-export function useTaskStatusLabel(task: Task): TaskStatusLabel {
+export function useTaskStatusLabel(task: Task, hasStopRule = false): TaskStatusLabel {
   const { t } = useTranslation('schedule');
   const now = useNow();
   const { local } = useScheduleZones();
@@ -48,6 +48,9 @@ export function useTaskStatusLabel(task: Task): TaskStatusLabel {
         : { text: t('status.cancelled'), color: 'textMuted' };
     case 'pending':
     case 'postponed':
+      if (hasStopRule) {
+        return { text: t('hero.callFirst'), color: 'danger' };
+      }
       if (Date.parse(remindAt) > now.getTime()) {
         return task.remindAt
           ? { text: t('status.postponed', { time: local.formatTime(remindAt) }), color: 'accent' }
