@@ -144,6 +144,7 @@ export function setUpTestServer(options?: TemporaryServerOptions) {
     get api() {
       return supertest(server.url);
     },
+    signIn,
     connectSocket,
     createClient,
     createOperation,

@@ -50,6 +50,12 @@ describe('with an https PUBLIC_URL', () => {
     expect((await server.api.post('/auth/login')).body.code).toBe('https_required');
   });
 
+  it('refuses a socket over plain HTTP', async () => {
+    const { professional } = await server.createCareTeam();
+
+    await expect(professional.connectSocket()).rejects.toThrow('websocket error');
+  });
+
   it('answers a health probe over plain HTTP', async () => {
     expect((await server.api.get('/health/ready')).status).toBe(204);
   });

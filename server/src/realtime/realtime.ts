@@ -56,6 +56,13 @@ export function createRealtime(config: Config, logger: Logger): Realtime {
     transports: ['websocket'],
     maxHttpBufferSize: MAX_EVENT_BYTES,
     serveClient: false,
+    // An upgrade does not pass through Express, where other plain HTTP requests are refused.
+    allowRequest: (request, respond) =>
+      respond(
+        null,
+        !config.isHttpsRequired ||
+          /^(https|wss)/.test(String(request.headers['x-forwarded-proto'])),
+      ),
   });
   // Socket.IO treats an empty room list as "every socket", so the list always has an unused room.
   const selectRooms = (rooms: string[]): ReturnType<SocketServer['to']> =>
