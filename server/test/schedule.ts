@@ -70,13 +70,11 @@ export async function createScheduleScenario(server: ReturnType<typeof setUpTest
     changeStatus: ({ id }: { id: string }, action: 'hold' | 'resume' | 'stop') =>
       professional.api.post(`${path}/medications/${id}/${action}`).send({ reason: 'Sore hands' }),
     changePrescription: ({ id, revision }: Medication, overrides: Partial<MedicationInput>) =>
-      professional.api
-        .put(`${path}/medications/${id}`)
-        .send({
-          medication: createMedicationInput(overrides),
-          reason: 'Lower dose',
-          expectedRevision: revision,
-        }),
+      professional.api.put(`${path}/medications/${id}`).send({
+        medication: createMedicationInput(overrides),
+        reason: 'Lower dose',
+        expectedRevision: revision,
+      }),
     addAppointment: async (overrides?: Partial<AppointmentInput>): Promise<Task> =>
       (
         await professional.api

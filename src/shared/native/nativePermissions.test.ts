@@ -57,12 +57,10 @@ it('requests location for Bluetooth before Android 12', async () => {
 
 it('reports Bluetooth as denied when one of its permissions is blocked', async () => {
   simulateAndroid(34);
-  jest
-    .mocked(requestMultiple)
-    .mockResolvedValue({
-      [ANDROID.BLUETOOTH_SCAN]: 'granted',
-      [ANDROID.BLUETOOTH_CONNECT]: 'blocked',
-    });
+  jest.mocked(requestMultiple).mockResolvedValue({
+    [ANDROID.BLUETOOTH_SCAN]: 'granted',
+    [ANDROID.BLUETOOTH_CONNECT]: 'blocked',
+  });
 
   expect(await nativePermissions.requestPermission('bluetooth')).toBe('denied');
 });

@@ -124,14 +124,12 @@ describe('recovery codes', () => {
       await professional.api.post(`/patients/${patient.id}/codes`).send({ kind: 'recovery' })
     ).body;
 
-    const response = await server.api
-      .post('/auth/recovery')
-      .send({
-        code,
-        birthDate: patient.birthDate,
-        deviceId: 'new phone',
-        password: 'green river morning',
-      });
+    const response = await server.api.post('/auth/recovery').send({
+      code,
+      birthDate: patient.birthDate,
+      deviceId: 'new phone',
+      password: 'green river morning',
+    });
 
     expect(response.body.account.patientId).toBe(patient.id);
   });

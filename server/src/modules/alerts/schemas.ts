@@ -66,11 +66,9 @@ export const alertCountsSchema = z
     amberCount: z.int(),
     overdueCount: z.int(),
     unassignedRedCount: z.int(),
-    centreOverdueCount: z
-      .int()
-      .meta({
-        description: 'Covers every patient of the centre. Always 0 except for an administrator.',
-      }),
+    centreOverdueCount: z.int().meta({
+      description: 'Covers every patient of the centre. Always 0 except for an administrator.',
+    }),
     redAlertIds: z
       .array(uuidSchema)
       .meta({ description: 'Lets a client find reds raised while it was disconnected.' }),

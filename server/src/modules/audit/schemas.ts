@@ -12,12 +12,9 @@ export const auditEntrySchema = z
     patient: z.object({ name: z.string(), recordNumber: z.string() }).nullable(),
     action: z.string().meta({ description: 'An operationId or the name of a socket event.' }),
     isWrite: z.boolean(),
-    subject: z
-      .string()
-      .nullable()
-      .meta({
-        description: "The professional's name or the content key that the action addressed.",
-      }),
+    subject: z.string().nullable().meta({
+      description: "The professional's name or the content key that the action addressed.",
+    }),
   })
   .meta({ id: 'AuditEntry' });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

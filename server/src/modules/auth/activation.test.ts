@@ -18,14 +18,12 @@ beforeEach(async () => {
 });
 
 function postActivation(overrides = {}) {
-  return server.api
-    .post('/activation')
-    .send({
-      code: patient.code,
-      birthDate: patient.birthDate,
-      deviceId: randomUUID(),
-      ...overrides,
-    });
+  return server.api.post('/activation').send({
+    code: patient.code,
+    birthDate: patient.birthDate,
+    deviceId: randomUUID(),
+    ...overrides,
+  });
 }
 
 async function createRegistration(overrides = {}) {

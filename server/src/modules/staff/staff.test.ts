@@ -27,14 +27,12 @@ async function createStaff() {
 }
 
 function submitCode(path: string, code: string) {
-  return server.api
-    .post(path)
-    .send({
-      code,
-      deviceId: randomUUID(),
-      email: `${randomUUID()}@example.org`,
-      password: 'green river morning',
-    });
+  return server.api.post(path).send({
+    code,
+    deviceId: randomUUID(),
+    email: `${randomUUID()}@example.org`,
+    password: 'green river morning',
+  });
 }
 
 describe('invitations', () => {

@@ -7,13 +7,11 @@ import { sessionStore } from './sessionStore';
 
 function stubRefresh(userId = testProfessional.userId) {
   vi.spyOn(api, 'get').mockResolvedValue(testCentre);
-  return vi
-    .spyOn(api, 'post')
-    .mockResolvedValue({
-      accessToken: 'token',
-      refreshToken: null,
-      account: { ...testProfessional, userId },
-    });
+  return vi.spyOn(api, 'post').mockResolvedValue({
+    accessToken: 'token',
+    refreshToken: null,
+    account: { ...testProfessional, userId },
+  });
 }
 
 it.each([
