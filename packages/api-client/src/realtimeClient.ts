@@ -11,6 +11,9 @@ import { REQUEST_TIMEOUT_MS } from './apiClient';
 import { ApiError, NO_RESPONSE_STATUS } from './apiError';
 import { getRetryDelayMs } from './backoff';
 
+/** An attempt that stalled during an outage delays the next by this long; the default is 20 s. */
+const CONNECT_TIMEOUT_MS = 8000;
+
 export type Unsubscribe = () => void;
 
 export interface RealtimeClient {
@@ -43,6 +46,7 @@ export function createRealtimeClient({
   const socket = io(url || undefined, {
     transports,
     forceNew: true,
+    timeout: CONNECT_TIMEOUT_MS,
     // A callback runs on every connection; an object would resend the first token.
     auth: sendCredentials => sendCredentials({ token: api.getAccessToken() }),
   });
