@@ -24,7 +24,7 @@ export default defineConfig({
   webServer: {
     command: 'npm start',
     url: `${METRO_URL}/status`,
-    reuseExistingServer: true,
+    reuseExistingServer: !process.env.CI,
     timeout: 180_000,
   },
 });
