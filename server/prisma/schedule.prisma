@@ -20,6 +20,7 @@ model Medication {
   createdAt        DateTime  @map("created_at") @db.Timestamptz
   stoppedAt        DateTime? @map("stopped_at") @db.Timestamptz
   extendAt         DateTime? @map("extend_at") @db.Timestamptz
+  zoneDataVersion  String?   @map("zone_data_version")
 
   @@id([patientId, id])
   @@map("medications")
@@ -43,19 +44,20 @@ model MedicationChange {
 }
 
 model Assignment {
-  patientId  String    @map("patient_id") @db.Uuid
-  id         String    @db.Uuid
-  kind       String
-  refId      String    @map("ref_id")
-  title      String
-  recurrence Json
-  timesOfDay String[]  @map("times_of_day")
-  startDate  DateTime  @map("start_date") @db.Date
-  endDate    DateTime? @map("end_date") @db.Date
-  notes      String
-  createdAt  DateTime  @map("created_at") @db.Timestamptz
-  stoppedAt  DateTime? @map("stopped_at") @db.Timestamptz
-  extendAt   DateTime? @map("extend_at") @db.Timestamptz
+  patientId       String    @map("patient_id") @db.Uuid
+  id              String    @db.Uuid
+  kind            String
+  refId           String    @map("ref_id")
+  title           String
+  recurrence      Json
+  timesOfDay      String[]  @map("times_of_day")
+  startDate       DateTime  @map("start_date") @db.Date
+  endDate         DateTime? @map("end_date") @db.Date
+  notes           String
+  createdAt       DateTime  @map("created_at") @db.Timestamptz
+  stoppedAt       DateTime? @map("stopped_at") @db.Timestamptz
+  extendAt        DateTime? @map("extend_at") @db.Timestamptz
+  zoneDataVersion String?   @map("zone_data_version")
 
   @@id([patientId, id])
   @@map("assignments")

@@ -12,7 +12,7 @@ async function listDosesSinceLastIntake(
   { transaction, patient }: PatientWrite,
   dose: Task,
 ): Promise<Task[]> {
-  const scope = { patientId: patient.id, refId: dose.refId };
+  const scope = { patientId: patient.id, kind: 'dose', refId: dose.refId };
   const { _max: lastIntake } = await transaction.task.aggregate({
     where: { ...scope, status: 'done', dueAt: { lt: dose.dueAt } },
     _max: { dueAt: true },

@@ -7,8 +7,10 @@ import {
   MEASUREMENT_NAMES,
   measurementTypeSchema,
   reconcileAssignmentTasks,
+  ZONE_DATA_VERSION,
   type Assignment,
   type AssignmentInput,
+  type LocalDateRange,
   type LocalizedText,
   type Task,
 } from '@senda/domain';
@@ -42,21 +44,24 @@ async function saveAssignmentTasks(
   await saveTasks(write, tasks);
   await transaction.assignment.updateMany({
     where: { patientId: patient.id, id: assignment.id },
-    data: { extendAt: isActive ? getNextExtensionTime(endDate, patient.timeZone, now) : null },
+    data: {
+      extendAt: isActive ? getNextExtensionTime(endDate, patient.timeZone, now) : null,
+      zoneDataVersion: ZONE_DATA_VERSION,
+    },
   });
 }
 
 export async function reconcileAssignment(
   write: PatientWrite,
   assignment: Assignment,
+  range: LocalDateRange = getReconciliationRange(write.patient.timeZone, write.now),
 ): Promise<void> {
   const { transaction, patient, now } = write;
-  const { fromDate } = getReconciliationRange(patient.timeZone, now);
   const storedTasks = await listTasks(transaction, patient.id, {
-    fromDate,
+    fromDate: range.fromDate,
     assignmentId: assignment.id,
   });
-  const changedTasks = reconcileAssignmentTasks(assignment, storedTasks, patient, now);
+  const changedTasks = reconcileAssignmentTasks(assignment, storedTasks, patient, now, range);
   await saveAssignmentTasks(write, assignment, changedTasks);
 }
 

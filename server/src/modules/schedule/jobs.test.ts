@@ -166,6 +166,17 @@ describe('extendTasks', () => {
     expect(await scenario.listTasks()).toHaveLength(2);
   });
 
+  it('corrects a due time that came from older zone rules', async () => {
+    await scenario.addPrescription();
+    const { id, dueAt: expectedDueAt } = await scenario.getTask('01-20 09:00');
+    await server.prisma.task.updateMany({ where: { id }, data: { dueAt: '2027-01-20T07:00:00Z' } });
+    await server.prisma.medication.updateMany({ data: { zoneDataVersion: '2020a' } });
+
+    await scenario.runJobsAt('01-13 00:07');
+
+    expect((await scenario.getTask('01-20 09:00')).dueAt).toBe(expectedDueAt);
+  });
+
   it('writes nothing on a second run of the same day', async () => {
     await scenario.addPrescription();
     await scenario.runJobsAt('01-13 00:07');

@@ -1,4 +1,10 @@
-import { getMissedDoseCutoff } from '@senda/domain';
+import {
+  getExtensionRange,
+  getMissedDoseCutoff,
+  getReconciliationRange,
+  ZONE_DATA_VERSION,
+  type LocalDateRange,
+} from '@senda/domain';
 import { NIL as NIL_UUID } from 'uuid';
 import { Prisma } from '../../generated/prisma/client';
 import type { Job } from '../../jobs/job';
@@ -84,14 +90,24 @@ export function markMissedDoses(services: Services): Promise<void> {
   return processPatients(services, workQuery, markPatientDosesMissed);
 }
 
+/** Covers only the new days, unless an update of the zone rules may have moved stored tasks. */
+function getOutdatedRange(
+  { patient, now }: PatientWrite,
+  source: { extendAt: Date | null; zoneDataVersion: string | null },
+): LocalDateRange {
+  return source.extendAt && source.zoneDataVersion === ZONE_DATA_VERSION
+    ? getExtensionRange(patient.timeZone, source.extendAt, now)
+    : getReconciliationRange(patient.timeZone, now);
+}
+
 async function extendPatientTasks(write: PatientWrite): Promise<void> {
   const { transaction, patient, now } = write;
   const where = { patientId: patient.id, extendAt: { lte: now } };
   for (const row of await transaction.medication.findMany({ where })) {
-    await reconcileMedication(write, toMedication(row), now);
+    await reconcileMedication(write, toMedication(row), now, getOutdatedRange(write, row));
   }
   for (const row of await transaction.assignment.findMany({ where })) {
-    await reconcileAssignment(write, toAssignment(row));
+    await reconcileAssignment(write, toAssignment(row), getOutdatedRange(write, row));
   }
 }
 

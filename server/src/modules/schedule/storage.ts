@@ -7,6 +7,8 @@ import {
   isMedicationCurrent,
   reconcileDoseTasks,
   toInstant,
+  ZONE_DATA_VERSION,
+  type LocalDateRange,
   type Medication,
   type Task,
 } from '@senda/domain';
@@ -89,6 +91,7 @@ async function saveDoseTasks(
       extendAt: hasSchedule
         ? getNextExtensionTime(medication.endDate, patient.timeZone, plannedAt)
         : null,
+      zoneDataVersion: ZONE_DATA_VERSION,
     },
   });
 }
@@ -98,11 +101,12 @@ export async function reconcileMedication(
   write: PatientWrite,
   medication: Medication,
   effectiveAt: Date,
+  range: LocalDateRange = getReconciliationRange(write.patient.timeZone, effectiveAt),
 ): Promise<void> {
   const { transaction, patient } = write;
-  const { fromDate } = getReconciliationRange(patient.timeZone, effectiveAt);
+  const { fromDate } = range;
   const storedTasks = await listTasks(transaction, patient.id, { fromDate, refId: medication.id });
-  const changedTasks = reconcileDoseTasks(medication, storedTasks, patient, effectiveAt);
+  const changedTasks = reconcileDoseTasks(medication, storedTasks, patient, effectiveAt, range);
   await saveDoseTasks(write, medication, changedTasks, effectiveAt);
 }
 

@@ -3,6 +3,9 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import { DAY_MS, MINUTE_MS } from './timeUnits';
 
+/** The release of the IANA time zone database that the conversions below use, such as `2026a`. */
+export const ZONE_DATA_VERSION = moment.tz.dataVersion;
+
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 const MAX_CLOCK_LAG_MS = 365 * DAY_MS;
 

@@ -1,5 +1,5 @@
 import { getLocalDate, HOUR_MS } from '../common';
-import { generateDoseOccurrences, type DoseSchedule } from './occurrences';
+import { generateDoseOccurrences, type DoseSchedule, type LocalDateRange } from './occurrences';
 import {
   getReconciliationRange,
   includeElapsedTasks,
@@ -51,15 +51,15 @@ function getAssignmentSuspension(
   return patient.status === 'active' ? null : 'paused';
 }
 
-/** `storedTasks` are the assignment's tasks from `getReconciliationRange().fromDate` on. */
+/** `storedTasks` are the assignment's tasks from `range.fromDate` on. */
 export function reconcileAssignmentTasks(
   assignment: Assignment,
   storedTasks: readonly Task[],
   patient: SchedulePatient,
   now: Date,
+  range: LocalDateRange = getReconciliationRange(patient.timeZone, now),
 ): Task[] {
   const { timeZone } = patient;
-  const range = getReconciliationRange(timeZone, now);
   const occurrences = generateDoseOccurrences(getAssignmentSchedule(assignment), range, timeZone);
   const plannedTasks = occurrences.map(occurrence => {
     const doseIndex = assignment.timesOfDay.indexOf(occurrence.localTime);

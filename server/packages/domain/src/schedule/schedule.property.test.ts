@@ -8,10 +8,10 @@ import {
   startTreatment,
   type Treatment,
 } from './test/factories';
-import { addDays, getLocalDate, HOUR_MS, MINUTE_MS } from '../common';
+import { addDays, getLocalDate, HOUR_MS, MINUTE_MS, toInstant } from '../common';
 import { confirmDose, createDoseConfirmation } from './doseAnswers';
 import type { Regimen } from './medicationSchemas';
-import { reconcileDoseTasks, TASK_HORIZON_DAYS } from './reconciliation';
+import { getExtensionRange, reconcileDoseTasks, TASK_HORIZON_DAYS } from './reconciliation';
 import { mergeTasks } from './tasks';
 import type { Task } from './taskSchemas';
 import { isTaskOpen } from './taskStatus';
@@ -189,6 +189,37 @@ describe('any regimen in any zone', () => {
 
         expect(listSortedIds(phone.tasks)).toEqual(listSortedIds(server.tasks));
       }),
+      RUN_OPTIONS,
+    );
+  });
+});
+
+describe('getExtensionRange', () => {
+  it('covers every task that a full reconciliation changes, after any zone move and delay', () => {
+    const delayHoursArbitrary = fc.oneof(fc.nat(48), fc.nat(90 * 24));
+    fc.assert(
+      fc.property(
+        startArbitrary,
+        timeZoneArbitrary,
+        delayHoursArbitrary,
+        (start, timeZone, delayHours) => {
+          const { medication, tasks: initialTasks } = createTreatment(start);
+          const { changedTasks } = moveTasksToTimeZone(initialTasks, timeZone, start.now);
+          const tasks = mergeTasks(initialTasks, changedTasks);
+          const patient = { timeZone, status: 'active' as const };
+          const dueAt = new Date(
+            toInstant(addDays(medication.startDate, 1), '00:00', start.timeZone),
+          );
+          const now = new Date(dueAt.getTime() + delayHours * HOUR_MS);
+
+          const range = getExtensionRange(timeZone, dueAt, now);
+
+          const tasksInRange = tasks.filter(task => task.localDate >= range.fromDate);
+          expect(reconcileDoseTasks(medication, tasksInRange, patient, now, range)).toEqual(
+            reconcileDoseTasks(medication, tasks, patient, now),
+          );
+        },
+      ),
       RUN_OPTIONS,
     );
   });
