@@ -12,7 +12,7 @@ import { createSymptomPayload } from './support/symptoms';
 
 const NEW_PATIENT = { name: 'Luis Romero', recordNumber: '204417', birthDate: '1949-11-02' };
 
-test("acceptance 12: an unlinked professional cannot see the patient's folder", async ({
+test("acceptance 12: the patient's record is closed to a professional outside the care team", async ({
   web,
   centre,
   patient,

@@ -21,7 +21,7 @@ test('acceptance 1: a valid code and birth date lead through consent to an empty
   await expect(phone.page.getByText('Nothing planned for today')).toBeVisible();
 });
 
-test('acceptance 2: a used code shows "Code not valid or expired"', async ({
+test('acceptance 2: a second use of a code is refused with "Code not valid or expired"', async ({
   phone,
   addPhone,
   centre,

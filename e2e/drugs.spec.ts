@@ -26,7 +26,7 @@ test("acceptance 3: a drug added for 09:00 and 21:00 gives two doses in today's 
   ]);
 });
 
-test("acceptance 11: a second drug whose label lists the first one's ingredient shows a warning", async ({
+test('acceptance 11: adding a drug that interacts with an active one shows a warning', async ({
   phone,
   web,
   patient,

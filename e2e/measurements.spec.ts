@@ -34,7 +34,7 @@ test("acceptance 6: 38.4 °C creates a red alert in the professional's Patient L
   expect((await pharmacist.api.get('/alerts')).items).toMatchObject([{ level: 'red' }]);
 });
 
-test('acceptance 7: a weight of 400 kg shows a validation error and saves nothing', async ({
+test('acceptance 7: 400 kg is refused with a field error and is not stored', async ({
   phone,
   patient,
   pharmacist,

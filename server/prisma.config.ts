@@ -1,6 +1,6 @@
 import { defineConfig } from 'prisma/config';
 
-// `prisma generate` does not use the schema engine, and skips its download when this is set.
+// Any existing path here stops `prisma generate` from downloading a schema engine that it never runs.
 process.env.PRISMA_SCHEMA_ENGINE_BINARY ??= process.execPath;
 process.env.CHECKPOINT_DISABLE = '1';
 

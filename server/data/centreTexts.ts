@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@senda/domain';
 
-// Starter texts, written by a model and not clinically or legally reviewed. A centre's first run
+// A model wrote these texts; they have had no clinical or legal review. A centre's first run
 // presents both for editing before any patient can see them.
 
 export const STARTER_EMERGENCY_INSTRUCTIONS: LocalizedText = {

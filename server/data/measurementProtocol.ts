@@ -10,7 +10,7 @@ const CONTACT_TEAM: LocalizedText = {
   es: 'Contacta con tu equipo en 24 horas',
 };
 
-/** Starter content, written by a model and not clinically reviewed. */
+/** A model wrote this starter content; it has had no clinical review. */
 export const starterMeasurementProtocol: MeasurementProtocol = {
   thresholds: DEFAULT_THRESHOLDS,
   steps: {

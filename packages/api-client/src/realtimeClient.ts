@@ -47,7 +47,7 @@ export function createRealtimeClient({
     transports,
     forceNew: true,
     timeout: CONNECT_TIMEOUT_MS,
-    // A callback runs on every connection; an object would resend the first token.
+    // A function, so that each reconnection reads the current token.
     auth: sendCredentials => sendCredentials({ token: api.getAccessToken() }),
   });
   let refusalCount = 0;

@@ -35,7 +35,7 @@ const PROTOCOL_BY_CATEGORY = {
   other: otherProtocol,
 };
 
-/** Written by a model and not clinically reviewed: a centre approves them before any patient use. */
+/** A model wrote these, without clinical review. A centre approves them before any patient use. */
 export const STARTER_SYMPTOM_PROTOCOLS: { key: string; body: SymptomProtocol }[] = Object.entries(
   PROTOCOL_BY_CATEGORY,
 ).map(([key, protocol], index) => ({ key, body: { ...protocol, sortOrder: (index + 1) * 10 } }));

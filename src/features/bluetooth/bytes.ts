@@ -9,7 +9,7 @@ export function hasFlag(flags: number, mask: number): boolean {
   return (flags & mask) !== 0;
 }
 
-/** Decodes an IEEE 11073 SFLOAT: a signed 4-bit decimal exponent above a signed 12-bit mantissa. */
+/** Decodes an IEEE 11073 SFLOAT: bits 0-11 are the mantissa and bits 12-15 a power of ten, both signed. */
 export function decodeSfloat(word: number): number | null {
   if (SFLOAT_SPECIAL_VALUES.includes(word)) {
     return null;

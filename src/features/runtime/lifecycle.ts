@@ -1,6 +1,6 @@
 export interface ClearDataRequest {
   userId: string;
-  /** True for a forced sign-out, after which unsent entries wait for that user's next sign-in. */
+  /** True for a forced sign-out, which retains unsent entries until `userId` signs in again. */
   keepsUnsent: boolean;
 }
 

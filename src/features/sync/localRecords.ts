@@ -69,7 +69,7 @@ export class LocalRecords {
     });
   }
 
-  /** Deletes every record. `keepsUnsent` retains the queue for that user's next sign-in. */
+  /** Deletes every record. `keepsUnsent` retains the queue until `userId` signs in again. */
   async clear(userId: string, keepsUnsent: boolean): Promise<void> {
     await this.runExclusive(async () => {
       this.userId = null;

@@ -72,7 +72,7 @@ describe('a questionnaire', () => {
     expect(screen.getByRole('heading', { name: /^(Nausea|Feeling sick)/ })).toBeOnTheScreen();
   });
 
-  it('goes from a red answer straight to the Urgent screen, with the response sent', async () => {
+  it('sends the response and opens the Urgent screen after a red answer', async () => {
     const { services } = await startCheckIn();
 
     await chooseAnswer('Yes');

@@ -28,7 +28,7 @@ export const USUAL_SCHEDULES = {
     es: 'Suele tomarse dos veces al día durante 14 días, seguidos de 7 días de descanso.',
   },
   twiceDaily10Of28: {
-    en: 'Usually taken twice a day on days 1 to 5 and 8 to 12 of a 28-day cycle.',
+    en: 'Usually taken twice a day from day 1 to day 5 and from day 8 to day 12 of each 28-day cycle.',
     es: 'Suele tomarse dos veces al día los días 1 a 5 y 8 a 12 de un ciclo de 28 días.',
   },
   onceDaily21Of28: {
@@ -48,7 +48,7 @@ export const USUAL_SCHEDULES = {
     es: 'Suele tomarse una vez al día: 5 días de cada 28, o de 6 a 7 semanas durante la radioterapia.',
   },
   weekly3Of4: {
-    en: 'Usually taken once a week, on days 1, 8 and 15 of a 28-day cycle. It is not a daily drug.',
+    en: 'Usually taken weekly for three weeks out of four: days 1, 8 and 15 in each cycle of 28. It is not a daily drug.',
     es: 'Suele tomarse una vez a la semana, los días 1, 8 y 15 de un ciclo de 28. No se toma a diario.',
   },
   weeklyOnly: {
@@ -88,7 +88,7 @@ export const FOOD_RULES = {
     es: 'Si te molesta al estómago, tómalo con comida.',
   },
   capsulesWithFood: {
-    en: 'Take capsules with a meal. Tablets can be taken with or without food.',
+    en: 'Take capsules with a meal. With tablets, it does not matter whether you have eaten.',
     es: 'Toma las cápsulas con una comida. Los comprimidos pueden tomarse con o sin comida.',
   },
   beforeMeal: { en: 'Take it before a meal.', es: 'Tómalo antes de una comida.' },
@@ -151,11 +151,11 @@ export const LATE_DOSE_RULES = {
     es: 'No recuperes una dosis olvidada. Toma la siguiente a su hora.',
   },
   sameDay: {
-    en: 'You can take a missed dose later on the same day. Never take a double dose to make up for it.',
+    en: 'You can take a missed dose later on the same day. Never take two doses together to catch up.',
     es: 'Puedes tomar una dosis olvidada más tarde ese mismo día. Nunca tomes una dosis doble para compensar.',
   },
   unlessNextDoseIsNear: {
-    en: 'Take a missed dose when you remember. If it is almost time for the next one, skip it.',
+    en: 'Take a missed dose when you notice. If your next dose is due soon, leave out the missed one.',
     es: 'Toma una dosis olvidada cuando te acuerdes. Si ya casi toca la siguiente, sáltatela.',
   },
   asSoonAsPossible: {

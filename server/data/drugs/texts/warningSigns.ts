@@ -155,7 +155,7 @@ export const WARNING_SIGNS = {
     es: 'Llama si los vómitos o la diarrea te están deshidratando: puede acumularse ácido en la sangre. Menciónalo antes de una prueba con contraste.',
   },
   capecitabineStopSigns: {
-    en: 'Stop and call at once for: 4 or more extra stools a day or diarrhoea at night, vomiting twice in a day, eating much less, a sore mouth, painful red hands or feet, 38 °C or more, or chest pain.',
+    en: 'Stop and call at once if you pass at least 4 more stools a day than usual or have diarrhoea at night, vomit twice in a day, eat much less, or have a sore mouth, hands or feet that are red and hurt, a temperature of 38 °C or more, or chest pain.',
     es: 'Deja de tomarlo y llama enseguida si: haces 4 o más deposiciones de más al día o tienes diarrea de noche, vomitas dos veces en un día, comes mucho menos, te duele la boca, tienes manos o pies rojos y doloridos, 38 °C o más, o dolor en el pecho.',
   },
 } satisfies Record<string, LocalizedText>;

@@ -9,7 +9,7 @@ const HOUR_SECONDS = 3600;
 const FAILURE_LIMITS = {
   codeByDevice: { points: 5, duration: HOUR_SECONDS },
   codeByCode: { points: 5, duration: HOUR_SECONDS },
-  // A pharmacy's patients share one network.
+  // Higher, because many patients activate from one hospital's IP address.
   codeByAddress: { points: 100, duration: HOUR_SECONDS },
   // The tight limit includes the address, so that a stranger cannot cheaply lock a user out.
   loginByEmailAndAddress: { points: 10, duration: HOUR_SECONDS / 4 },

@@ -111,7 +111,7 @@ export async function getDeletionQueue(
   };
 }
 
-/** Erases every row, file and credential of the request's patient. A repeat changes nothing. */
+/** Deletes the requesting patient's rows, files and account. A repeat changes nothing. */
 export async function confirmDeletion(
   services: Services,
   administrator: ProfessionalActor,

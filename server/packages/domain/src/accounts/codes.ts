@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const CODE_ALPHABET = 'ACDEFHJKMNPRTVWXY23456789';
 export const CODE_LENGTH = 8;
 
-/** Accepts a code in any letter case, with spaces or dashes. */
+/** Converts a typed code to upper case and removes its separators. */
 export function normalizeCode(text: string): string {
   return text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
 }

@@ -1,7 +1,7 @@
 /**
  * Classes by metabolising enzyme or transporter. `members` is a comma-separated list that follows
- * the FDA's table of example substrates, inhibitors and inducers, and the US labels. It lists
- * examples: absence from a class does not exclude an interaction.
+ * the FDA's table of example substrates, inhibitors and inducers, and the US labels. It is not
+ * exhaustive, so an unlisted drug may still interact.
  */
 export const PHARMACOKINETIC_CLASSES = {
   bcrpInhibitor: {

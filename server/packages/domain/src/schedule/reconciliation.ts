@@ -176,7 +176,7 @@ export function includeElapsedTasks(tasks: readonly Task[], startDate: string): 
   );
 }
 
-/** A medication that starts today gets all of today's times from its first dose, at any hour. */
+/** When `startDate` is today, the doses whose time has already passed are scheduled too. */
 export function createInitialDoseTasks(
   medication: Medication,
   patient: SchedulePatient,

@@ -39,7 +39,7 @@ function findObservation(source: Bundle, loincCode: string): Observation {
   ) as Observation;
 }
 
-/** Medplum's validator does not check code values, so they are read from HL7's value sets. */
+/** Reads the codes from HL7's value sets, because `validateResource` accepts any code. */
 function listStatusCodes(resourceType: string): string[] {
   const { snapshot } = findDefinition<StructureDefinition>(
     `http://hl7.org/fhir/StructureDefinition/${resourceType}`,

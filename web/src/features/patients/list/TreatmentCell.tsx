@@ -63,7 +63,7 @@ export function TreatmentCell({ patient }: { patient: Schemas['PatientListItem']
           <Flag icon={EyeOff} tone="accent">
             {t('treatment.changeNotSeen')}
           </Flag>
-          {/* A closed app can still remind for a held drug, so the team may have to telephone. */}
+          {/* Until the phone syncs it keeps the old reminders, so the team may have to telephone. */}
           {phone && (
             <Anchor href={`tel:${phone}`} size="xs">
               {phone}
