@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { getMonthRange, getWeekRange } from '@senda/domain';
+import { getMonthRange } from '@senda/domain';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDayStripRange } from '../../features/schedule/calendarLayout';
 import { useTasks } from '../../features/schedule/hooks';
 import { useSelectedDate } from '../../features/schedule/useSelectedDate';
 import { useSyncNow } from '../../features/sync/hooks';
@@ -11,11 +12,11 @@ import { useFormatter } from '../../shared/localisation';
 import { useNow } from '../../shared/services';
 import { Button, IconButton, Screen, SegmentedControl, TabHeader } from '../../shared/ui';
 import { DayMedicationNotes } from '../../widgets/schedule/DayMedicationNotes';
+import { DayStrip } from '../../widgets/schedule/DayStrip';
 import { DayTasks } from '../../widgets/schedule/DayTasks';
 import { MonthGrid } from '../../widgets/schedule/MonthGrid';
 import { ScheduleHero } from '../../widgets/schedule/ScheduleHero';
 import { ScheduleNotices } from '../../widgets/schedule/ScheduleNotices';
-import { WeekStrip } from '../../widgets/schedule/WeekStrip';
 import { EmergencyButton } from '../../widgets/symptoms/EmergencyButton';
 
 const VIEWS = ['day', 'month'] as const;
@@ -25,14 +26,13 @@ export function ScheduleScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const syncNow = useSyncNow();
-  const { today, firstWeekday } = useFormatter();
+  const { today } = useFormatter();
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   const [selectedDate, selectDate] = useSelectedDate(today);
   const isDayView = view === 'day';
-  const tasksQuery = useTasks(
-    isDayView ? getWeekRange(selectedDate, firstWeekday) : getMonthRange(selectedDate),
-  );
-  const Calendar = isDayView ? WeekStrip : MonthGrid;
+  const stripRange = useDayStripRange(selectedDate);
+  const tasksQuery = useTasks(isDayView ? stripRange : getMonthRange(selectedDate));
+  const Calendar = isDayView ? DayStrip : MonthGrid;
 
   function addAppointment(): void {
     navigation.navigate('AppointmentForm', { localDate: selectedDate });

@@ -2,6 +2,7 @@ import { getDayStatus, getIsoWeekday, type Task } from '@senda/domain';
 import { radius, sizes, spacing } from '@senda/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { capitalizeText, useFormatter } from '../../shared/localisation';
 import { createThemedStyles, PressableSurface, Text } from '../../shared/ui';
 import { DayStatusMark } from './DayStatusMark';
@@ -11,7 +12,7 @@ export const MAX_CELL_FONT_SCALE = 1.2;
 
 export interface CalendarProps {
   selectedDate: string;
-  /** The tasks of the visible week or month. */
+  /** The tasks of the visible days. */
   tasks: Task[];
   now: Date;
   onSelectDate: (localDate: string) => void;
@@ -45,12 +46,15 @@ export function DayCell({
       role="radio"
       aria-checked={isSelected}
       onPress={() => onSelectDate(localDate)}
-      style={[
-        styles.cell,
-        localDate === today && styles.todayCell,
-        isSelected && styles.selectedCell,
-      ]}
+      style={styles.cell}
     >
+      <View
+        style={[
+          styles.highlight,
+          localDate === today && styles.todayHighlight,
+          isSelected && styles.selectedHighlight,
+        ]}
+      />
       {hasWeekday && (
         <Text
           variant="caption"
@@ -78,11 +82,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xxs,
     minHeight: sizes.minTarget,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
+  },
+  // Narrower than the target, which reaches the edge of the month's card.
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 3,
+    right: 3,
     borderRadius: radius.tile,
     borderWidth: 1.5,
     borderColor: colors.transparent,
   },
-  todayCell: { borderColor: colors.primary },
-  selectedCell: { backgroundColor: colors.primaryTint },
+  todayHighlight: { borderColor: colors.primary },
+  selectedHighlight: { backgroundColor: colors.primaryTint },
 }));

@@ -1,24 +1,49 @@
-import { getIsoWeekday, getMonthStart, listMonthWeeks } from '@senda/domain';
+import { getIsoWeekday, getMonthStart } from '@senda/domain';
 import { spacing } from '@senda/theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMonthRows } from '../../features/schedule/calendarLayout';
 import { capitalizeText, useFormatter } from '../../shared/localisation';
-import { Card, IconButton, Text } from '../../shared/ui';
+import { Card, IconButton, Text, useIsNarrowScreen } from '../../shared/ui';
+import { CalendarRow } from './CalendarRow';
 import { DayCell, MAX_CELL_FONT_SCALE, type CalendarProps } from './DayCell';
 import { DayStatusMark } from './DayStatusMark';
 import { SwipeArea } from './SwipeArea';
-import { WeekRow } from './WeekRow';
 
 const LEGEND_STATUSES = ['done', 'partial', 'missed'] as const;
 
+function WeekdayHeader({ dates }: { dates: string[] }): ReactElement {
+  const { formatWeekday } = useFormatter();
+  return (
+    <View aria-hidden>
+      <CalendarRow
+        dates={dates}
+        renderDate={localDate => (
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          >
+            {formatWeekday(getIsoWeekday(localDate), 'narrow')}
+          </Text>
+        )}
+      />
+    </View>
+  );
+}
+
+/** On a narrow screen a column is not one weekday, so each cell names its own. */
 export function MonthGrid(props: CalendarProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { today, firstWeekday, formatDate, formatWeekday } = useFormatter();
+  const { today, formatDate } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const monthStart = getMonthStart(props.selectedDate);
-  const weeks = listMonthWeeks(monthStart, firstWeekday);
+  const rows = useMonthRows(monthStart);
+  const [firstRow = []] = rows;
 
   function selectMonth(monthOffset: number): void {
     const nextMonthStart = getMonthStart(monthStart, monthOffset);
@@ -44,29 +69,16 @@ export function MonthGrid(props: CalendarProps): ReactElement {
           onPress={() => selectMonth(1)}
         />
       </View>
-      <View aria-hidden>
-        <WeekRow
-          dates={weeks[0] ?? []}
-          renderDate={localDate => (
-            <Text
-              variant="caption"
-              color="textMuted"
-              align="center"
-              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-            >
-              {formatWeekday(getIsoWeekday(localDate), 'narrow')}
-            </Text>
-          )}
-        />
-      </View>
+      {!isNarrow && <WeekdayHeader dates={firstRow} />}
       <SwipeArea onSwipe={selectMonth}>
-        {weeks.map(dates => (
-          <WeekRow
+        {rows.map(dates => (
+          <CalendarRow
             key={dates[0]}
             dates={dates}
+            columnCount={firstRow.length}
             renderDate={localDate =>
               getMonthStart(localDate) === monthStart && (
-                <DayCell {...props} localDate={localDate} />
+                <DayCell {...props} localDate={localDate} hasWeekday={isNarrow} />
               )
             }
           />
@@ -87,7 +99,8 @@ export function MonthGrid(props: CalendarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
+  // The cells need the card's whole width to be full-size targets at 320 and at 360 points.
+  card: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   legend: {

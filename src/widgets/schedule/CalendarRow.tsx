@@ -1,16 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-interface WeekRowProps {
+interface CalendarRowProps {
   dates: string[];
+  /** More than the number of `dates` leaves the last columns empty. */
+  columnCount?: number;
   renderDate: (localDate: string) => ReactNode;
 }
 
-export function WeekRow({ dates, renderDate }: WeekRowProps): ReactElement {
+export function CalendarRow({
+  dates,
+  columnCount = dates.length,
+  renderDate,
+}: CalendarRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {dates.map(localDate => (
-        <View key={localDate} style={styles.column}>
+        <View key={localDate} style={{ width: `${100 / columnCount}%` }}>
           {renderDate(localDate)}
         </View>
       ))}
@@ -20,5 +26,4 @@ export function WeekRow({ dates, renderDate }: WeekRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  column: { flex: 1 },
 });
