@@ -8,12 +8,14 @@ import { ControlButton, ControlSection, ControlSelect, ControlSwitch } from '../
 import { enforceFlightMode } from '../preview/flightMode';
 import { createPreviewClock, type PreviewClock } from '../preview/previewClock';
 import type { PreviewEnvironment, PreviewGroup } from '../preview/previewGroup';
-import { createSetting, createStoredSetting, useSetting } from '../preview/setting';
+import { createSetting, createStoredSetting, useSetting, waitForChange } from '../preview/setting';
 import type { ReactElement } from 'react';
 
 export interface CoreCommands extends Pick<PreviewClock, 'refreshClock' | 'setClock'> {
   setFlightMode: (isOn: boolean) => void;
   setPermission: (name: PermissionName, status: PermissionStatus) => void;
+  /** A toast that appears while this is on stays until it is turned off. */
+  setToastsPersistent: (isOn: boolean) => void;
   listDialedNumbers: () => string[];
   pressBackButton: () => void;
   /** Both reload the page. */
@@ -42,10 +44,19 @@ export async function createCoreGroup(
   const flightMode = createStoredSetting('flightMode', false);
   const permissionStatuses = createStoredSetting('permissions', GRANTED_PERMISSIONS);
   const permissions = new FakePermissions(permissionStatuses);
+  const areToastsPersistent = createSetting(false);
   const dialedNumbers = createSetting<string[]>([]);
   // On a phone, a permission changes in the system settings, from which the user then returns.
   const clock = await createPreviewClock(serverUrl, permissionStatuses.subscribe);
   enforceFlightMode(flightMode, serverUrl);
+
+  async function getRecommendedTimeoutMs(timeoutMs: number): Promise<number> {
+    if (!areToastsPersistent.get()) {
+      return timeoutMs;
+    }
+    await waitForChange(areToastsPersistent);
+    return 0;
+  }
 
   function CoreControls(): ReactElement {
     const statuses = useSetting(permissionStatuses);
@@ -86,6 +97,8 @@ export async function createCoreGroup(
     },
     createUuid: () => crypto.randomUUID(),
     hideSplashScreen: () => undefined,
+    setNativeColorScheme: () => undefined,
+    getRecommendedTimeoutMs,
     DateTimePicker: BrowserDateTimePicker,
     Slider: BrowserSlider,
   };
@@ -99,6 +112,7 @@ export async function createCoreGroup(
       setPermission: (name, status) => permissions.setStatus(name, status),
       refreshClock: clock.refreshClock,
       setClock: clock.setClock,
+      setToastsPersistent: areToastsPersistent.set,
       listDialedNumbers: dialedNumbers.get,
       pressBackButton,
       restartApp,

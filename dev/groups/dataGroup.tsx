@@ -5,16 +5,18 @@ import { WebSocket as WebSocketTransport } from 'socket.io-client';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { DataServices } from '../../src/shared/services/dataServices';
+import { addDiskFaults, DISK_STATUSES, type DiskStatus } from '../fakes/diskFaults';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
 import { FakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { openIndexedDbFile } from '../fakes/indexedDbFile';
 import { SqlJsDriver } from '../fakes/sqlJsDriver';
-import { ControlSection, ControlSwitch } from '../preview/controls';
+import { ControlSection, ControlSelect, ControlSwitch } from '../preview/controls';
 import type { PreviewEnvironment, PreviewGroup } from '../preview/previewGroup';
-import { createSetting, createStoredSetting } from '../preview/setting';
+import { createSetting, createStoredSetting, useSetting } from '../preview/setting';
 
 export interface DataCommands {
   setDiskFull: (isDiskFull: boolean) => void;
+  setDiskStatus: (status: DiskStatus) => void;
   setKeychainLocked: (isLocked: boolean) => void;
 }
 
@@ -34,6 +36,7 @@ export async function createDataGroup(
   diskFull.subscribe(() => {
     sqlDriver.isDiskFull = diskFull.get();
   });
+  const diskStatus = createSetting<DiskStatus>('working');
   const secureStorage = new FakeSecureStorage(createStoredSetting('keychain', {}));
   const keychainLocked = createStoredSetting('keychainLocked', false);
   secureStorage.isLocked = keychainLocked.get();
@@ -42,8 +45,15 @@ export async function createDataGroup(
   });
 
   function StorageControls(): ReactElement {
+    const status = useSetting(diskStatus);
     return (
       <ControlSection title="Storage">
+        <ControlSelect
+          label="Disk"
+          options={DISK_STATUSES}
+          value={status}
+          onChange={diskStatus.set}
+        />
         <ControlSwitch label="Disk full" setting={diskFull} />
         <ControlSwitch label="Keychain locked" setting={keychainLocked} />
       </ControlSection>
@@ -53,7 +63,7 @@ export async function createDataGroup(
   return {
     services: {
       secureStorage,
-      sqlDriver,
+      sqlDriver: addDiskFaults(sqlDriver, diskStatus),
       connectivity: createFakeConnectivity(environment.flightMode),
       network: {
         httpAdapter: axios.getAdapter('xhr'),
@@ -63,6 +73,7 @@ export async function createDataGroup(
     },
     commands: {
       setDiskFull: diskFull.set,
+      setDiskStatus: diskStatus.set,
       setKeychainLocked: keychainLocked.set,
     } satisfies DataCommands,
     Controls: StorageControls,

@@ -36,6 +36,15 @@ export function createStoredSetting<Value>(name: string, defaultValue: Value): S
   return setting;
 }
 
+export function waitForChange<Value>(setting: Setting<Value>): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = setting.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function useSetting<Value>(setting: Setting<Value>): Value {
   return useSyncExternalStore(setting.subscribe, setting.get);
 }

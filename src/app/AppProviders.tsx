@@ -5,7 +5,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { themes, type ColorScheme, type Theme } from '@senda/theme';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -14,7 +14,7 @@ import { LocalisationProvider } from '../features/localisation/LocalisationProvi
 import { navigationRef } from '../features/navigation';
 import { RuntimeProvider } from '../features/runtime/RuntimeProvider';
 import { useThemePreference } from '../features/settings/preferences';
-import { ServicesContext, type Services } from '../shared/services';
+import { ServicesContext, useServices, type Services } from '../shared/services';
 import { ThemeContext, ToastProvider } from '../shared/ui';
 
 function createNavigationTheme(baseTheme: NavigationTheme, { colors }: Theme): NavigationTheme {
@@ -27,10 +27,13 @@ const NAVIGATION_THEMES: Record<ColorScheme, NavigationTheme> = {
 };
 
 function InterfaceProviders({ children }: { children: ReactNode }): ReactElement {
+  const { setNativeColorScheme } = useServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { value: preference } = useThemePreference();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = themes[scheme];
+
+  useEffect(() => setNativeColorScheme(preference), [preference, setNativeColorScheme]);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

@@ -48,6 +48,8 @@ export function createTestCoreServices(now: Date | string = TEST_NOW): TestCoreS
     telephone: { callNumber: jest.fn().mockResolvedValue(undefined) },
     createUuid: () => randomUUID(),
     hideSplashScreen: jest.fn(),
+    setNativeColorScheme: jest.fn(),
+    getRecommendedTimeoutMs: jest.fn(timeoutMs => Promise.resolve(timeoutMs)),
     DateTimePicker: FakeDateTimePicker,
     Slider: FakeSlider,
   };

@@ -44,6 +44,15 @@ it('applies the dark theme on a phone that is set to light', async () => {
   );
 });
 
+it('applies the chosen theme to the system’s dialogs', async () => {
+  const { services } = await renderPatientApp();
+  navigateTo('Settings');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  await waitFor(() => expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark'));
+});
+
 describe('password change', () => {
   it('sends both passwords', async () => {
     const { services } = await renderPatientApp();

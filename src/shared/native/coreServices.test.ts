@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import { createNativeCoreServices } from './coreServices';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
@@ -30,6 +30,17 @@ it('plays a success as the system’s success notification', () => {
   createNativeCoreServices().haptics.playEffect('success');
 
   expect(notificationAsync).toHaveBeenCalledWith(NotificationFeedbackType.Success);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('applies the %s theme as the appearance "%s"', (scheme, expectedAppearance) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createNativeCoreServices().setNativeColorScheme(scheme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedAppearance);
 });
 
 it('lists the device’s language tags in their order of preference', () => {

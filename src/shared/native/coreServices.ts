@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Linking } from 'react-native';
 import type { CoreServices, HapticEffect } from '../services/coreServices';
 import { createTickingClock } from '../services/tickingClock';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -44,6 +44,9 @@ export function createNativeCoreServices(): CoreServices {
     telephone: { callNumber },
     createUuid: randomUUID,
     hideSplashScreen: SplashScreen.hide,
+    setNativeColorScheme: scheme =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+    getRecommendedTimeoutMs: timeoutMs => AccessibilityInfo.getRecommendedTimeoutMillis(timeoutMs),
     DateTimePicker: NativeDateTimePicker,
     Slider: NativeSlider,
   };

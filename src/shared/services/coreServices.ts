@@ -1,3 +1,4 @@
+import type { ColorScheme } from '@senda/theme';
 import type { Clock } from './clock';
 import type { Device } from './device';
 import type { DateTimePickerView, SliderView } from './inputViews';
@@ -25,6 +26,10 @@ export interface CoreServices {
   /** Returns a random (version 4) UUID from a secure source. */
   createUuid: () => string;
   hideSplashScreen: () => void;
+  /** Applies to what the system draws for the app, such as dialogs and the navigation bar. */
+  setNativeColorScheme: (scheme: ColorScheme | 'system') => void;
+  /** Extends `timeoutMs` to the time that the user's accessibility settings ask for. */
+  getRecommendedTimeoutMs: (timeoutMs: number) => Promise<number>;
   DateTimePicker: DateTimePickerView;
   Slider: SliderView;
 }

@@ -37,6 +37,17 @@ it('never shows the technical message of an unknown error', async () => {
   );
 });
 
+it('removes the error message when a retry succeeds', async () => {
+  const onPress = jest.fn().mockRejectedValueOnce({ code: 'timeout' }).mockResolvedValue(undefined);
+  await renderWithProviders(<Button label="Save" onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByRole('status');
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+
+  expect(screen.queryByRole('status')).not.toBeOnTheScreen();
+});
+
 it('can be pressed again after a rejection', async () => {
   await renderWithProviders(
     <Button label="Save" onPress={jest.fn().mockRejectedValue({ code: 'timeout' })} />,

@@ -1,6 +1,6 @@
 import { radius, sizes, type ColorName } from '@senda/theme';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../content/Icon';
 import { useTheme } from '../theme';
 import { PressableSurface } from './PressableSurface';
@@ -31,16 +31,21 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { handlePress } = useAsyncPress(onPress);
+  const { isPending, handlePress } = useAsyncPress(onPress);
   const { background, content } = VARIANT_COLORS[variant];
   return (
     <PressableSurface
       accessibilityLabel={label}
+      aria-busy={isPending}
       isDisabled={isDisabled}
       onPress={handlePress}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon} color={content} />
+      {isPending ? (
+        <ActivityIndicator aria-hidden color={colors[content]} />
+      ) : (
+        <Icon icon={icon} color={content} />
+      )}
     </PressableSurface>
   );
 }

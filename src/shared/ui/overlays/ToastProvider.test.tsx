@@ -1,5 +1,5 @@
 import type { Tone } from '@senda/theme';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { renderWithProviders } from '../../../../test/render';
 import { Button } from '../controls/Button';
@@ -28,6 +28,15 @@ it('withdraws a success’s action when the user touches something else', async 
   await showToastAndTouchOutside('success');
 
   expect(screen.queryByText('Action')).not.toBeOnTheScreen();
+});
+
+it('stays for the time that the accessibility settings recommend', async () => {
+  const { services } = await renderWithProviders(<ToastButton tone="danger" />);
+  jest.mocked(services.getRecommendedTimeoutMs).mockResolvedValue(1);
+
+  fireEvent.press(screen.getByText('Show'));
+
+  await waitForElementToBeRemoved(() => screen.queryByText('Message'), { timeout: 3000 });
 });
 
 it('keeps an alert’s action when the user touches something else', async () => {

@@ -9,6 +9,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorMessage } from '../../localisation';
+import { useServices } from '../../services';
 import { IconCircle, type IconComponent } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
@@ -31,6 +32,10 @@ const BOTTOM_OFFSET = 76;
 
 function isSuccess({ tone = 'success' }: Toast): boolean {
   return tone === 'success';
+}
+
+function isError({ tone, action }: Toast): boolean {
+  return tone === 'danger' && !action;
 }
 
 interface ToastCardProps {
@@ -71,6 +76,7 @@ function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
+  const { getRecommendedTimeoutMs } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -79,17 +85,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const isPlainSuccess = isSuccess(toast) && !toast.action;
-    const timer = setTimeout(
-      () => setToast(null),
-      isPlainSuccess ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    const durationMs = isPlainSuccess ? SHORT_DURATION_MS : LONG_DURATION_MS;
+    const timerPromise = getRecommendedTimeoutMs(durationMs).then(timeoutMs =>
+      setTimeout(() => setToast(null), timeoutMs),
     );
-    return () => clearTimeout(timer);
-  }, [toast]);
+    return () => void timerPromise.then(clearTimeout);
+  }, [toast, getRecommendedTimeoutMs]);
 
   const actions = useMemo<ToastActions>(
     () => ({
       showToast: setToast,
       showErrorToast: error => setToast({ message: getErrorMessage(error), tone: 'danger' }),
+      dismissErrorToast: () => setToast(current => (current && isError(current) ? null : current)),
     }),
     [getErrorMessage],
   );

@@ -12,6 +12,8 @@ export interface ToastActions {
   showToast: (toast: Toast) => void;
   /** Shows the translation of an error's code. */
   showErrorToast: (error: unknown) => void;
+  /** Leaves any other kind of toast on screen. */
+  dismissErrorToast: () => void;
 }
 
 export const ToastContext = createContext<ToastActions | null>(null);
