@@ -31,16 +31,21 @@ async function queryDoseCandidates(store: RecordStore, today: string): Promise<T
   return hasLaterDose ? nearbyDoses : queryDoses(TASK_HORIZON_DAYS);
 }
 
-/** The open doses that share the earliest reminder time. Undefined while loading. */
-export function useNextDoses(): Task[] | undefined {
+interface NextDoses {
+  /** The open doses that share the earliest reminder time. Undefined until they have loaded. */
+  doses: Task[] | undefined;
+  isError: boolean;
+}
+
+export function useNextDoses(): NextDoses {
   const now = useNow();
   const today = useToday(usePatient().timeZone);
-  const { data: doses } = useRecordQuery(
+  const { data: doses, isError } = useRecordQuery(
     ['nextDoses', today],
     store => queryDoseCandidates(store, today),
     { keepPreviousData: true },
   );
   const openDoses = doses?.filter(task => isTaskOpen(task, now));
   const [earliestTime] = openDoses?.map(getReminderTime).sort() ?? [];
-  return openDoses?.filter(task => getReminderTime(task) === earliestTime);
+  return { doses: openDoses?.filter(task => getReminderTime(task) === earliestTime), isError };
 }

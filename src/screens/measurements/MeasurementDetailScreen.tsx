@@ -7,7 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { useMeasurement } from '../../features/measurements/hooks';
 import type { ScreenProps } from '../../features/navigation';
 import { useEnqueueOperation } from '../../features/sync/hooks';
-import { Button, EmptyState, QueryState, Screen, SkeletonList, StackHeader } from '../../shared/ui';
+import {
+  Button,
+  EmptyState,
+  QueryState,
+  Screen,
+  SkeletonDetail,
+  StackHeader,
+} from '../../shared/ui';
 import { MeasurementSummaryCard } from '../../widgets/measurements/MeasurementSummaryCard';
 import { ProtocolStep } from '../../widgets/measurements/ProtocolStep';
 import { RetractButton } from '../../widgets/measurements/RetractButton';
@@ -25,14 +32,14 @@ export function MeasurementDetailScreen({
 
   return (
     <Screen
-      header={<StackHeader title={query.data ? t(`types.${query.data.type}`) : undefined} />}
+      header={<StackHeader title={query.data ? t(`types.${query.data.type}`) : t('title')} />}
       footer={
         !isAnswerExpected && (
           <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
         )
       }
     >
-      <QueryState query={query} skeleton={<SkeletonList count={2} />}>
+      <QueryState query={query} skeleton={<SkeletonDetail />}>
         {measurement => {
           if (!measurement) {
             return <EmptyState icon={SearchX} title={t('detail.missing')} />;

@@ -13,7 +13,15 @@ import { useTranslation } from 'react-i18next';
 import { useRecentMeasurements } from '../../features/measurements/hooks';
 import { usePatient, useSyncNow } from '../../features/sync/hooks';
 import { useNow } from '../../shared/services';
-import { Banner, Button, IconButton, QueryState, Screen, TabHeader } from '../../shared/ui';
+import {
+  Banner,
+  Button,
+  IconButton,
+  QueryState,
+  Screen,
+  SkeletonGroup,
+  TabHeader,
+} from '../../shared/ui';
 import { PairedMonitorShortcuts } from '../../widgets/bluetooth/PairedMonitorShortcuts';
 import { WaitingReadingsBanner } from '../../widgets/bluetooth/WaitingReadingsBanner';
 import {
@@ -49,11 +57,13 @@ export function MeasurementsScreen(): ReactElement {
     </>
   );
   const skeleton = (
-    <TileGrid>
-      {MEASUREMENT_TYPES.map(type => (
-        <MeasurementTileSkeleton key={type} />
-      ))}
-    </TileGrid>
+    <SkeletonGroup>
+      <TileGrid>
+        {MEASUREMENT_TYPES.map(type => (
+          <MeasurementTileSkeleton key={type} />
+        ))}
+      </TileGrid>
+    </SkeletonGroup>
   );
 
   return (

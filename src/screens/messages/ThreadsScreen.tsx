@@ -13,6 +13,7 @@ import {
   ListScreen,
   QueryState,
   SearchField,
+  SkeletonRows,
   TabHeader,
 } from '../../shared/ui';
 import { ThreadSummaryRow } from '../../widgets/messages/ThreadSummaryRow';
@@ -54,7 +55,7 @@ export function ThreadsScreen(): ReactElement {
         />
       }
       ListEmptyComponent={
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={<SkeletonRows />}>
           {() => (
             <EmptyState
               icon={search === '' ? MessageCircle : SearchX}

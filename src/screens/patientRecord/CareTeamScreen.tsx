@@ -16,6 +16,7 @@ import {
   ListScreen,
   QueryState,
   SectionHeader,
+  SkeletonRows,
   StackHeader,
 } from '../../shared/ui';
 
@@ -28,7 +29,7 @@ export function CareTeamScreen(): ReactElement {
 
   const careTeam = (
     <View style={styles.careTeam}>
-      <QueryState query={careTeamQuery}>
+      <QueryState query={careTeamQuery} skeleton={<SkeletonRows count={2} />}>
         {({ members }) => (
           <>
             <Banner
@@ -55,7 +56,7 @@ export function CareTeamScreen(): ReactElement {
   );
 
   const emptyLog = (
-    <QueryState query={logQuery}>
+    <QueryState query={logQuery} skeleton={<SkeletonRows />} isCompact>
       {() => (
         <ListCard>
           <ListRow icon={Eye} tone="neutral" title={t('accessLog.empty')} />

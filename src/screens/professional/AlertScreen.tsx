@@ -6,7 +6,15 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../features/navigation';
 import { useOpenAlert, type Alert } from '../../features/professional/alerts';
 import { useFormatter } from '../../shared/localisation';
-import { Card, EmptyState, IconButton, Screen, StackHeader, Text } from '../../shared/ui';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  Screen,
+  SkeletonDetail,
+  StackHeader,
+  Text,
+} from '../../shared/ui';
 import { AlertAssignment } from '../../widgets/professional/AlertAssignment';
 import { AlertClosureForm } from '../../widgets/professional/AlertClosureForm';
 import { AlertOccurrences } from '../../widgets/professional/AlertOccurrences';
@@ -72,7 +80,7 @@ export function AlertScreen({ navigation, route }: ScreenProps<'Alert'>): ReactE
         />
       }
     >
-      <TeamQueryState query={query}>
+      <TeamQueryState query={query} skeleton={<SkeletonDetail />}>
         {alert => (alert ? <OpenAlert alert={alert} /> : <ClosedAlert />)}
       </TeamQueryState>
     </Screen>

@@ -4,7 +4,7 @@ import type { ScreenProps } from '../../features/navigation';
 import { usePatientAlerts } from '../../features/professional/alerts';
 import { usePatientDetails } from '../../features/professional/patients';
 import { useRefetchPatient } from '../../features/professional/queryKeys';
-import { QueryState, Screen, SkeletonCard, StackHeader } from '../../shared/ui';
+import { QueryState, Screen, SkeletonCard, SkeletonDetail, StackHeader } from '../../shared/ui';
 import { AlertCard } from '../../widgets/professional/AlertCard';
 import { IssueCodeButton } from '../../widgets/professional/IssueCodeButton';
 import { PatientHistory } from '../../widgets/professional/PatientHistory';
@@ -25,11 +25,11 @@ export function ProfessionalPatientScreen({
       header={<StackHeader title={t('patient.title')} subtitle={patientQuery.data?.name} />}
       onRefresh={() => refetchPatient(patientId)}
     >
-      <TeamQueryState query={patientQuery}>
+      <TeamQueryState query={patientQuery} skeleton={<SkeletonDetail />}>
         {patient => (
           <>
             <PatientSummary patient={patient} />
-            <QueryState query={alertsQuery} skeleton={<SkeletonCard />}>
+            <QueryState query={alertsQuery} skeleton={<SkeletonCard />} isCompact>
               {alerts => alerts.map(alert => <AlertCard key={alert.id} alert={alert} />)}
             </QueryState>
             <TreatmentSection patient={patient} />

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '../../features/navigation';
 import { usePatientDetails, usePatientSymptomReport } from '../../features/professional/patients';
 import { useFormatter } from '../../shared/localisation';
-import { Card, Screen, SectionHeader, StackHeader, Text } from '../../shared/ui';
+import { Card, Screen, SectionHeader, SkeletonDetail, StackHeader, Text } from '../../shared/ui';
 import { AttachmentList } from '../../widgets/attachments/AttachmentList';
 import { TeamQueryState } from '../../widgets/professional/TeamQueryState';
 import { AnswersCard } from '../../widgets/symptoms/AnswersCard';
@@ -21,7 +21,7 @@ export function ProfessionalSymptomReportScreen({
   const query = usePatientSymptomReport(patientId, reportId);
   return (
     <Screen header={<StackHeader title={t('report.title')} subtitle={patient?.name} />}>
-      <TeamQueryState query={query}>
+      <TeamQueryState query={query} skeleton={<SkeletonDetail />}>
         {report => (
           <>
             <Card>

@@ -8,7 +8,7 @@ import {
   type PatientDetails,
 } from '../../features/professional/patients';
 import { useTeamEntryAction } from '../../features/professional/useTeamEntryAction';
-import { Screen, StackHeader } from '../../shared/ui';
+import { Screen, SkeletonRows, StackHeader } from '../../shared/ui';
 import { TimelineList } from '../../widgets/patientRecord/TimelineList';
 import { TeamQueryState } from '../../widgets/professional/TeamQueryState';
 
@@ -45,7 +45,9 @@ export function ProfessionalTimelineScreen({
   }
   return (
     <Screen header={header}>
-      <TeamQueryState query={query}>{() => null}</TeamQueryState>
+      <TeamQueryState query={query} skeleton={<SkeletonRows count={6} />}>
+        {() => null}
+      </TeamQueryState>
     </Screen>
   );
 }

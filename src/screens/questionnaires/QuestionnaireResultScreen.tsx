@@ -18,6 +18,7 @@ import {
   QueryState,
   Screen,
   SectionHeader,
+  SkeletonDetail,
   StackHeader,
   Text,
 } from '../../shared/ui';
@@ -78,13 +79,13 @@ export function QuestionnaireResultScreen({
     <Screen
       header={
         <StackHeader
-          title={response && localizeText(response.title)}
+          title={response ? localizeText(response.title) : t('list.title')}
           subtitle={response && formatDateTime(response.completedAt)}
         />
       }
       footer={<Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonDetail />}>
         {result =>
           result ? (
             <>

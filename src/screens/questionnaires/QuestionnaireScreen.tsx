@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../features/navigation';
 import { useQuestionnaireSession } from '../../features/questionnaires/hooks';
-import { EmptyState, QueryState, Screen, StackHeader } from '../../shared/ui';
+import { EmptyState, QueryState, Screen, SkeletonForm, StackHeader } from '../../shared/ui';
 import { QuestionnaireWizard } from '../../widgets/questionnaires/QuestionnaireWizard';
 
 export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): ReactElement {
@@ -13,8 +13,8 @@ export function QuestionnaireScreen({ route }: ScreenProps<'Questionnaire'>): Re
     return <QuestionnaireWizard session={query.data} />;
   }
   return (
-    <Screen header={<StackHeader />}>
-      <QueryState query={query}>
+    <Screen header={<StackHeader title={t('list.title')} />}>
+      <QueryState query={query} skeleton={<SkeletonForm />}>
         {() => (
           <EmptyState icon={SearchX} title={t('missing.title')} message={t('missing.message')} />
         )}

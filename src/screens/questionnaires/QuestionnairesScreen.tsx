@@ -16,6 +16,7 @@ import {
   ListScreen,
   QueryState,
   SectionHeader,
+  SkeletonRows,
   StackHeader,
 } from '../../shared/ui';
 import { QuestionnaireRow } from '../../widgets/questionnaires/QuestionnaireRow';
@@ -41,7 +42,7 @@ export function QuestionnairesScreen({ navigation }: ScreenProps<'Questionnaires
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.listHeader}>
-          <QueryState query={questionnairesQuery}>
+          <QueryState query={questionnairesQuery} skeleton={<SkeletonRows count={2} />} isCompact>
             {items =>
               items.length > 0 && (
                 <ListCard>
@@ -56,7 +57,7 @@ export function QuestionnairesScreen({ navigation }: ScreenProps<'Questionnaires
         </View>
       }
       ListEmptyComponent={
-        <QueryState query={responsesQuery}>
+        <QueryState query={responsesQuery} skeleton={<SkeletonRows />} isCompact>
           {() => (
             <EmptyState
               icon={ClipboardList}

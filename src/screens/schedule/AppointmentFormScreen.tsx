@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../features/navigation';
 import { useTask } from '../../features/schedule/hooks';
 import { useCreateId } from '../../features/sync/hooks';
-import { QueryState, Screen, StackHeader } from '../../shared/ui';
+import { QueryState, Screen, SkeletonForm, StackHeader } from '../../shared/ui';
 import { AppointmentForm } from '../../widgets/schedule/AppointmentForm';
 import { MissingTask } from '../../widgets/schedule/MissingTask';
 
@@ -42,7 +42,9 @@ function ExistingAppointment({ taskId }: { taskId: string }): ReactElement {
   }
   return (
     <Screen header={<StackHeader title={heading} />}>
-      <QueryState query={taskQuery}>{() => <MissingTask />}</QueryState>
+      <QueryState query={taskQuery} skeleton={<SkeletonForm />}>
+        {() => <MissingTask />}
+      </QueryState>
     </Screen>
   );
 }

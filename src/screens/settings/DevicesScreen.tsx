@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedInDevices } from '../../features/settings/account';
-import { Banner, ListCard, QueryState, Screen, SkeletonList, StackHeader } from '../../shared/ui';
+import { Banner, ListCard, QueryState, Screen, SkeletonRows, StackHeader } from '../../shared/ui';
 import { DeviceRow } from '../../widgets/settings/DeviceRow';
 
 export function DevicesScreen(): ReactElement {
@@ -10,7 +10,7 @@ export function DevicesScreen(): ReactElement {
   const query = useSignedInDevices();
   return (
     <Screen header={<StackHeader title={t('devices.title')} />} onRefresh={() => query.refetch()}>
-      <QueryState query={query} skeleton={<SkeletonList count={2} />}>
+      <QueryState query={query} skeleton={<SkeletonRows count={2} />}>
         {devices => (
           <>
             <ListCard>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../features/navigation';
 import { useWizardData } from '../../features/symptoms/hooks';
-import { ErrorState, Screen, SkeletonList, StackHeader } from '../../shared/ui';
+import { ErrorState, Screen, StackHeader } from '../../shared/ui';
+import { CategoryPageSkeleton } from '../../widgets/symptoms/CategoryPage';
 import { GetHelpButton } from '../../widgets/symptoms/GetHelpButton';
 import { SymptomWizard } from '../../widgets/symptoms/SymptomWizard';
 
@@ -14,7 +15,7 @@ export function SymptomWizardScreen({ route }: ScreenProps<'SymptomWizard'>): Re
   }
   return (
     <Screen header={<StackHeader title={t('list.report')} />} footer={<GetHelpButton />}>
-      {error ? <ErrorState error={error} onRetry={() => refetch()} /> : <SkeletonList />}
+      {error ? <ErrorState error={error} onRetry={() => refetch()} /> : <CategoryPageSkeleton />}
     </Screen>
   );
 }

@@ -42,6 +42,13 @@ export { EmptyState } from './states/EmptyState';
 export { ErrorBanner, ErrorState } from './states/ErrorState';
 export { Illustration } from './states/Illustration';
 export { QueryState, type QueryResult } from './states/QueryState';
-export { Skeleton, SkeletonCard, SkeletonList } from './states/Skeleton';
+export { Skeleton, SkeletonGroup } from './states/Skeleton';
+export {
+  SkeletonCard,
+  SkeletonDetail,
+  SkeletonForm,
+  SkeletonList,
+  SkeletonRows,
+} from './states/skeletonLayouts';
 export { createThemedStyles, ThemeContext, useTheme } from './theme';
 export { usePhoneCall } from './usePhoneCall';

@@ -15,7 +15,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../shared/localisation';
-import { Card, Icon, Skeleton, Text } from '../../shared/ui';
+import { Card, Icon, Skeleton, SkeletonGroup, Text } from '../../shared/ui';
 import { FindingBadge } from './FindingBadge';
 import { MeasurementChart } from './MeasurementChart';
 import { MEASUREMENT_ICONS } from './measurementIcons';
@@ -109,11 +109,13 @@ export function MeasurementChartCard({
 
 export function MeasurementChartCardSkeleton(): ReactElement {
   return (
-    <Card>
-      <Skeleton width="45%" />
-      <Skeleton width="35%" height={36} />
-      <Skeleton height={CHART_HEIGHT} />
-    </Card>
+    <SkeletonGroup>
+      <Card>
+        <Skeleton width="45%" />
+        <Skeleton width="35%" height={36} />
+        <Skeleton height={CHART_HEIGHT} />
+      </Card>
+    </SkeletonGroup>
   );
 }
 

@@ -56,7 +56,7 @@ export function AdherenceSection({ query }: { query: QueryResult<DrugAdherence[]
   return (
     <>
       <SectionHeader title={t('adherence.title')} />
-      <QueryState query={query} skeleton={<SkeletonCard />}>
+      <QueryState query={query} skeleton={<SkeletonCard />} isCompact>
         {drugs => (
           <ListCard>
             {drugs.map(drug => (

@@ -47,7 +47,7 @@ export function ChartSection({
           />
         ))}
       </ChipGroup>
-      <QueryState query={query} skeleton={<MeasurementChartCardSkeleton />}>
+      <QueryState query={query} skeleton={<MeasurementChartCardSkeleton />} isCompact>
         {measurements => (
           <MeasurementChartCard
             {...chartProps}

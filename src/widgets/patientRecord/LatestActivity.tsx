@@ -10,6 +10,7 @@ import {
   ListRow,
   QueryState,
   SectionHeader,
+  SkeletonRows,
   type QueryResult,
 } from '../../shared/ui';
 import { TimelineRow } from './TimelineRow';
@@ -34,7 +35,7 @@ export function LatestActivity({
   return (
     <>
       <SectionHeader title={t('timeline.latest')} />
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SkeletonRows />} isCompact>
         {({ entries }) => (
           <ListCard>
             {entries.map(entry => (

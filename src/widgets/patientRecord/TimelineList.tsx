@@ -20,6 +20,7 @@ import {
   ListScreen,
   QueryState,
   SectionHeader,
+  SkeletonRows,
   type QueryResult,
 } from '../../shared/ui';
 import { TimelineRow } from './TimelineRow';
@@ -96,7 +97,14 @@ export function TimelineList({
         </ChipGroup>
       }
       ListEmptyComponent={
-        <QueryState query={query}>
+        <QueryState
+          query={query}
+          skeleton={
+            <View style={styles.dayHeader}>
+              <SkeletonRows count={6} />
+            </View>
+          }
+        >
           {() =>
             category ? (
               <EmptyState

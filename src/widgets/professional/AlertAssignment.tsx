@@ -2,7 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssignAlert, usePatientCareTeam, type Alert } from '../../features/professional/alerts';
 import { useProfessional } from '../../features/professional/useProfessional';
-import { Button, ButtonRow, ErrorBanner, OptionCard, QueryState, Sheet } from '../../shared/ui';
+import {
+  Button,
+  ButtonRow,
+  ErrorBanner,
+  OptionCard,
+  QueryState,
+  Sheet,
+  SkeletonRows,
+} from '../../shared/ui';
 
 interface AssigneeOptionsProps {
   alert: Alert;
@@ -14,7 +22,7 @@ function AssigneeOptions({ alert, onAssigned }: AssigneeOptionsProps): ReactElem
   const careTeamQuery = usePatientCareTeam(alert.patient.id);
   const { mutate, error, isPending } = useAssignAlert(alert);
   return (
-    <QueryState query={careTeamQuery}>
+    <QueryState query={careTeamQuery} skeleton={<SkeletonRows count={2} />} isCompact>
       {({ items: members }) => (
         <>
           {[...members, null].map(member => (

@@ -7,11 +7,16 @@ import { EmptyState, QueryState, type QueryResult } from '../../shared/ui';
 
 interface TeamQueryStateProps<Data> {
   query: QueryResult<Data>;
+  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** A `QueryState` that explains why professional mode has nothing to show offline. */
-export function TeamQueryState<Data>({ query, children }: TeamQueryStateProps<Data>): ReactElement {
+export function TeamQueryState<Data>({
+  query,
+  skeleton,
+  children,
+}: TeamQueryStateProps<Data>): ReactElement {
   const { t } = useTranslation(['professional', 'common']);
   if (query.data === undefined && isApiError(query.error, 'network_error')) {
     return (
@@ -24,5 +29,9 @@ export function TeamQueryState<Data>({ query, children }: TeamQueryStateProps<Da
       />
     );
   }
-  return <QueryState query={hideRefusedData(query)}>{children}</QueryState>;
+  return (
+    <QueryState query={hideRefusedData(query)} skeleton={skeleton}>
+      {children}
+    </QueryState>
+  );
 }

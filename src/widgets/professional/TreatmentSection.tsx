@@ -39,7 +39,7 @@ export function TreatmentSection({ patient }: { patient: PatientDetails }): Reac
           message={t('patient.unseenChangeMessage')}
         />
       )}
-      <QueryState query={query} skeleton={<SkeletonCard />}>
+      <QueryState query={query} skeleton={<SkeletonCard />} isCompact>
         {() => (
           <ListCard>
             {medications.map(medication => (

@@ -17,7 +17,7 @@ import { useTaskSubject } from '../../features/schedule/useTaskSubject';
 import { useDoseStopRules } from '../../features/schedule/doseStopRules';
 import { usePatient } from '../../features/sync/hooks';
 import { useNow } from '../../shared/services';
-import { Button, createThemedStyles, Text } from '../../shared/ui';
+import { Button, createThemedStyles, Skeleton, SkeletonGroup, Text } from '../../shared/ui';
 import { DrugImage } from '../medications/DrugImage';
 
 function NextDose({ task, otherCount }: { task: Task; otherCount: number }): ReactElement {
@@ -88,23 +88,42 @@ function NextDose({ task, otherCount }: { task: Task; otherCount: number }): Rea
   );
 }
 
+function NextDoseSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <SkeletonGroup style={[styles.card, styles.loadingCard]}>
+      <Skeleton width="45%" color="heroControl" />
+      <View style={styles.doseRow}>
+        <Skeleton width={52} height={52} radius={radius.tile} color="heroControl" />
+        <Skeleton width="50%" height={20} color="heroControl" />
+      </View>
+    </SkeletonGroup>
+  );
+}
+
 export function NextDoseCard(): ReactElement {
   const { t } = useTranslation('schedule');
   const styles = useStyles();
   const [firstName] = usePatient().name.split(' ');
-  const doses = useNextDoses();
+  const { doses, isError } = useNextDoses();
   const [task, ...otherTasks] = doses ?? [];
+  if (!doses && !isError) {
+    return <NextDoseSkeleton />;
+  }
   return (
-    <View style={[styles.card, !doses && styles.loadingCard]}>
-      {task && <NextDose task={task} otherCount={otherTasks.length} />}
-      {doses?.length === 0 && (
+    <View style={styles.card}>
+      {task ? (
+        <NextDose task={task} otherCount={otherTasks.length} />
+      ) : (
         <View>
           <Text variant="heading" color="onFill">
             {t('hero.greeting', { name: firstName })}
           </Text>
-          <Text variant="secondary" color="onFill">
-            {t('hero.noDoses')}
-          </Text>
+          {doses && (
+            <Text variant="secondary" color="onFill">
+              {t('hero.noDoses')}
+            </Text>
+          )}
         </View>
       )}
     </View>
@@ -118,7 +137,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.heroCard,
   },
-  loadingCard: { height: 118 },
+  loadingCard: { height: 118, justifyContent: 'space-between' },
   topRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

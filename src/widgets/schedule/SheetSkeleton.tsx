@@ -1,21 +1,19 @@
 import { radius, sizes, spacing } from '@senda/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Skeleton } from '../../shared/ui';
+import { StyleSheet } from 'react-native';
+import { Skeleton, SkeletonGroup } from '../../shared/ui';
 import { SHEET_IMAGE_SIZE } from './SheetHeading';
 
 export function SheetSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.container}>
+    <SkeletonGroup style={styles.container}>
       <Skeleton width={SHEET_IMAGE_SIZE} height={SHEET_IMAGE_SIZE} radius={radius.card} />
       <Skeleton width="65%" height={28} />
       <Skeleton width="50%" />
       <Skeleton height={sizes.button} radius={radius.card} />
       <Skeleton height={sizes.button} radius={radius.card} />
       <Skeleton height={sizes.button} radius={radius.card} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,15 +1,13 @@
 import { radius, spacing } from '@senda/theme';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton } from '../../shared/ui';
+import { Skeleton, SkeletonGroup } from '../../shared/ui';
 
 const ROW_COUNT = 2;
 
 export function TaskRowsSkeleton(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={48} />
@@ -21,7 +19,7 @@ export function TaskRowsSkeleton(): ReactElement {
           <Skeleton width={44} height={44} radius={radius.tile} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,11 +1,20 @@
 import type { ContentOf } from '@senda/domain';
-import { spacing } from '@senda/theme';
+import { radius, spacing } from '@senda/theme';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../shared/localisation';
-import { Card, EmptyState, IconCircle, Screen, StackHeader, Text } from '../../shared/ui';
+import {
+  Card,
+  EmptyState,
+  IconCircle,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  StackHeader,
+  Text,
+} from '../../shared/ui';
 import { GetHelpButton } from './GetHelpButton';
 import { StepHeading } from './StepHeading';
 import { SYMPTOM_ICONS } from './symptomAppearance';
@@ -15,13 +24,21 @@ interface CategoryPageProps {
   onSelect: (protocol: ContentOf<'symptomProtocol'>) => void;
 }
 
-/** It scales with the text, so large text gets one column. */
-const MIN_TILE_WIDTH = 136;
+/** At the default text size, the longest word of a name then fits its tile. */
+const MIN_WIDTH_FOR_TWO_COLUMNS = 360;
+const ICON_SIZE = 40;
+const SKELETON_TILE_COUNT = 6;
+
+/** Half a row with the icon above the name, or a whole row on a narrow screen or with large text. */
+function CategoryTile(props: { children: ReactNode; onPress?: () => void }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width >= MIN_WIDTH_FOR_TWO_COLUMNS * fontScale;
+  return <Card {...props} style={hasTwoColumns ? styles.halfRowTile : styles.wholeRowTile} />;
+}
 
 export function CategoryPage({ protocols, onSelect }: CategoryPageProps): ReactElement {
   const { t } = useTranslation('symptoms');
   const { localizeText } = useFormatter();
-  const { fontScale } = useWindowDimensions();
   return (
     <Screen header={<StackHeader title={t('list.report')} />} footer={<GetHelpButton />}>
       {protocols.length === 0 ? (
@@ -35,21 +52,38 @@ export function CategoryPage({ protocols, onSelect }: CategoryPageProps): ReactE
       )}
       <View style={styles.grid}>
         {protocols.map(protocol => (
-          <Card
-            key={protocol.key}
-            onPress={() => onSelect(protocol)}
-            style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-          >
-            <IconCircle icon={SYMPTOM_ICONS[protocol.body.icon]} tone="accent" size={40} />
-            <Text variant="bodyStrong">{localizeText(protocol.body.title)}</Text>
-          </Card>
+          <CategoryTile key={protocol.key} onPress={() => onSelect(protocol)}>
+            <IconCircle icon={SYMPTOM_ICONS[protocol.body.icon]} tone="accent" size={ICON_SIZE} />
+            <Text variant="bodyStrong" style={styles.name}>
+              {localizeText(protocol.body.title)}
+            </Text>
+          </CategoryTile>
         ))}
       </View>
     </Screen>
   );
 }
 
+export function CategoryPageSkeleton(): ReactElement {
+  const { t } = useTranslation('symptoms');
+  return (
+    <>
+      <StepHeading title={t('wizard.category.title')} hint={t('wizard.category.hint')} />
+      <SkeletonGroup style={styles.grid}>
+        {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
+          <CategoryTile key={index}>
+            <Skeleton width={ICON_SIZE} height={ICON_SIZE} radius={radius.round} />
+            <Skeleton width="60%" height={20} />
+          </CategoryTile>
+        ))}
+      </SkeletonGroup>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  tile: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  halfRowTile: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', gap: spacing.sm },
+  wholeRowTile: { width: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+  name: { flexShrink: 1 },
 });

@@ -1,15 +1,22 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen, StackHeader, type QueryResult } from '../../shared/ui';
+import {
+  EmptyState,
+  QueryState,
+  Screen,
+  SkeletonDetail,
+  StackHeader,
+  type QueryResult,
+} from '../../shared/ui';
 import { GetHelpButton } from './GetHelpButton';
 
 /** Fills a report's screen while it loads, after a read error, and after the server refuses it. */
 export function ReportFallback({ query }: { query: QueryResult<unknown> }): ReactElement {
   const { t } = useTranslation('symptoms');
   return (
-    <Screen header={<StackHeader />} footer={<GetHelpButton />}>
-      <QueryState query={query}>
+    <Screen header={<StackHeader title={t('list.title')} />} footer={<GetHelpButton />}>
+      <QueryState query={query} skeleton={<SkeletonDetail />}>
         {() => (
           <EmptyState
             icon={CloudAlert}

@@ -9,15 +9,17 @@ import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   error: unknown;
+  isCompact?: boolean;
   onRetry: () => unknown;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, isCompact = false, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = getErrorCode(error) === 'network_error';
+  const Layout = isCompact ? Banner : EmptyState;
   return (
-    <EmptyState
+    <Layout
       icon={isOffline ? CloudOff : CircleAlert}
       tone="warning"
       title={t(isOffline ? 'errorState.offlineTitle' : 'errorState.title')}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
-import { SkeletonList } from './Skeleton';
+import { SkeletonList } from './skeletonLayouts';
 
 /** The part of a React Query result that decides what to show. */
 export interface QueryResult<Data> {
@@ -13,6 +13,8 @@ export interface QueryResult<Data> {
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
   skeleton?: ReactNode;
+  /** For one of several sections of a screen: an error takes a banner's room. */
+  isCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -20,11 +22,16 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({
   query,
   skeleton = <SkeletonList />,
+  isCompact,
   children,
 }: QueryStateProps<Data>): ReactElement {
   if (query.data !== undefined) {
     return <>{children(query.data)}</>;
   }
   const error = query.isPaused ? 'network_error' : query.error;
-  return error ? <ErrorState error={error} onRetry={() => query.refetch()} /> : <>{skeleton}</>;
+  return error ? (
+    <ErrorState error={error} isCompact={isCompact} onRetry={() => query.refetch()} />
+  ) : (
+    <>{skeleton}</>
+  );
 }
