@@ -15,8 +15,7 @@ import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { SymptomsScreen } from '../screens/symptoms/SymptomsScreen';
 import { RejectionSheet } from '../widgets/sync/RejectionSheet';
-import { renderScreenLayout } from './ScreenErrorBoundary';
-import { createTabOptions, renderTabBar } from './TabBar';
+import { createTabOptions, TAB_NAVIGATOR_PROPS } from './TabBar';
 
 const Tabs = createBottomTabNavigator<PatientTabParamList>();
 
@@ -26,11 +25,7 @@ export function PatientTabs(): ReactElement {
   useReminderNavigation();
   return (
     <>
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false }}
-      >
+      <Tabs.Navigator {...TAB_NAVIGATOR_PROPS}>
         <Tabs.Screen
           name="Schedule"
           component={ScheduleScreen}

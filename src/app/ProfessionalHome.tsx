@@ -17,8 +17,7 @@ import { AlertsScreen } from '../screens/professional/AlertsScreen';
 import { PatientListScreen } from '../screens/professional/PatientListScreen';
 import { TotpEnrolmentScreen } from '../screens/professional/TotpEnrolmentScreen';
 import { useTheme } from '../shared/ui';
-import { renderScreenLayout } from './ScreenErrorBoundary';
-import { createTabOptions, renderTabBar } from './TabBar';
+import { createTabOptions, TAB_NAVIGATOR_PROPS } from './TabBar';
 
 const Tabs = createBottomTabNavigator<ProfessionalTabParamList>();
 
@@ -30,11 +29,7 @@ function ProfessionalTabs(): ReactElement {
   useLiveUpdates();
   useFileCleanup();
   return (
-    <Tabs.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
-    >
+    <Tabs.Navigator {...TAB_NAVIGATOR_PROPS}>
       <Tabs.Screen
         name="PatientList"
         component={PatientListScreen}

@@ -11,6 +11,7 @@ import {
   useTheme,
   type IconComponent,
 } from '../shared/ui';
+import { renderScreenLayout } from './ScreenErrorBoundary';
 
 const ICON_SIZE = 26;
 
@@ -104,9 +105,11 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
   );
 }
 
-export function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
-}
+export const TAB_NAVIGATOR_PROPS = {
+  tabBar: (props: BottomTabBarProps): ReactElement => <TabBar {...props} />,
+  screenLayout: renderScreenLayout,
+  screenOptions: { headerShown: false },
+};
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
