@@ -89,7 +89,7 @@ function addPatientRoutes(server: InMemoryServer, alerts: Alert[]): void {
 
 function addAlertRoutes(server: InMemoryServer, alerts: Alert[], closures: AlertClosure[]): void {
   const { professionalId, name, role } = TEST_PROFESSIONAL_ACCOUNT;
-  const listAlerts = (): Schemas['AlertPage'] => ({ items: alerts, totalCount: alerts.length });
+  const listAlerts = (): Schemas['AlertPage'] => ({ items: alerts, hasMore: false });
   server.addRoute('get', '/alerts', listAlerts);
   server.addRoute('get', '/patients/{patientId}/alerts', listAlerts);
   server.addRoute('put', '/patients/{patientId}/alerts/{alertId}/assignee', ({ body }) =>

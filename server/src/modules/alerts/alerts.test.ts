@@ -148,6 +148,18 @@ describe('GET /alerts', () => {
     ]);
   });
 
+  it.each([
+    [1, true],
+    [2, false],
+  ])('with two alerts and limit %i reports hasMore %s', async (limit, expectedHasMore) => {
+    await raiseTestAlert();
+    await raiseTestAlert({ level: 'red' });
+
+    const { body } = await team.professional.api.get('/alerts').query({ limit });
+
+    expect(body).toMatchObject({ items: { length: limit }, hasMore: expectedHasMore });
+  });
+
   it('is empty for an unlinked professional', async () => {
     await raiseTestAlert();
     const unlinkedProfessional = await server.createProfessional(team.centreId);

@@ -8,13 +8,14 @@ import {
 import type { ProfessionalActor } from '../../access/actor';
 import type { Database } from '../../database/client';
 import { toLocalDate, toNullableInstant } from '../../database/conversions';
+import { toPage, type Page } from '../../database/paging';
 import type { Prisma } from '../../generated/prisma/client';
 import { createNotFoundError } from '../../http/ApiError';
 import { listSymptomReports } from '../symptoms/queries';
 import { redactAlert, VISIBLE_ALERT } from './lockedRecord';
-import type { Alert, AlertCounts, AlertPage, OverdueAlert } from './schemas';
+import type { Alert, AlertCounts, OverdueAlert } from './schemas';
 
-interface Page {
+interface PageQuery {
   limit: number;
   offset: number;
 }
@@ -107,22 +108,20 @@ export async function getAlert(
 export async function listAlerts(
   database: Database,
   filter: Prisma.AlertWhereInput,
-  page: Page,
-): Promise<AlertPage> {
+  page: PageQuery,
+): Promise<Page<Alert>> {
   const where = { ...filter, AND: VISIBLE_ALERT };
   const orderBy = where.status === 'closed' ? CLOSURE_ORDER : URGENCY_ORDER;
-  const [rows, totalCount] = await Promise.all([
-    database.alert.findMany({
-      where,
-      orderBy,
-      include: alertRelations,
-      take: page.limit,
-      skip: page.offset,
-    }),
-    database.alert.count({ where }),
-  ]);
+  const rows = await database.alert.findMany({
+    where,
+    orderBy,
+    include: alertRelations,
+    take: page.limit + 1,
+    skip: page.offset,
+  });
   const reports = await listUnclosedReports(database, rows);
-  return { items: rows.map(row => toAlert(row, reports)), totalCount };
+  const alerts = rows.map(row => toAlert(row, reports));
+  return toPage(alerts, page.limit);
 }
 
 function createOverdueFilter(centreId: string, now: Date): Prisma.AlertWhereInput {
@@ -154,7 +153,7 @@ export async function listOverdueAlerts(
   database: Database,
   centreId: string,
   now: Date,
-  page: Page,
+  page: PageQuery,
 ): Promise<{ items: OverdueAlert[]; totalCount: number }> {
   const where = createOverdueFilter(centreId, now);
   const careLinks = {

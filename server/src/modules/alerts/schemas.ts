@@ -9,6 +9,7 @@ import {
   uuidSchema,
 } from '@senda/domain';
 import { z } from 'zod';
+import { createPageSchema } from '../../database/paging';
 
 const alertOwnerSchema = z
   .object({ id: uuidSchema, name: z.string(), role: professionalRoleSchema })
@@ -55,10 +56,7 @@ export const alertSchema = z
   .meta({ id: 'Alert' });
 export type Alert = z.infer<typeof alertSchema>;
 
-export const alertPageSchema = z
-  .object({ items: z.array(alertSchema), totalCount: z.int() })
-  .meta({ id: 'AlertPage' });
-export type AlertPage = z.infer<typeof alertPageSchema>;
+export const alertPageSchema = createPageSchema(alertSchema).meta({ id: 'AlertPage' });
 
 export const alertCountsSchema = z
   .object({

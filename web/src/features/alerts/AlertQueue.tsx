@@ -37,7 +37,7 @@ export function AlertQueue({ view }: { view: keyof typeof VIEW_FILTERS }): React
     <>
       <QueryState
         query={alertsQuery}
-        isEmpty={({ totalCount }) => totalCount === 0}
+        isEmpty={({ items }) => items.length === 0 && page === 1}
         empty={
           <EmptyState
             icon={CircleCheck}
@@ -47,7 +47,7 @@ export function AlertQueue({ view }: { view: keyof typeof VIEW_FILTERS }): React
           />
         }
       >
-        {({ items, totalCount }) => (
+        {({ items, hasMore }) => (
           <>
             <DataTable
               label={t('title')}
@@ -61,7 +61,7 @@ export function AlertQueue({ view }: { view: keyof typeof VIEW_FILTERS }): React
                 />
               ))}
             </DataTable>
-            <Pager page={page} hasNextPage={page * PAGE_SIZE < totalCount} onChange={setPage} />
+            <Pager page={page} hasNextPage={hasMore} onChange={setPage} />
           </>
         )}
       </QueryState>

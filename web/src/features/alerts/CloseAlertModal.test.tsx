@@ -39,7 +39,7 @@ const ALERT: Alert = {
 
 /** Opens the form on `ALERT` while the server holds `currentAlert`, and enters an outcome. */
 async function fillClosureForm(currentAlert: Alert): Promise<void> {
-  vi.spyOn(api, 'get').mockResolvedValue({ items: [currentAlert], totalCount: 1 });
+  vi.spyOn(api, 'get').mockResolvedValue({ items: [currentAlert], hasMore: false });
   vi.spyOn(api, 'post').mockResolvedValue(currentAlert);
   renderWithProviders(<CloseAlertModal initialAlert={ALERT} onClose={vi.fn()} />);
   await userEvent.click(screen.getByRole('radio', { name: 'Advice given' }));
