@@ -5,7 +5,7 @@ import { ApiError } from '../http/ApiError';
 import type { Services } from '../services';
 import { readSignedToken, signToken } from './signedTokens';
 
-export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 const claimsSchema = z.object({ sessionId: z.string(), exp: z.number() });
 

@@ -93,9 +93,9 @@ describe('access codes', () => {
 
   it("cannot be revoked through another patient's path", async () => {
     const { accessCode } = await createPatientWithCode();
-    const outsider = await createPatientWithCode();
+    const otherCentre = await createPatientWithCode();
 
-    await outsider.api.delete(`${outsider.patientPath}/codes/${accessCode.id}`).expect(404);
+    await otherCentre.api.delete(`${otherCentre.patientPath}/codes/${accessCode.id}`).expect(404);
 
     expect((await startActivation(accessCode.code)).status).toBe(200);
   });

@@ -74,10 +74,10 @@ describe('the audit log', () => {
   });
 
   it("holds nothing of another centre's", async () => {
-    const { professional: outsider } = await createLog();
+    const { professional: otherCentreProfessional } = await createLog();
     const { fetchPage } = await createLog();
 
-    expect((await fetchPage({ professionalId: outsider.id })).items).toEqual([]);
+    expect((await fetchPage({ professionalId: otherCentreProfessional.id })).items).toEqual([]);
   });
 
   it('is refused to a professional who is not an administrator', async () => {

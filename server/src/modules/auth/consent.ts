@@ -11,7 +11,7 @@ export async function acceptConsent(
   consentVersion: number,
 ): Promise<void> {
   if (actor.kind !== 'patient') {
-    throw new ApiError(403, 'forbidden', 'Only patients give consent');
+    throw new ApiError(403, 'forbidden', 'Consent requires an actor of kind patient');
   }
   if (actor.isLocked) {
     throw createLockedError();

@@ -35,13 +35,13 @@ function createLimiter(services: Services, name: FailureCounter['name']): RateLi
   });
 }
 
-async function refundAttempt(services: Services, counters: FailureCounter[]): Promise<void> {
+async function decrementCounters(services: Services, counters: FailureCounter[]): Promise<void> {
   for (const { name, key } of counters) {
     await createLimiter(services, name).reward(hashCode(services, key));
   }
 }
 
-async function chargeAttempt(services: Services, counters: FailureCounter[]): Promise<void> {
+async function incrementCounters(services: Services, counters: FailureCounter[]): Promise<void> {
   for (const [index, { name, key }] of counters.entries()) {
     try {
       await createLimiter(services, name).consume(hashCode(services, key));
@@ -49,7 +49,7 @@ async function chargeAttempt(services: Services, counters: FailureCounter[]): Pr
       if (!(error instanceof RateLimiterRes)) {
         throw error;
       }
-      await refundAttempt(services, counters.slice(0, index + 1));
+      await decrementCounters(services, counters.slice(0, index + 1));
       const retrySeconds = Math.ceil(error.msBeforeNext / 1000);
       throw new ApiError(
         429,
@@ -62,17 +62,18 @@ async function chargeAttempt(services: Services, counters: FailureCounter[]): Pr
 
 /**
  * Runs `attempt`, which returns null for a wrong guess, unless a counter is exhausted.
- * The attempt is charged first and refunded on success, so parallel guesses cannot pass the limit.
+ * `counters` are incremented first and decremented on success, so that parallel attempts cannot
+ * exceed the limit.
  */
 export async function limitFailures<Result>(
   services: Services,
   counters: FailureCounter[],
   attempt: () => Promise<Result | null>,
 ): Promise<Result | null> {
-  await chargeAttempt(services, counters);
+  await incrementCounters(services, counters);
   const result = await attempt();
   if (result !== null) {
-    await refundAttempt(services, counters);
+    await decrementCounters(services, counters);
   }
   return result;
 }

@@ -63,7 +63,7 @@ export async function consumeSecondFactor(
 /** Only recovery removes an authenticator, so that a stolen session cannot replace it. */
 async function getUnenrolledUser(services: Services, actor: Actor): Promise<User> {
   if (actor.kind !== 'professional') {
-    throw new ApiError(403, 'forbidden', 'Only professionals use authenticator codes');
+    throw new ApiError(403, 'forbidden', 'TOTP requires an actor of kind professional');
   }
   const user = await services.prisma.user.findUniqueOrThrow({ where: { id: actor.userId } });
   if (user.totpEnabledAt) {

@@ -215,11 +215,11 @@ describe('GET /messages', () => {
 describe('access', () => {
   it('hides the thread from an unlinked professional', async () => {
     const { patient, centreId } = await server.createCareTeam();
-    const outsider = await server.createProfessional(centreId);
+    const unlinkedProfessional = await server.createProfessional(centreId);
     await pushMessages(patient, 1);
 
-    await outsider.api.get('/messages').query({ patientId: patient.id }).expect(404);
-    await outsider.api
+    await unlinkedProfessional.api.get('/messages').query({ patientId: patient.id }).expect(404);
+    await unlinkedProfessional.api
       .get('/message-threads')
       .query({ search: patient.name })
       .expect(200, { items: [], hasMore: false });

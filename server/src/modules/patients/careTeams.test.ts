@@ -130,8 +130,14 @@ describe('an administrator without a CareLink', () => {
 
   it("cannot join the team of another centre's patient", async () => {
     const { administratorPath } = await createTeam();
-    const { administrator: outsider } = await createTeam();
+    const { administrator: otherCentreAdministrator } = await createTeam();
 
-    expect((await outsider.api.put(`${administratorPath}/${outsider.id}`)).status).toBe(404);
+    expect(
+      (
+        await otherCentreAdministrator.api.put(
+          `${administratorPath}/${otherCentreAdministrator.id}`,
+        )
+      ).status,
+    ).toBe(404);
   });
 });

@@ -36,11 +36,11 @@ describe('creating a patient', () => {
 
   it('refuses a colleague from another centre', async () => {
     const { professional } = await server.createCareTeam();
-    const { professional: outsider } = await server.createCareTeam();
+    const { professional: otherCentreProfessional } = await server.createCareTeam();
 
     const response = await professional.api
       .post('/patients')
-      .send({ ...NEW_PATIENT, colleagueIds: [outsider.id] });
+      .send({ ...NEW_PATIENT, colleagueIds: [otherCentreProfessional.id] });
 
     expect(response.body).toMatchObject({
       code: 'professional_unavailable',

@@ -71,7 +71,11 @@ export async function createAssignment(
 ): Promise<Assignment> {
   const { transaction, patient, now } = write;
   if (patient.status === 'discharged') {
-    throw new ApiError(409, 'patient_discharged', 'A discharged patient takes no assignment');
+    throw new ApiError(
+      409,
+      'patient_discharged',
+      'Cannot create an assignment for a patient with status discharged',
+    );
   }
   const title = await findTitle(write, input);
   if (!title) {

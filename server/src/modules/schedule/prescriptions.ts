@@ -56,7 +56,11 @@ export async function createPrescription(
   professional: { name: string },
 ): Promise<Medication> {
   if (write.patient.status === 'discharged') {
-    throw new ApiError(409, 'patient_discharged', 'A discharged patient takes no prescription');
+    throw new ApiError(
+      409,
+      'patient_discharged',
+      'Cannot create a prescription for a patient with status discharged',
+    );
   }
   const medication = createMedication(
     { id: randomUUID(), origin: 'prescribed', prescriberName: professional.name },

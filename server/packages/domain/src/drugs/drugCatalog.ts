@@ -44,8 +44,8 @@ export function createDrugCatalog(
     for (const nameKey of names.map(getSpellingKey)) {
       if (nameKey !== '' && !ingredient.nameKeys.includes(nameKey)) {
         ingredient.nameKeys.push(nameKey);
-        const namesakes = ingredientsByNameKey.get(nameKey) ?? [];
-        ingredientsByNameKey.set(nameKey, [...namesakes, ingredient]);
+        const sameKeyIngredients = ingredientsByNameKey.get(nameKey) ?? [];
+        ingredientsByNameKey.set(nameKey, [...sameKeyIngredients, ingredient]);
       }
     }
   }

@@ -48,7 +48,7 @@ async function readCandidates(
     }
   });
   if (labelCount === 0) {
-    throw new Error('it holds no drug-label record');
+    throw new Error('the file contains no drug-label record');
   }
   reporter.reportProgress(path, recordCount);
 }
