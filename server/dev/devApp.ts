@@ -6,6 +6,7 @@ import { parseInput } from '../src/http/ApiError';
 import { createApp } from '../src/http/app';
 import { createErrorHandler } from '../src/http/errorHandler';
 import { jobs } from '../src/modules';
+import { getSessionDeadlines } from '../src/modules/auth/sessions';
 import type { Services } from '../src/services';
 import type { AdjustableClock } from './adjustableClock';
 
@@ -22,6 +23,17 @@ export async function runAllJobs(services: Services): Promise<void> {
   }
 }
 
+/** Time that the clock skips is not inactivity, so it does not lock an open console. */
+async function extendWebSessions(services: Services, targetTime: Date): Promise<void> {
+  const now = services.clock.now();
+  if (targetTime > now) {
+    await services.prisma.session.updateMany({
+      where: { locksAt: { gt: now } },
+      data: getSessionDeadlines('web', targetTime),
+    });
+  }
+}
+
 function createClockRouter(services: Services, clock: AdjustableClock): Router {
   const getClockState = (): object => ({
     now: clock.now().toISOString(),
@@ -31,6 +43,7 @@ function createClockRouter(services: Services, clock: AdjustableClock): Router {
     .get('/clock', (_request, response) => void response.json(getClockState()))
     .put('/clock', async (request, response) => {
       const { now, isFrozen } = parseInput(clockSchema, request.body, 'body');
+      await extendWebSessions(services, new Date(now ?? Date.now()));
       clock.setTime(now, { isFrozen });
       // The job queue follows the system clock, so the skipped occurrences are run here.
       await runAllJobs(services);

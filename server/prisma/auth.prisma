@@ -42,6 +42,8 @@ model Session {
   createdAt  DateTime   @map("created_at") @db.Timestamptz(3)
   lastUsedAt DateTime   @map("last_used_at") @db.Timestamptz(3)
   expiresAt  DateTime   @map("expires_at") @db.Timestamptz(3)
+  /// From then on a web session needs the password again. Null for a phone.
+  locksAt    DateTime?  @map("locks_at") @db.Timestamptz(3)
 
   user User @relation(fields: [userId], references: [id])
 
@@ -57,6 +59,8 @@ model Code {
   codeHash       String    @unique @map("code_hash")
   patientId      String?   @map("patient_id") @db.Uuid
   professionalId String?   @map("professional_id") @db.Uuid
+  /// The professional who issued a recovery code; null for the other kinds.
+  issuerId       String?   @map("issuer_id") @db.Uuid
   issuedAt       DateTime  @map("issued_at") @db.Timestamptz(3)
   expiresAt      DateTime  @map("expires_at") @db.Timestamptz(3)
   usedAt         DateTime? @map("used_at") @db.Timestamptz(3)

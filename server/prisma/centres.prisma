@@ -75,6 +75,8 @@ model Professional {
   centre         Centre     @relation(fields: [centreId], references: [id])
   careLinks      CareLink[]
   codes          Code[]
+  cover          Cover?     @relation("absent")
+  providedCovers Cover[]    @relation("successor")
   auditEntries   AuditEntry[]
   assignedAlerts Alert[]    @relation("assignee")
   closedAlerts   Alert[]    @relation("closedBy")
@@ -124,12 +126,29 @@ model CareLink {
   patientId      String   @map("patient_id") @db.Uuid
   professionalId String   @map("professional_id") @db.Uuid
   grantedAt      DateTime @map("granted_at") @db.Timestamptz(3)
+  /// True for a link that exists only because of a Cover.
+  isTemporary    Boolean  @default(false) @map("is_temporary")
 
   patient      Patient      @relation(fields: [patientId], references: [id])
   professional Professional @relation(fields: [professionalId], references: [id])
 
   @@id([patientId, professionalId])
   @@map("care_links")
+}
+
+/// The successor has an absent professional's patients. Ending the cover deletes its row.
+model Cover {
+  professionalId String   @id @map("professional_id") @db.Uuid
+  successorId    String   @map("successor_id") @db.Uuid
+  /// The last covered day, in the centre's time zone.
+  endDate        DateTime @map("end_date") @db.Date
+  /// The alerts that were reassigned to the successor.
+  alertIds       String[] @map("alert_ids") @db.Uuid
+
+  professional Professional @relation("absent", fields: [professionalId], references: [id])
+  successor    Professional @relation("successor", fields: [successorId], references: [id])
+
+  @@map("covers")
 }
 
 model AuditEntry {

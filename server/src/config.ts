@@ -7,6 +7,7 @@ const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   SECRET_KEY: z.string().min(32),
+  PREVIOUS_SECRET_KEY: z.string().min(32).optional(),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })
     .transform(url => new URL(url))
@@ -23,6 +24,12 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 
+/** Independent 32-byte keys derived from one secret. */
+export type Keys = Record<
+  'accessToken' | 'refreshToken' | 'activationToken' | 'code' | 'totp' | 'attachment',
+  Buffer
+>;
+
 export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
@@ -35,17 +42,30 @@ export interface Config {
   /** The limit for one session, or for one address on public routes. */
   requestsPerMinute: number;
   logLevel: string;
-  /** Independent 32-byte keys derived from `SECRET_KEY`. */
-  keys: Record<
-    'accessToken' | 'refreshToken' | 'activationToken' | 'code' | 'totp' | 'attachment',
-    Buffer
-  >;
+  keys: Keys;
+  /** From `PREVIOUS_SECRET_KEY`. Refresh tokens and codes made with them are still accepted. */
+  previousKeys: Keys | null;
 }
 
 class ConfigError extends Error {}
 
 function deriveKey(secretKey: string, purpose: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secretKey, '', `senda:${purpose}`, KEY_LENGTH_BYTES));
+}
+
+function deriveKeys(secretKey: string): Keys {
+  return {
+    accessToken: deriveKey(secretKey, 'access-token'),
+    refreshToken: deriveKey(secretKey, 'refresh-token'),
+    activationToken: deriveKey(secretKey, 'activation-token'),
+    code: deriveKey(secretKey, 'code'),
+    totp: deriveKey(secretKey, 'totp'),
+    attachment: deriveKey(secretKey, 'attachment'),
+  };
+}
+
+export function listAcceptedKeys({ keys, previousKeys }: Config): Keys[] {
+  return previousKeys ? [keys, previousKeys] : [keys];
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
@@ -67,13 +87,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     webDirectory: variables.WEB_DIRECTORY,
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
     logLevel: variables.LOG_LEVEL,
-    keys: {
-      accessToken: deriveKey(variables.SECRET_KEY, 'access-token'),
-      refreshToken: deriveKey(variables.SECRET_KEY, 'refresh-token'),
-      activationToken: deriveKey(variables.SECRET_KEY, 'activation-token'),
-      code: deriveKey(variables.SECRET_KEY, 'code'),
-      totp: deriveKey(variables.SECRET_KEY, 'totp'),
-      attachment: deriveKey(variables.SECRET_KEY, 'attachment'),
-    },
+    keys: deriveKeys(variables.SECRET_KEY),
+    previousKeys: variables.PREVIOUS_SECRET_KEY ? deriveKeys(variables.PREVIOUS_SECRET_KEY) : null,
   };
 }

@@ -5,6 +5,8 @@ import type { Services } from '../services';
 interface BaseActor {
   userId: string;
   sessionId: string;
+  /** When a web session locks for inactivity. Null for a phone. */
+  locksAt: string | null;
   centreId: string;
   /** The centre's content counter when the request was authenticated. */
   contentVersion: number;
@@ -36,7 +38,8 @@ export type Actor = PatientActor | ProfessionalActor;
 const ACTOR_QUERY = `
   SELECT coalesce(
     (SELECT json_build_object(
-        'kind', 'patient', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
+        'kind', 'patient', 'userId', s.user_id, 'name', p.name,
+        'sessionId', s.id, 'locksAt', s.locks_at,
         'centreId', c.id, 'contentVersion', c.content_version, 'syncEpoch', c.sync_epoch,
         'patientId', p.id, 'version', p.version, 'lastSyncAt', p.last_sync_at,
         'hasConsented', p.consent_at IS NOT NULL,
@@ -44,7 +47,8 @@ const ACTOR_QUERY = `
       FROM patients p JOIN centres c ON c.id = p.centre_id
       WHERE p.user_id = s.user_id),
     (SELECT json_build_object(
-        'kind', 'professional', 'userId', s.user_id, 'sessionId', s.id, 'name', p.name,
+        'kind', 'professional', 'userId', s.user_id, 'name', p.name,
+        'sessionId', s.id, 'locksAt', s.locks_at,
         'centreId', c.id, 'contentVersion', c.content_version,
         'professionalId', p.id, 'role', p.role, 'isAdministrator', p.is_administrator,
         'needsTotpEnrolment', c.is_totp_required AND u.totp_enabled_at IS NULL)

@@ -26,6 +26,8 @@ interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Resul
   skipAudit?: true;
   /** Stays open to the care team of a locked record for as long as it has an open red alert. */
   servesRedAlerts?: true;
+  /** Stays open to a web session that is locked for inactivity, so it must return no patient data. */
+  servesLockedSession?: true;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;

@@ -5,6 +5,7 @@ import { verifyAccessToken } from '../access/accessTokens';
 import { loadActor, type Actor } from '../access/actor';
 import { recordAudit } from '../access/audit';
 import { requirePatientAccess } from '../access/patientAccess';
+import { requireUnlockedSession } from '../access/sessionLock';
 import type { Services } from '../services';
 import { parseInput } from './ApiError';
 import { getClientAddress } from './clientAddress';
@@ -34,6 +35,9 @@ async function authorizeRequest(
   const sessionId = await verifyAccessToken(services, token);
   await limitRequests(sessionId);
   const actor = await loadActor(services, sessionId);
+  if (!route.servesLockedSession) {
+    requireUnlockedSession(actor, services.clock.now());
+  }
   requireAccessLevel(actor, route.access);
   if (PATIENT_SCOPED_ACCESS.includes(route.access)) {
     const { patientId } = parseInput(patientParamsSchema, request.params, 'params');

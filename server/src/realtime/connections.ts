@@ -5,6 +5,7 @@ import { verifyAccessToken } from '../access/accessTokens';
 import { loadActor } from '../access/actor';
 import { recordAudit } from '../access/audit';
 import { requirePatientAccess } from '../access/patientAccess';
+import { requireUnlockedSession } from '../access/sessionLock';
 import { parseInput, type ErrorBody } from '../http/ApiError';
 import { toApiError } from '../http/errorHandler';
 import { createRequestLimiter, type RequestLimiter } from '../http/requestLimiter';
@@ -19,7 +20,9 @@ type Acknowledgement = { data: unknown } | { error: ErrorBody & { status: number
 async function authenticateSocket(services: Services, token: unknown): Promise<SocketData> {
   const sessionId = await verifyAccessToken(services, typeof token === 'string' ? token : '');
   const actor = await loadActor(services, sessionId);
-  requireAccessLevel(actor, 'member');
+  // A locked patient can emit no event, and connects only to be disconnected by the erasure.
+  const isLockedPatient = actor.kind === 'patient' && actor.isLocked;
+  requireAccessLevel(actor, isLockedPatient ? 'account' : 'member');
   return { userId: actor.userId, sessionId, centreId: actor.centreId };
 }
 
@@ -33,6 +36,7 @@ async function handleEvent(
   try {
     await limitRequests(sessionId);
     const actor = await loadActor(services, sessionId);
+    requireUnlockedSession(actor, services.clock.now());
     const payload = parseInput(event.payload, input, 'payload');
     await requirePatientAccess(services, actor, payload.patientId);
     await recordAudit(services, actor, {

@@ -42,6 +42,7 @@ export const alertRoutes: Route[] = [
     summary: "Count the open alerts of the professional's patients",
     access: 'professional',
     skipAudit: true,
+    servesLockedSession: true,
     response: alertCountsSchema,
     handle: ({ services, actor }) => countOpenAlerts(services.prisma, actor, services.clock.now()),
   }),

@@ -13,7 +13,13 @@ import { acceptConsent } from './consent';
 import { hashPassword, requirePassword } from './passwords';
 import { accountSchema, signedInDeviceSchema } from './schemas';
 import { clearRefreshCookie } from './sessionResponse';
-import { listSignedInDevices, revokeSessions } from './sessions';
+import {
+  listSignedInDevices,
+  lockSession,
+  recordSessionActivity,
+  revokeSessions,
+  unlockSession,
+} from './sessions';
 import { confirmTotpEnrolment, startTotpEnrolment } from './totp';
 
 export const accountRoutes: Route[] = [
@@ -23,6 +29,7 @@ export const accountRoutes: Route[] = [
     operationId: 'signOut',
     summary: 'End the current session',
     access: 'account',
+    servesLockedSession: true,
     handle: async ({ services, actor, response }) => {
       await revokeSessions(services, { userId: actor.userId, id: actor.sessionId });
       clearRefreshCookie(services, response);
@@ -34,6 +41,7 @@ export const accountRoutes: Route[] = [
     operationId: 'getAccount',
     summary: 'Read the signed-in account',
     access: 'account',
+    servesLockedSession: true,
     response: accountSchema,
     handle: ({ services, actor }) => getAccount(services.prisma, actor.userId),
   }),
@@ -44,6 +52,7 @@ export const accountRoutes: Route[] = [
     summary:
       "Read the centre's consent terms, telephones and hours, also before consent and while locked",
     access: 'account',
+    servesLockedSession: true,
     response: centreSchema,
     handle: ({ services, actor }) => getCentre(services.prisma, actor.centreId),
   }),
@@ -80,10 +89,31 @@ export const accountRoutes: Route[] = [
     method: 'post',
     path: '/account/password/verify',
     operationId: 'verifyPassword',
-    summary: 'Check the password, to unlock an idle console',
+    summary: 'Check the password, to unlock an idle web session',
     access: 'account',
+    servesLockedSession: true,
     body: z.object({ password: currentPasswordSchema }),
-    handle: ({ services, actor, body }) => requirePassword(services, actor.userId, body.password),
+    handle: async ({ services, actor, body }) => {
+      await requirePassword(services, actor.userId, body.password);
+      await unlockSession(services, actor.sessionId);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/account/activity',
+    operationId: 'reportActivity',
+    summary: "Report the user's input, which postpones a web session's lock and expiry",
+    access: 'account',
+    handle: ({ services, actor }) => recordSessionActivity(services, actor.sessionId),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/account/lock',
+    operationId: 'lockSession',
+    summary: 'Lock the current web session until its password is verified',
+    access: 'account',
+    servesLockedSession: true,
+    handle: ({ services, actor }) => lockSession(services, actor.sessionId),
   }),
   defineRoute({
     method: 'get',

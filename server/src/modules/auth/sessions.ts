@@ -1,15 +1,20 @@
-import { DAY_MS, HOUR_MS } from '@senda/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@senda/domain';
 import { z } from 'zod';
 import { createAccessToken } from '../../access/accessTokens';
 import type { Actor } from '../../access/actor';
 import { readSignedToken, signToken } from '../../access/signedTokens';
+import { listAcceptedKeys } from '../../config';
 import type { ClientType, Prisma, Session } from '../../generated/prisma/client';
 import { ApiError } from '../../http/ApiError';
 import type { Services } from '../../services';
 import type { Device, SignedInDevice } from './schemas';
 
-/** How long a session lasts without a refresh. */
-const IDLE_LIFETIME_MS: Record<ClientType, number> = { phone: 180 * DAY_MS, web: 12 * HOUR_MS };
+/** Counted from the last refresh. */
+const PHONE_LIFETIME_MS = 180 * DAY_MS;
+/** Counted from the user's last activity, because an unattended page also refreshes. */
+const WEB_LIFETIME_MS = 12 * HOUR_MS;
+/** The browser locks first, after 30 minutes, although it reports activity only once a minute. */
+const WEB_LOCK_TIMEOUT_MS = 32 * MINUTE_MS;
 
 const refreshClaimsSchema = z.object({
   userId: z.string(),
@@ -24,8 +29,14 @@ export interface SessionTokens {
   refreshToken: string;
 }
 
-function getExpiry(client: ClientType, now: Date): Date {
-  return new Date(now.getTime() + IDLE_LIFETIME_MS[client]);
+export function getSessionDeadlines(
+  client: ClientType,
+  now: Date,
+): Pick<Session, 'locksAt' | 'expiresAt'> {
+  const addToNow = (durationMs: number): Date => new Date(now.getTime() + durationMs);
+  return client === 'web'
+    ? { locksAt: addToNow(WEB_LOCK_TIMEOUT_MS), expiresAt: addToNow(WEB_LIFETIME_MS) }
+    : { locksAt: null, expiresAt: addToNow(PHONE_LIFETIME_MS) };
 }
 
 function createSessionEndedError(): ApiError {
@@ -65,10 +76,35 @@ export async function createSession(
       deviceName,
       createdAt: now,
       lastUsedAt: now,
-      expiresAt: getExpiry(client, now),
+      ...getSessionDeadlines(client, now),
     },
   });
   return createTokens(services, session);
+}
+
+/** Restarts a web session's timeouts. A report that a lock overtakes does not unlock it. */
+export async function recordSessionActivity(services: Services, sessionId: string): Promise<void> {
+  const now = services.clock.now();
+  await services.prisma.session.updateMany({
+    where: { id: sessionId, locksAt: { gt: now } },
+    data: getSessionDeadlines('web', now),
+  });
+}
+
+export async function lockSession(services: Services, sessionId: string): Promise<void> {
+  await services.prisma.session.updateMany({
+    where: { id: sessionId, client: 'web' },
+    // The epoch is in the past for every instance's clock and every request in flight.
+    data: { locksAt: new Date(0) },
+  });
+}
+
+export async function unlockSession(services: Services, sessionId: string): Promise<void> {
+  const now = services.clock.now();
+  await services.prisma.session.updateMany({
+    where: { id: sessionId, client: 'web', expiresAt: { gt: now } },
+    data: getSessionDeadlines('web', now),
+  });
 }
 
 /** Ends the matching sessions at once, with their sockets. */
@@ -82,6 +118,24 @@ export async function revokeSessions(
   services.realtime.disconnectSessions(sessionIds);
 }
 
+async function readRefreshToken(
+  { config, clock }: Services,
+  token: string,
+): Promise<z.infer<typeof refreshClaimsSchema>> {
+  for (const keys of listAcceptedKeys(config)) {
+    const claims = await readSignedToken(
+      token,
+      keys.refreshToken,
+      refreshClaimsSchema,
+      clock.now(),
+    );
+    if (claims) {
+      return claims;
+    }
+  }
+  throw createSessionEndedError();
+}
+
 /**
  * Exchanges refresh token n for token n + 1. Token n stays valid until n + 1 is used, so a lost
  * response or two concurrent refreshes sign nobody out. An older token is a stolen copy or its
@@ -91,17 +145,9 @@ export async function refreshSession(
   services: Services,
   refreshToken: string,
 ): Promise<SessionTokens> {
-  const { prisma, clock, config } = services;
+  const { prisma, clock } = services;
   const now = clock.now();
-  const claims = await readSignedToken(
-    refreshToken,
-    config.keys.refreshToken,
-    refreshClaimsSchema,
-    now,
-  );
-  if (!claims) {
-    throw createSessionEndedError();
-  }
+  const claims = await readRefreshToken(services, refreshToken);
   const session = await prisma.session.findUnique({
     where: { id: claims.sessionId, expiresAt: { gt: now } },
   });
@@ -114,9 +160,10 @@ export async function refreshSession(
   }
 
   const generation = claims.generation + 1;
+  const deadlines = session.client === 'phone' ? getSessionDeadlines('phone', now) : {};
   const { count } = await prisma.session.updateMany({
     where: { id: session.id, generation: { lte: generation } },
-    data: { generation, lastUsedAt: now, expiresAt: getExpiry(session.client, now) },
+    data: { generation, lastUsedAt: now, ...deadlines },
   });
   if (count === 0) {
     await revokeSessions(services, { userId: session.userId, id: session.id });

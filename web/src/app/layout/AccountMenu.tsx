@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { DiscardChangesDialog, unsavedFormIds } from '../../shared/forms';
-import { idleLock, useProfessional, useSignOut } from '../../shared/session';
+import { lockSession, useProfessional, useSignOut } from '../../shared/session';
 import { PersonSummary } from '../../shared/ui';
 import classes from './Sidebar.module.css';
 
@@ -46,7 +46,7 @@ export function AccountMenu({ onNavigate }: { onNavigate: () => void }): ReactNo
           >
             {t('navigation.account')}
           </Menu.Item>
-          <Menu.Item leftSection={<Lock size={18} />} onClick={idleLock.lock}>
+          <Menu.Item leftSection={<Lock size={18} />} onClick={lockSession}>
             {t('navigation.lock')}
           </Menu.Item>
           <Menu.Item leftSection={<LogOut size={18} />} onClick={requestSignOut}>

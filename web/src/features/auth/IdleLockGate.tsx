@@ -1,9 +1,9 @@
 import { PasswordInput } from '@mantine/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { Activity, useState, type ReactNode } from 'react';
+import { Activity, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../shared/api';
-import { idleLock, useAccount, useIsIdleLocked } from '../../shared/session';
+import { idleLock, startActivityReports, useAccount, useIsIdleLocked } from '../../shared/session';
 import { PersonSummary } from '../../shared/ui';
 import { AuthForm } from './AuthForm';
 import { AuthLayout } from './AuthLayout';
@@ -16,6 +16,7 @@ import { SignOutButton } from './SignOutButton';
  */
 export function IdleLockGate({ children }: { children: ReactNode }): ReactNode {
   const isLocked = useIsIdleLocked();
+  useEffect(() => startActivityReports(), []);
 
   return (
     <>

@@ -34,16 +34,24 @@ function startLock(userId: string): void {
   storeActivityTime(Number(localStorage.getItem(storageKey) ?? Date.now()));
 }
 
-function subscribeToLock(listener: () => void): () => void {
+export function subscribeToActivity(listener: () => void): () => void {
   const controller = new AbortController();
   const options = { signal: controller.signal, passive: true, capture: true };
-  ACTIVITY_EVENTS.forEach(event => window.addEventListener(event, () => recordActivity(), options));
+  ACTIVITY_EVENTS.forEach(event => window.addEventListener(event, () => listener(), options));
+  return () => controller.abort();
+}
+
+function subscribeToLock(listener: () => void): () => void {
+  const controller = new AbortController();
+  const options = { signal: controller.signal };
+  const stopRecording = subscribeToActivity(recordActivity);
   window.addEventListener('storage', listener, options);
   document.addEventListener('visibilitychange', listener, options);
   const timer = setInterval(listener, CHECK_INTERVAL_MS);
   listeners.add(listener);
   return () => {
     controller.abort();
+    stopRecording();
     clearInterval(timer);
     listeners.delete(listener);
   };

@@ -9,4 +9,5 @@ export {
   useSignOut,
 } from './hooks';
 export { idleLock } from './idleLock';
+export { lockSession, startActivityReports } from './serverLock';
 export { reloadAccount, restoreSession, startSession } from './sessionActions';
