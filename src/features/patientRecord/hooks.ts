@@ -2,7 +2,6 @@ import type { Schemas } from '@senda/api-client';
 import {
   buildPatientOverview,
   getMedicationName,
-  getMedicationNamesById,
   type RecordPeriod,
   type TimelineCategory,
 } from '@senda/domain';
@@ -14,7 +13,7 @@ import {
 } from '@tanstack/react-query';
 import { useFormatter } from '../../shared/localisation';
 import { useNow } from '../../shared/services';
-import { queryDrugCatalog } from '../medications/queryDrugCatalog';
+import { applyLocalStopRules, queryStopRuleSources } from '../schedule/doseStopRules';
 import { queryMedications, queryTasks } from '../schedule/queries';
 import { useApi, usePatient, useRecordQuery } from '../sync/hooks';
 import { listDrugAdherence, type DrugAdherence } from './drugAdherence';
@@ -26,18 +25,10 @@ export function useOwnTimeline(
   category: TimelineCategory | null,
   entryCount: number,
 ): UseQueryResult<TimelinePage> {
-  const request = { category, entryCount, now: useNow() };
-  return useRecordQuery(
-    ['timeline', request],
-    async store => {
-      const medicationNames = getMedicationNamesById(
-        await queryDrugCatalog(store),
-        await queryMedications(store),
-      );
-      return queryTimeline(store, { ...request, medicationNames });
-    },
-    { keepPreviousData: true },
-  );
+  const request = { category, entryCount, now: useNow(), timeZone: usePatient().timeZone };
+  return useRecordQuery(['timeline', request], store => queryTimeline(store, request), {
+    keepPreviousData: true,
+  });
 }
 
 export function useOwnAdherence(period: RecordPeriod): UseQueryResult<DrugAdherence[]> {
@@ -47,12 +38,13 @@ export function useOwnAdherence(period: RecordPeriod): UseQueryResult<DrugAdhere
   return useRecordQuery(
     ['drugAdherence', period, now, language],
     async store => {
-      const catalog = await queryDrugCatalog(store);
+      const sources = await queryStopRuleSources(store, timeZone);
       const medications = await queryMedications(store);
-      const tasks = await queryTasks(store, period);
+      const storedTasks = await queryTasks(store, period);
+      const tasks = storedTasks.map(task => applyLocalStopRules(task, sources, now));
       return listDrugAdherence(
         buildPatientOverview({ period, timeZone, now, medications, tasks, symptomReports: [] }),
-        medication => getMedicationName(catalog, medication, language),
+        medication => getMedicationName(sources.catalog, medication, language),
       );
     },
     { keepPreviousData: true },

@@ -6,6 +6,7 @@ import type { RecordStore } from '../sync/recordStore';
 import { queryTimeline } from './localTimeline';
 
 const now = new Date(TEST_NOW);
+const timeZone = 'Europe/Madrid';
 
 function subtractHours(hourCount: number): Date {
   return new Date(now.getTime() - hourCount * HOUR_MS);
@@ -41,7 +42,7 @@ async function createStore(records: RecordsByType): Promise<RecordStore> {
 it('returns the newest entries first', async () => {
   const store = await createStore({ measurement: measurements, medication: [olderMedication] });
 
-  const { entries } = await queryTimeline(store, { category: null, entryCount: 3, now });
+  const { entries } = await queryTimeline(store, { category: null, entryCount: 3, now, timeZone });
 
   expect(entries.map(entry => entry.recordId)).toEqual(
     measurements.slice(0, 3).map(({ id }) => id),
@@ -54,7 +55,7 @@ it.each([
 ])('with %i of 200 entries, sets hasMore to %s', async (entryCount, expectedHasMore) => {
   const store = await createStore({ measurement: measurements });
 
-  expect((await queryTimeline(store, { category: null, entryCount, now })).hasMore).toBe(
+  expect((await queryTimeline(store, { category: null, entryCount, now, timeZone })).hasMore).toBe(
     expectedHasMore,
   );
 });
@@ -62,7 +63,12 @@ it.each([
 it('finds a category’s entry behind many newer entries of another', async () => {
   const store = await createStore({ measurement: measurements, medication: [olderMedication] });
 
-  const { entries } = await queryTimeline(store, { category: 'treatment', entryCount: 3, now });
+  const { entries } = await queryTimeline(store, {
+    category: 'treatment',
+    entryCount: 3,
+    now,
+    timeZone,
+  });
 
   expect(entries.map(entry => entry.recordId)).toEqual([olderMedication.id]);
 });
@@ -71,7 +77,7 @@ it('does not read the whole history for the first page', async () => {
   const store = await createStore({ measurement: measurements });
   const listRecords = jest.spyOn(store, 'listRecords');
 
-  await queryTimeline(store, { category: null, entryCount: 4, now });
+  await queryTimeline(store, { category: null, entryCount: 4, now, timeZone });
 
   const records = await Promise.all(listRecords.mock.results.map(result => result.value));
   expect(records.flat().length).toBeLessThan(20);

@@ -1,22 +1,25 @@
 import {
   buildTimeline,
   DAY_MS,
+  getMedicationNamesById,
   type RecordsByType,
   type TimelineCategory,
   type TimelineEntry,
-  type TimelineOptions,
 } from '@senda/domain';
-import type { RecordReader } from '../sync/recordStore';
+import { applyLocalStopRules, queryStopRuleSources } from '../schedule/doseStopRules';
+import type { RecordReader, RecordStore } from '../sync/recordStore';
 
 export interface TimelinePage {
   entries: TimelineEntry[];
   hasMore: boolean;
 }
 
-interface TimelineRequest extends Pick<TimelineOptions, 'now' | 'medicationNames'> {
+interface TimelineRequest {
   /** Null for every category. */
   category: TimelineCategory | null;
   entryCount: number;
+  now: Date;
+  timeZone: string;
 }
 
 interface NewestRecords {
@@ -56,16 +59,22 @@ async function readNewestRecords(
 
 /** Returns the newest `entryCount` entries, reading only as far back as they require. */
 export async function queryTimeline(
-  store: RecordReader,
-  { category, entryCount, now, medicationNames }: TimelineRequest,
+  store: RecordStore,
+  { category, entryCount, now, timeZone }: TimelineRequest,
 ): Promise<TimelinePage> {
+  const sources = await queryStopRuleSources(store, timeZone);
+  const medicationNames = getMedicationNamesById(sources.catalog, sources.medications);
   for (let limit = 2 * entryCount; ; limit *= 4) {
     const { records, completeAfter } = await readNewestRecords(store, limit, now);
-    const entries = buildTimeline(records, {
-      now,
-      medicationNames,
-      categories: category ? [category] : undefined,
-    }).filter(entry => completeAfter === null || entry.occurredAt > completeAfter);
+    const tasks = records.task?.map(task => applyLocalStopRules(task, sources, now));
+    const entries = buildTimeline(
+      { ...records, task: tasks },
+      {
+        now,
+        medicationNames,
+        categories: category ? [category] : undefined,
+      },
+    ).filter(entry => completeAfter === null || entry.occurredAt > completeAfter);
     const hasMore = entries.length > entryCount;
     if (hasMore || completeAfter === null) {
       return { entries: entries.slice(0, entryCount), hasMore };

@@ -10,11 +10,16 @@ import {
   type Task,
 } from '@senda/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useToday } from '../../shared/services';
+import { useNow, useToday } from '../../shared/services';
 import { queryDrugCatalog } from '../medications/queryDrugCatalog';
 import { usePatient, useRecordQuery } from '../sync/hooks';
 import type { RecordStore } from '../sync/recordStore';
-import { queryDoseStopRules, type PatientDay } from './doseStopRules';
+import {
+  applyLocalStopRules,
+  queryDoseStopRules,
+  queryStopRuleSources,
+  type PatientDay,
+} from './doseStopRules';
 import { queryDoseTasks } from './queries';
 
 const MIN_LOOKBACK_DAYS = 30;
@@ -75,11 +80,19 @@ export function useIntakeDetails(medicationId: string): UseQueryResult<IntakeDet
 export function useDoseDetails(taskId: string): UseQueryResult<DoseDetails | null> {
   const { timeZone } = usePatient();
   const day = { today: useToday(timeZone), timeZone };
+  const now = useNow();
   // `day` is not in the key: reloading at midnight would discard the time being entered.
-  return useRecordQuery(['doseDetails', taskId], async store => {
-    const task = await store.getRecord('task', taskId);
-    const details =
-      task?.refId && (await queryIntakeDetails(store, task.refId, task.localDate, day));
-    return task && details ? { ...details, task } : null;
-  });
+  return useRecordQuery(
+    ['doseDetails', taskId],
+    async store => {
+      const task = await store.getRecord('task', taskId);
+      const details =
+        task?.refId && (await queryIntakeDetails(store, task.refId, task.localDate, day));
+      return { task, details, sources: await queryStopRuleSources(store, timeZone) };
+    },
+    {
+      select: ({ task, details, sources }) =>
+        task && details ? { ...details, task: applyLocalStopRules(task, sources, now) } : null,
+    },
+  );
 }

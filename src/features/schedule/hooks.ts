@@ -11,9 +11,11 @@ import {
   type Task,
   type TaskKind,
 } from '@senda/domain';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useNow, useToday } from '../../shared/services';
 import { usePatient, useRecordQuery } from '../sync/hooks';
+import type { RecordStore } from '../sync/recordStore';
+import { applyLocalStopRules, queryStopRuleSources } from './doseStopRules';
 import {
   queryDoseTasks,
   queryMedications,
@@ -32,8 +34,25 @@ export function useTask(id: string): UseQueryResult<Task | null> {
   return useRecordQuery(['task', id], store => store.getRecord('task', id));
 }
 
+/** A dose becomes `withheld` as time passes, without a write that would run `query` again. */
+function useTaskQuery(
+  queryKey: QueryKey,
+  query: (store: RecordStore) => Promise<Task[]>,
+): UseQueryResult<Task[]> {
+  const now = useNow();
+  const { timeZone } = usePatient();
+  return useRecordQuery(
+    queryKey,
+    async store => ({
+      tasks: await query(store),
+      sources: await queryStopRuleSources(store, timeZone),
+    }),
+    { select: ({ tasks, sources }) => tasks.map(task => applyLocalStopRules(task, sources, now)) },
+  );
+}
+
 export function useTasks(range: LocalDateRange): UseQueryResult<Task[]> {
-  return useRecordQuery(['tasks', range], store => queryTasks(store, range));
+  return useTaskQuery(['tasks', range], store => queryTasks(store, range));
 }
 
 export function useUnacknowledgedChanges(): UseQueryResult<MedicationChange[]> {
@@ -44,7 +63,7 @@ export function useUnacknowledgedChanges(): UseQueryResult<MedicationChange[]> {
 export function useAdherence(medicationId: string): Adherence | undefined {
   const now = useNow();
   const { fromDate, toDate } = getAdherenceRange(useToday(usePatient().timeZone));
-  const { data: tasks } = useRecordQuery(['doseTasks', medicationId, fromDate, toDate], store =>
+  const { data: tasks } = useTaskQuery(['doseTasks', medicationId, fromDate, toDate], store =>
     queryDoseTasks(store, medicationId, fromDate, toDate),
   );
   return tasks && calculateAdherence(tasks, now);

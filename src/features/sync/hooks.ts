@@ -14,24 +14,27 @@ import { useAppSelector, useRuntime } from '../runtime/RuntimeContext';
 import type { RecordStore } from './recordStore';
 import { selectPendingOperations } from './syncSlice';
 
-interface RecordQueryOptions {
+interface RecordQueryOptions<Data, Result> {
   enabled?: boolean;
   /** Shows the previous key's result, instead of a loading state, while a new key loads. */
   keepPreviousData?: boolean;
+  /** Derives the result on each render, without reading the store again. */
+  select?: (data: Data) => Result;
 }
 
 /** Runs `query` on the local store, and again whenever a record or the content changes. */
-export function useRecordQuery<Data>(
+export function useRecordQuery<Data, Result = Data>(
   queryKey: QueryKey,
   query: (store: RecordStore) => Promise<Data>,
-  options: RecordQueryOptions = {},
-): UseQueryResult<Data> {
+  options: RecordQueryOptions<Data, Result> = {},
+): UseQueryResult<NoInfer<Result>> {
   const { records } = useRuntime();
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: [...RECORD_QUERY_KEY, ...queryKey],
     queryFn: () => query(records.getStore()),
     enabled: options.enabled,
+    select: options.select,
     placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
   });
 }

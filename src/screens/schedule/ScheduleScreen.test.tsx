@@ -81,6 +81,20 @@ describe('a rest day', () => {
 
     expect(await screen.findByText('Next dose on 2 February')).toBeOnTheScreen();
   });
+
+  it('says that an acknowledged hold does not end by itself', async () => {
+    const treatment = startTreatment({ regimen: { type: 'onOff', daysOn: 14, daysOff: 7 } });
+    const { medication, tasks } = setTreatmentStatus(treatment, 'held', changedAt);
+
+    await renderSchedule({
+      time: '01-26 09:00',
+      medication,
+      records: { medication: [medication], task: tasks },
+    });
+
+    expect(await screen.findByText('Capecitabine is on hold')).toBeOnTheScreen();
+    expect(screen.getByText(/It will not start again by itself/)).toBeOnTheScreen();
+  });
 });
 
 describe('a change by the team', () => {

@@ -8,6 +8,7 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Minus from 'lucide-react-native/icons/minus';
+import OctagonPause from 'lucide-react-native/icons/octagon-pause';
 import Pill from 'lucide-react-native/icons/pill';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -21,6 +22,7 @@ const TIMELINE_ICONS: Record<TimelineIcon, IconComponent> = {
   taken: Check,
   skipped: Minus,
   missed: X,
+  withheld: OctagonPause,
   medication: Pill,
   symptom: ClipboardPlus,
   photo: Camera,

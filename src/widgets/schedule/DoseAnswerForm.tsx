@@ -4,8 +4,10 @@ import {
   getDoseSuspension,
   getTaskStatus,
   HOUR_MS,
+  isTaskExcused,
   isTaskOpen,
   type EarlyIntakeWarning,
+  type Patient,
 } from '@senda/domain';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -18,13 +20,13 @@ import { useIntakeTime } from '../../features/schedule/useIntakeTime';
 import { useEnqueueOperation, usePatient } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
 import { useNow } from '../../shared/services';
-import { Banner, Button, ButtonRow } from '../../shared/ui';
+import { Banner, Button, ButtonRow, Text } from '../../shared/ui';
 import { StopRuleBanner } from '../symptoms/StopRuleBanner';
 import { IntakeAdvice } from './IntakeAdvice';
 import { IntakeTimeFields } from './IntakeTimeFields';
 import { LastIntakeText } from './LastIntakeText';
 import { MedicationChangeCards } from './MedicationChangeCards';
-import { SuspensionBanner } from './SuspensionBanner';
+import { SuspensionBanner, type SuspensionReason } from './SuspensionBanner';
 import { TakenButton } from './TakenButton';
 import { useAnswerFeedback } from './useAnswerFeedback';
 import { useInstantPhrase } from './useInstantPhrase';
@@ -57,6 +59,19 @@ function EarlyIntakeBanner({ warning }: { warning: EarlyIntakeWarning }): ReactE
   );
 }
 
+function getSuspensionReason(
+  { task, medication, isHeldDuplicate }: DoseDetails,
+  patient: Patient,
+): SuspensionReason | null {
+  if (task.status === 'withheld') {
+    return 'withheld';
+  }
+  if (isHeldDuplicate) {
+    return 'held';
+  }
+  return getDoseSuspension(medication, patient) ?? (task.status === 'cancelled' ? 'removed' : null);
+}
+
 export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormProps): ReactElement {
   const { task, medication, medicationTasks, drug, stopRule } = details;
   const { t } = useTranslation('schedule');
@@ -69,9 +84,9 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
   const intakeTime = useIntakeTime(isRetrospective ? task.dueAt : null);
 
   const isMissed = getTaskStatus(task, now) === 'missed';
-  const suspension = details.isHeldDuplicate
-    ? 'held'
-    : (getDoseSuspension(medication, patient) ?? (task.status === 'cancelled' ? 'removed' : null));
+  const isOpen = isTaskOpen(task, now);
+  const isOpenUnderStopRule = isOpen && stopRule !== null;
+  const suspension = getSuspensionReason(details, patient);
   const earlyWarning = findEarlyIntakeWarning(
     task,
     intakeTime.takenAt,
@@ -79,8 +94,8 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
     medicationTasks,
   );
   // Advice on how or when to take the dose would contradict an instruction not to take it.
-  const isWithheld = suspension !== null || stopRule !== null;
-  const hasWarning = isWithheld || isMissed || earlyWarning !== null;
+  const isBlocked = suspension !== null || stopRule !== null;
+  const hasWarning = isBlocked || isMissed || earlyWarning !== null;
 
   async function confirmIntake(): Promise<void> {
     const takenAt = intakeTime.resolveTakenAt();
@@ -91,12 +106,17 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
   return (
     <>
       {stopRule && <StopRuleBanner rule={stopRule} />}
+      {isOpenUnderStopRule && (
+        <Text variant="secondary" color="textMuted" align="center">
+          {t('dose.stopRuleHint')}
+        </Text>
+      )}
       {suspension ? (
         <SuspensionBanner reason={suspension} />
       ) : (
         <MedicationChangeCards medicationId={medication.id} />
       )}
-      {isMissed && !isWithheld && (
+      {isMissed && !isBlocked && (
         <Banner
           tone="warning"
           icon={ClockAlert}
@@ -112,9 +132,9 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
         isDisabled={intakeTime.isInFuture}
         onPress={confirmIntake}
       />
-      {task.status !== 'cancelled' && (
+      {!isTaskExcused(task) && (
         <ButtonRow>
-          {isTaskOpen(task, now) && (
+          {isOpen && (
             <Button
               label={t('dose.postpone')}
               icon={AlarmClock}
@@ -122,7 +142,9 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
               onPress={onPostpone}
             />
           )}
-          <Button label={t('dose.skipped')} icon={X} variant="secondary" onPress={onSkip} />
+          {!isOpenUnderStopRule && (
+            <Button label={t('dose.skipped')} icon={X} variant="secondary" onPress={onSkip} />
+          )}
         </ButtonRow>
       )}
       <LastIntakeText medicationTasks={medicationTasks} />

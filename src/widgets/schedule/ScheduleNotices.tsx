@@ -4,6 +4,7 @@ import { usePatient } from '../../features/sync/hooks';
 import { WaitingReadingsBanner } from '../bluetooth/WaitingReadingsBanner';
 import { ReminderBanners } from '../reminders/ReminderBanners';
 import { StopRuleBanner } from '../symptoms/StopRuleBanner';
+import { HoldBanners } from './HoldBanners';
 import { MedicationChangeCards } from './MedicationChangeCards';
 import { PatientStatusBanner } from './PatientStatusBanner';
 import { TimeZonePrompt } from './TimeZonePrompt';
@@ -18,6 +19,7 @@ export function ScheduleNotices(): ReactElement {
         <StopRuleBanner key={rule.drugId} rule={rule} />
       ))}
       <MedicationChangeCards />
+      <HoldBanners />
       <WaitingReadingsBanner />
       <PatientStatusBanner />
       {status === 'active' && (

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../shared/ui';
 
-interface SuspensionBannerProps {
-  reason: 'held' | 'stopped' | 'paused' | 'removed';
-}
+export type SuspensionReason = 'held' | 'stopped' | 'paused' | 'removed' | 'withheld';
 
-export function SuspensionBanner({ reason }: SuspensionBannerProps): ReactElement {
+export function SuspensionBanner({ reason }: { reason: SuspensionReason }): ReactElement {
   const { t } = useTranslation('schedule');
   return (
     <Banner

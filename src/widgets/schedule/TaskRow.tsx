@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDose, getLocalDate, isVisitTask, type Task } from '@senda/domain';
+import { formatDose, getLocalDate, isTaskExcused, isVisitTask, type Task } from '@senda/domain';
 import { spacing } from '@senda/theme';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
@@ -83,7 +83,7 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
             {status.text}
           </Text>
         </View>
-        <Text variant="bodyStrong" style={task.status === 'cancelled' && styles.cancelledTitle}>
+        <Text variant="bodyStrong" style={isTaskExcused(task) && styles.excusedTitle}>
           {subject.title}
         </Text>
         <Text variant="secondary" color="textMuted" numberOfLines={task.dose ? undefined : 2}>
@@ -109,5 +109,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   text: { flex: 1, paddingLeft: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.border },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   statusText: { flexShrink: 1 },
-  cancelledTitle: { color: colors.textMuted, textDecorationLine: 'line-through' },
+  excusedTitle: { color: colors.textMuted, textDecorationLine: 'line-through' },
 }));

@@ -42,6 +42,8 @@ export function useTaskStatusLabel(task: Task, hasStopRule = false): TaskStatusL
       return task.kind === 'dose'
         ? { text: t('status.missed'), color: 'danger' }
         : { text: t('status.notDone'), color: 'textMuted' };
+    case 'withheld':
+      return { text: t('status.withheld'), color: 'accent' };
     case 'cancelled':
       return task.cancelReason === 'held'
         ? { text: t('status.held'), color: 'warning' }

@@ -60,7 +60,7 @@ async function loadDoses(database: Database, request: TimelineRequest): Promise<
     selectPage(request, 'dueAt', {
       kind: 'dose',
       OR: [
-        { status: 'skipped' },
+        { status: { in: ['skipped', 'withheld'] } },
         { status: { in: ['pending', 'postponed', 'missed'] }, dueAt: { lt: missedBefore } },
       ],
     }),

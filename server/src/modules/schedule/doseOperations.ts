@@ -25,6 +25,7 @@ import { raiseAdherenceAlerts } from './adherenceAlerts';
 import { getOperationTime } from './operationTime';
 import { findTask, listTasks, loadMedications, loadTasks, requireMedication } from './queries';
 import { saveTasks } from './storage';
+import { storeWithheldDoses } from './withheldDoses';
 
 async function requireDoseTask(
   write: PatientWrite,
@@ -80,8 +81,10 @@ export async function storeDoseSkip(
 ): Promise<void> {
   const storedTask = await requireDoseTask(write, operation.payload.taskId);
   const task = skipDose(storedTask, operation.payload, getOperationTime(write, operation));
-  await saveTasks(write, [{ ...task, receivedAt: task.receivedAt ?? write.now.toISOString() }]);
-  await raiseAdherenceAlerts(write, [task]);
+  const tasks = [{ ...task, receivedAt: task.receivedAt ?? write.now.toISOString() }];
+  await saveTasks(write, tasks);
+  await storeWithheldDoses(write, tasks);
+  await raiseAdherenceAlerts(write, tasks);
 }
 
 export async function storeDosePostponement(

@@ -15,6 +15,7 @@ import { reconcileAssignment } from './assignments';
 import { cancelDosesBeforeActivation } from './patientSchedule';
 import { toAssignment, toMedication, toTask } from './records';
 import { reconcileMedication } from './storage';
+import { storeWithheldDoses } from './withheldDoses';
 
 const PAGE_SIZE = 500;
 
@@ -78,7 +79,9 @@ async function markPatientDosesMissed(write: PatientWrite): Promise<void> {
     },
     data: { status: 'missed', version },
   });
-  await raiseAdherenceAlerts(write, rows.map(toTask));
+  const doses = rows.map(toTask);
+  await storeWithheldDoses(write, doses);
+  await raiseAdherenceAlerts(write, doses);
 }
 
 export function markMissedDoses(services: Services): Promise<void> {

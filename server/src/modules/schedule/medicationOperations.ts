@@ -11,6 +11,7 @@ import { raiseInteractionAlert } from './interactionAlerts';
 import { getOperationTime } from './operationTime';
 import { loadMedicationChanges, requireMedication } from './queries';
 import { insertMedication, updateMedication } from './storage';
+import { storeWithheldDosesSince } from './withheldDoses';
 
 async function requireOwnMedication(
   write: PatientWrite,
@@ -37,6 +38,7 @@ export async function addOwnMedication(
   );
   await insertMedication(write, medication);
   await raiseInteractionAlert(write, medication, addedAt);
+  await storeWithheldDosesSince(write, addedAt);
 }
 
 export async function updateOwnMedication(
@@ -48,6 +50,7 @@ export async function updateOwnMedication(
   const medication = reviseMedication(await requireOwnMedication(write, medicationId), input);
   await updateMedication(write, medication, updatedAt);
   await raiseInteractionAlert(write, medication, updatedAt);
+  await storeWithheldDosesSince(write, updatedAt);
 }
 
 export async function stopOwnMedication(

@@ -81,7 +81,7 @@ function countDueDoses(
         (count(*) FILTER (WHERE status = 'done'))::int AS "takenCount", count(*)::int AS "dueCount"
       FROM tasks
       WHERE patient_id = patient.id AND local_date BETWEEN from_date AND to_date
-        AND kind = 'dose' AND NOT is_as_needed AND cancel_reason IS NULL
+        AND kind = 'dose' AND NOT is_as_needed AND cancel_reason IS NULL AND status <> 'withheld'
         AND (status IN ('done', 'skipped') OR due_at < ${missedBefore}::timestamptz)
       GROUP BY ref_id, origin
     ) counts`;

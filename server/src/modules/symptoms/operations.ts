@@ -17,6 +17,7 @@ import { ApiError } from '../../http/ApiError';
 import { raiseAlert, retractAlertSource } from '../alerts/raiseAlert';
 import { getContentVersion, listPublishedContent } from '../content/publishedContent';
 import { listMedications } from '../schedule/queries';
+import { storeWithheldDosesSince } from '../schedule/withheldDoses';
 import { handleEach, type OperationHandlers } from '../sync/operationHandler';
 import type { PatientWrite } from '../sync/patientWrite';
 import { getSymptomReport, listSymptomReports } from './queries';
@@ -103,6 +104,9 @@ async function storeReport(
   });
   for (const request of listSymptomAlertRequests(report)) {
     await raiseAlert(write, request);
+  }
+  if (report.stopRules.length > 0) {
+    await storeWithheldDosesSince(write, new Date(createdAt));
   }
 }
 

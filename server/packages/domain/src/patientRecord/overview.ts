@@ -61,6 +61,9 @@ function getDoseCellStatus(doses: Task[], adherence: Adherence, now: Date): Dose
   if (doses.some(dose => isTaskOpen(dose, now))) {
     return 'pending';
   }
+  if (doses.some(dose => dose.status === 'withheld')) {
+    return 'withheld';
+  }
   return doses.some(isHeldDose) ? 'held' : 'none';
 }
 

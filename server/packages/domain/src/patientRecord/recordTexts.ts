@@ -4,7 +4,12 @@ import type { Language } from '../common';
 // They address neither the patient nor the team, because both read them.
 
 const en = {
-  doseStatus: { done: 'dose taken', skipped: 'dose skipped', missed: 'dose missed' },
+  doseStatus: {
+    done: 'dose taken',
+    skipped: 'dose skipped',
+    missed: 'dose missed',
+    withheld: 'dose withheld on advice',
+  },
   unexpectedDose: 'Taken after it was held, stopped or changed',
   dueAt: 'due at',
   skipReason: {
@@ -39,7 +44,12 @@ const en = {
 };
 
 const es: typeof en = {
-  doseStatus: { done: 'dosis tomada', skipped: 'dosis omitida', missed: 'dosis sin tomar' },
+  doseStatus: {
+    done: 'dosis tomada',
+    skipped: 'dosis omitida',
+    missed: 'dosis sin tomar',
+    withheld: 'dosis no tomada por indicación',
+  },
   unexpectedDose: 'Tomada tras pausarse, retirarse o cambiarse',
   dueAt: 'prevista a las',
   skipReason: {

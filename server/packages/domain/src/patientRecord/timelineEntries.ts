@@ -12,7 +12,7 @@ import { formatResponseTitle, type QuestionnaireResponse } from '../questionnair
 import {
   formatDose,
   formatDoseTimes,
-  getTaskStatus,
+  getDoseOutcome,
   type Medication,
   type MedicationChange,
   type Task,
@@ -28,6 +28,7 @@ const DOSE_APPEARANCES = {
   done: { icon: 'taken', tone: 'success' },
   skipped: { icon: 'skipped', tone: 'warning' },
   missed: { icon: 'missed', tone: 'danger' },
+  withheld: { icon: 'withheld', tone: 'accent' },
 } as const;
 
 type EntryFields = Omit<TimelineEntry, 'id' | 'recordId' | 'refId' | 'isRetracted'> &
@@ -65,8 +66,8 @@ function createExcerpt(text: string): string {
 }
 
 function createDoseEntries(task: Task, name: LocalizedText, now: Date): TimelineEntry[] {
-  const status = getTaskStatus(task, now);
-  if (status !== 'done' && status !== 'skipped' && status !== 'missed') {
+  const status = getDoseOutcome(task, now);
+  if (status === null) {
     return [];
   }
   const isUnexpected = status === 'done' && task.cancelReason !== null;

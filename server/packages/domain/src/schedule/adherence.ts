@@ -1,6 +1,6 @@
 import { addDays } from '../common';
 import type { LocalDateRange } from './occurrences';
-import { sortTasks } from './tasks';
+import { isTaskExcused, sortTasks } from './tasks';
 import type { Adherence, Task } from './taskSchemas';
 import { isTaskOpen, type TaskTiming } from './taskStatus';
 
@@ -13,10 +13,14 @@ export function getAdherenceRange(today: string): LocalDateRange {
   return { fromDate: addDays(today, 1 - ADHERENCE_PERIOD_DAYS), toDate: today };
 }
 
-/** A dose counts once it is taken, skipped or missed. Held, paused and as-needed doses never do. */
+/** A dose counts once it is taken, skipped or missed, unless it was held, paused or as needed. */
 function isCountedDose(task: AdherenceTask, now: Date): boolean {
   return (
-    task.kind === 'dose' && !task.isAsNeeded && task.cancelReason === null && !isTaskOpen(task, now)
+    task.kind === 'dose' &&
+    !task.isAsNeeded &&
+    task.cancelReason === null &&
+    !isTaskExcused(task) &&
+    !isTaskOpen(task, now)
   );
 }
 

@@ -3,7 +3,7 @@ import { getScheduledDose, isSameDose } from './medications';
 import type { Dose, Medication } from './medicationSchemas';
 import type { AsNeededIntake, DoseConfirmation, DoseSkip, DoseUndo } from './operationSchemas';
 import { getDoseSuspension, reconcileDoseTasks, type SchedulePatient } from './reconciliation';
-import { cancelTask, createTask, getScheduledTaskId, isTaskAnswered } from './tasks';
+import { cancelTask, createTask, getScheduledTaskId, isTaskAnswered, isTaskExcused } from './tasks';
 import type { DoseEvent, Task } from './taskSchemas';
 import { DOSE_MISSED_AFTER_MS } from './taskStatus';
 
@@ -12,7 +12,7 @@ const MAX_HISTORY_LENGTH = 50;
 const SAME_INTAKE_TOLERANCE_MS = 30 * MINUTE_MS;
 
 /** How a confirmed dose departs from what the team asks for now. */
-export type DoseConflict = 'held' | 'stopped' | 'paused' | 'changed' | 'repeated';
+export type DoseConflict = 'held' | 'stopped' | 'paused' | 'withheld' | 'changed' | 'repeated';
 
 export interface DoseContext {
   medication: Medication;
@@ -116,16 +116,17 @@ export function findDoseConflict(
   }
   // A hold does not cancel a dose that was already missed, but making it up goes against the hold.
   const suspension = getDoseSuspension(medication, patient);
-  if (suspension && Date.parse(doneAt ?? dueAt) - Date.parse(dueAt) > DOSE_MISSED_AFTER_MS) {
-    return suspension;
+  const isLateIntake = Date.parse(doneAt ?? dueAt) - Date.parse(dueAt) > DOSE_MISSED_AFTER_MS;
+  if (isLateIntake && (suspension || storedTask?.status === 'withheld')) {
+    return suspension ?? 'withheld';
   }
   return storedTask && isSameDose(storedTask.dose, doneTask.dose) ? null : 'changed';
 }
 
-/** A skip never overwrites an intake, and never makes a cancelled dose count as due. */
+/** A skip never overwrites an intake, and never makes an excused dose count as due. */
 export function skipDose(task: Task, skip: Pick<DoseSkip, 'reason' | 'note'>, now: Date): Task {
   const taskWithEvent = appendDoseEvent(task, 'skipped', now);
-  if (task.status === 'done' || task.status === 'cancelled') {
+  if (task.status === 'done' || isTaskExcused(task)) {
     return taskWithEvent;
   }
   return {

@@ -5,6 +5,7 @@ export * from './calendar';
 export * from './cycles';
 export * from './doseAnswers';
 export * from './doseIndexes';
+export * from './doseStopRules';
 export * from './doseText';
 export * from './duplicateMedications';
 export * from './intakeChecks';

@@ -10,6 +10,7 @@ const CONFLICT_TITLES: Record<DoseConflict, LocalizedText> = {
   held: { en: 'held dose taken', es: 'tomó una dosis en pausa' },
   stopped: { en: 'stopped dose taken', es: 'tomó una dosis retirada' },
   paused: { en: 'dose taken while follow-up is paused', es: 'toma con el seguimiento en pausa' },
+  withheld: { en: 'withheld dose taken late', es: 'tomó tarde una dosis que no debía tomar' },
   changed: { en: 'previous dose taken after a change', es: 'tomó la dosis anterior al cambio' },
   repeated: { en: 'dose may have been taken twice', es: 'posible dosis repetida' },
 };

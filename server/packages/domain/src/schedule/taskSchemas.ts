@@ -25,8 +25,9 @@ export const taskKindSchema = z
   .meta({ id: 'TaskKind' });
 export type TaskKind = z.infer<typeof taskKindSchema>;
 
+/** `withheld`: a dose that was not taken while a stop rule told the patient to call first. */
 const taskStatusSchema = z
-  .enum(['pending', 'postponed', 'done', 'skipped', 'missed', 'cancelled'])
+  .enum(['pending', 'postponed', 'done', 'skipped', 'missed', 'withheld', 'cancelled'])
   .meta({ id: 'TaskStatus' });
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
 

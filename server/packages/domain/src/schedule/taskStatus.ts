@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../common';
-import { isTaskAnswered } from './tasks';
+import { isTaskAnswered, isTaskExcused } from './tasks';
 import type { Task, TaskKind, TaskStatus } from './taskSchemas';
 
 export const DOSE_MISSED_AFTER_MS = 3 * HOUR_MS;
@@ -18,7 +18,7 @@ export type TaskTiming = Pick<Task, 'kind' | 'status' | 'dueAt'>;
 
 /** Derives `missed` from the clock, so that it is right offline and before the server's job runs. */
 export function getTaskStatus(task: TaskTiming, now: Date): TaskStatus {
-  if (isTaskAnswered(task) || task.status === 'cancelled') {
+  if (isTaskAnswered(task) || isTaskExcused(task)) {
     return task.status;
   }
   if (now.getTime() - Date.parse(task.dueAt) > MISSED_AFTER_MS[task.kind]) {
@@ -26,6 +26,15 @@ export function getTaskStatus(task: TaskTiming, now: Date): TaskStatus {
   }
   // A queued operation is evaluated at its own time, which can precede a stored `missed`.
   return task.status === 'postponed' ? 'postponed' : 'pending';
+}
+
+/** What became of a dose. Null while it is open, and for a cancelled one. */
+export function getDoseOutcome(
+  task: TaskTiming,
+  now: Date,
+): 'done' | 'skipped' | 'missed' | 'withheld' | null {
+  const status = getTaskStatus(task, now);
+  return status === 'pending' || status === 'postponed' || status === 'cancelled' ? null : status;
 }
 
 /** An unanswered dose that was due before this instant is missed. */
@@ -44,7 +53,7 @@ export function getReminderTime(task: Pick<Task, 'dueAt' | 'remindAt'>): string 
 }
 
 function filterPlannedTasks(tasks: readonly Task[]): Task[] {
-  return tasks.filter(task => task.status !== 'cancelled' && !task.isAsNeeded);
+  return tasks.filter(task => !isTaskExcused(task) && !task.isAsNeeded);
 }
 
 export function countDayProgress(tasks: readonly Task[]): {

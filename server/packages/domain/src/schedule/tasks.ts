@@ -56,6 +56,11 @@ export function isTaskAnswered(task: Pick<Task, 'status'>): boolean {
   return task.status === 'done' || task.status === 'skipped';
 }
 
+/** An excused task is not expected of the patient, so it counts neither as done nor as missed. */
+export function isTaskExcused(task: Pick<Task, 'status'>): boolean {
+  return task.status === 'cancelled' || task.status === 'withheld';
+}
+
 export function isVisitTask(task: Pick<Task, 'kind'>): boolean {
   return VISIT_KINDS.includes(task.kind);
 }

@@ -75,7 +75,9 @@ export function moveTasksToTimeZone(
   now: Date,
 ): TimeZoneMove {
   const nowInstant = now.toISOString();
-  const futureTasks = storedTasks.filter(task => task.dueAt > nowInstant && !isTaskAnswered(task));
+  const futureTasks = storedTasks.filter(
+    task => task.dueAt > nowInstant && !isTaskAnswered(task) && task.status !== 'withheld',
+  );
   const visits = futureTasks.filter(isVisitTask).map(task => ({
     ...task,
     localDate: getLocalDate(task.dueAt, timeZone),

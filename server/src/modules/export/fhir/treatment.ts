@@ -12,10 +12,10 @@ import {
   formatDoseTimes,
   formatMedicationName,
   formatRegimen,
+  getDoseOutcome,
   getLastTreatmentDate,
   getLocalDate,
   getMedicationPhase,
-  getTaskStatus,
   joinTextParts,
   RECORD_TEXTS,
   type Assignment,
@@ -114,8 +114,8 @@ export function convertDose(
   { language, patient, now }: ExportData,
   task: Task,
 ): MedicationAdministration[] {
-  const status = getTaskStatus(task, now);
-  if (task.refId === null || (status !== 'done' && status !== 'skipped' && status !== 'missed')) {
+  const status = getDoseOutcome(task, now);
+  if (task.refId === null || status === null) {
     return [];
   }
   const texts = RECORD_TEXTS[language];

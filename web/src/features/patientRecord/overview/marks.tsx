@@ -3,6 +3,7 @@ import {
   Check,
   Dot,
   Minus,
+  OctagonPause,
   Pause,
   Percent,
   SkipForward,
@@ -25,6 +26,7 @@ const DOSE_APPEARANCES: Record<DoseCell['status'], { icon: LucideIcon; tone: Ton
   partial: { icon: Percent, tone: 'warning' },
   skipped: { icon: SkipForward, tone: 'warning' },
   missed: { icon: X, tone: 'danger' },
+  withheld: { icon: OctagonPause, tone: 'accent' },
   held: { icon: Pause, tone: 'accent' },
   unexpected: { icon: TriangleAlert, tone: 'danger' },
 };

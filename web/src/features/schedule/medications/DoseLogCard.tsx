@@ -27,6 +27,7 @@ const STATUS_TONES: Record<TaskStatus, Tone> = {
   done: 'success',
   skipped: 'warning',
   missed: 'danger',
+  withheld: 'accent',
   cancelled: 'neutral',
 };
 
@@ -43,6 +44,7 @@ function DoseRow({ task }: { task: Task }): ReactNode {
   const remarks = [
     task.isAsNeeded && t('doses.asNeeded'),
     doneAt && cancelReason && t('doses.notRequested'),
+    status === 'withheld' && t('doses.underStopRule'),
     skipReason && t(`doses.skipReasons.${skipReason}`),
     task.notes,
     task.isTimeUncertain && t('doses.timeUncertain'),
