@@ -9,7 +9,6 @@ import {
 import { storeAttachment } from '../../src/modules/attachments/service';
 import { markMessagesRead } from '../../src/modules/messages/service';
 import { writePatientData } from '../../src/modules/sync/patientWrite';
-import { CENTRE_DETAILS } from '../centreDetails';
 import { applyOperation } from './operations';
 import type { DemoAction, DemoContext, DemoMedication } from './scenario';
 import { drawSkinPicture } from './skinPicture';
@@ -26,9 +25,8 @@ interface DemoReport {
 
 export function toMedicationInput(
   { durationDays, ...medication }: DemoMedication,
-  now: Date,
+  startDate: string,
 ): MedicationInput {
-  const startDate = getLocalDate(now, CENTRE_DETAILS.timeZone);
   return {
     ...medication,
     startDate,
@@ -40,7 +38,10 @@ export function addOwnMedication(medication: DemoMedication): DemoAction {
   return context =>
     applyOperation(context, 'medication.add', {
       medicationId: randomUUID(),
-      medication: toMedicationInput(medication, context.services.clock.now()),
+      medication: toMedicationInput(
+        medication,
+        getLocalDate(context.services.clock.now(), context.timeZone),
+      ),
     });
 }
 

@@ -5,6 +5,8 @@ import type { Login, PatientOptions, Person } from '../factories';
 export interface DemoContext {
   /** Its clock stands at the time of the event being replayed. */
   services: Services;
+  /** Of the centre and of every patient. */
+  timeZone: string;
   patient: Person & Login;
   staff: Record<ProfessionalRole, Person & Login>;
 }

@@ -15,6 +15,11 @@ export const DEMO_CENTRE_ID = '5e4da000-0000-4000-8000-000000000001';
 /** Shorter than the 60 days for which tasks are generated. */
 const JOB_INTERVAL_DAYS = 25;
 
+interface DemoOptions {
+  scenarios?: Scenario[];
+  timeZone?: string;
+}
+
 interface Step {
   time: Date;
   run: () => Promise<unknown>;
@@ -25,11 +30,10 @@ interface DemoPatient {
   syncPhone: () => Promise<void>;
 }
 
-function resolveEventTime(time: EventTime, now: Date): Date {
+function resolveEventTime(time: EventTime, now: Date, timeZone: string): Date {
   if ('minutesAgo' in time) {
     return new Date(now.getTime() - time.minutesAgo * MINUTE_MS);
   }
-  const { timeZone } = CENTRE_DETAILS;
   return new Date(
     toInstant(addDays(getLocalDate(now, timeZone), -time.daysAgo), time.localTime, timeZone),
   );
@@ -45,7 +49,8 @@ async function insertStaff(services: Services): Promise<DemoContext['staff']> {
 }
 
 function planScenario(context: DemoContext, scenario: Scenario, now: Date): DemoPatient {
-  const lastSyncTime = resolveEventTime({ minutesAgo: scenario.silentMinutes }, now);
+  const { timeZone } = context;
+  const lastSyncTime = resolveEventTime({ minutesAgo: scenario.silentMinutes }, now, timeZone);
   const syncPhone = (): Promise<void> => {
     const syncTimeMs = Math.min(context.services.clock.now().getTime(), lastSyncTime.getTime());
     return completeDueTasks(context, scenario, new Date(syncTimeMs));
@@ -53,13 +58,14 @@ function planScenario(context: DemoContext, scenario: Scenario, now: Date): Demo
   const enrolmentTime = resolveEventTime(
     { daysAgo: scenario.enrolledDaysAgo, localTime: '07:00' },
     now,
+    timeZone,
   );
   const enrolmentSteps = listEnrolmentActions(scenario).map(action => ({
     time: enrolmentTime,
     run: () => action(context),
   }));
   const eventSteps = scenario.events.map(([time, action]) => ({
-    time: resolveEventTime(time, now),
+    time: resolveEventTime(time, now, timeZone),
     run: () => syncPhone().then(() => action(context)),
   }));
   return { steps: [...enrolmentSteps, ...eventSteps], syncPhone };
@@ -69,12 +75,12 @@ function planScenario(context: DemoContext, scenario: Scenario, now: Date): Demo
 export async function seedDemoCentre(
   services: Services,
   clock: AdjustableClock,
-  scenarios = SCENARIOS,
+  { scenarios = SCENARIOS, timeZone = CENTRE_DETAILS.timeZone }: DemoOptions = {},
 ): Promise<void> {
   const now = clock.now();
   const historyDays = Math.max(...scenarios.map(scenario => scenario.enrolledDaysAgo));
-  clock.setTime(resolveEventTime({ daysAgo: historyDays + 1, localTime: '09:00' }, now));
-  await insertCentre(services, { id: DEMO_CENTRE_ID });
+  clock.setTime(resolveEventTime({ daysAgo: historyDays + 1, localTime: '09:00' }, now, timeZone));
+  await insertCentre(services, { id: DEMO_CENTRE_ID, timeZone });
   const staff = await insertStaff(services);
   await publishDemoLeaflet(services, DEMO_CENTRE_ID, staff.pharmacist.id);
 
@@ -82,11 +88,12 @@ export async function seedDemoCentre(
   for (const [index, scenario] of scenarios.entries()) {
     const patient = await insertPatient(services, DEMO_CENTRE_ID, {
       ...scenario.patient,
+      timeZone,
       recordNumber: String(104_821 + 137 * index),
       phone: `+34 600 000 ${100 + index}`,
       careTeam: Object.values(staff).map(member => member.id),
     });
-    patients.push(planScenario({ services, patient, staff }, scenario, now));
+    patients.push(planScenario({ services, timeZone, patient, staff }, scenario, now));
   }
 
   const jobTimes = Array.from(

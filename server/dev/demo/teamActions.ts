@@ -31,7 +31,11 @@ function createWriteAction(
 
 export function prescribeMedication(medication: DemoMedication): DemoAction {
   return createWriteAction((write, staff) =>
-    createPrescription(write, toMedicationInput(medication, write.now), staff.physician),
+    createPrescription(
+      write,
+      toMedicationInput(medication, getLocalDate(write.now, write.patient.timeZone)),
+      staff.physician,
+    ),
   );
 }
 
