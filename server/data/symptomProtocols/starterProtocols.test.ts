@@ -108,7 +108,7 @@ describe.each(STARTER_SYMPTOM_PROTOCOLS)('starter protocol $key', ({ key, body: 
   });
 
   it('passes the validator', () => {
-    expect(findSymptomProtocolIssues(protocol, key)).toEqual([]);
+    expect(findSymptomProtocolIssues(protocol, key, protocol)).toEqual([]);
   });
 
   it('ends every path within 6 questions', () => {

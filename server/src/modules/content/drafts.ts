@@ -22,6 +22,8 @@ export interface ContentEntry<Kind extends ContentKind> {
     isWithdrawn: boolean;
   } | null;
   draft: { body: ContentBodyOf<Kind>; updatedAt: string; issues: ContentIssue[] } | null;
+  /** Null unless the kind's publishing rules use it and the item began as starter content. */
+  starterBody: ContentBodyOf<Kind> | null;
 }
 
 interface EntryFilter extends EntrySearch {
@@ -34,6 +36,19 @@ function requireEditor(actor: ProfessionalActor, kind: ContentKind): void {
   if (!actor.isAdministrator && !(kind === 'drug' && actor.role === 'pharmacist')) {
     throw new ApiError(403, 'forbidden', `The role ${actor.role} cannot edit ${kind} content`);
   }
+}
+
+async function loadStarterBodies<Kind extends ContentKind>(
+  database: Database,
+  centreId: string,
+  kind: Kind,
+  keys: string[],
+): Promise<Map<string, ContentBodyOf<Kind>>> {
+  const where = { centreId, kind, key: { in: keys }, version: 1, publishedById: null };
+  const rows = contentDefinitions[kind].usesStarterBody
+    ? await database.contentVersion.findMany({ where })
+    : [];
+  return new Map(rows.map(row => [row.key, row.body as ContentBodyOf<Kind>]));
 }
 
 async function loadEntries<Kind extends ContentKind>(
@@ -49,9 +64,12 @@ async function loadEntries<Kind extends ContentKind>(
     orderBy: { version: 'desc' },
   });
   const drafts = await database.contentDraft.findMany({ where });
+  const starterBodies = await loadStarterBodies(database, centreId, kind, keys);
+  const { findIssues } = contentDefinitions[kind];
   return keys.map(key => {
     const version = versions.find(row => row.key === key) ?? null;
     const draft = drafts.find(row => row.key === key) ?? null;
+    const starterBody = starterBodies.get(key) ?? null;
     return {
       key,
       published: version && {
@@ -64,8 +82,9 @@ async function loadEntries<Kind extends ContentKind>(
       draft: draft && {
         body: draft.body as ContentBodyOf<Kind>,
         updatedAt: draft.updatedAt.toISOString(),
-        issues: contentDefinitions[kind].findIssues(draft.body as ContentBodyOf<Kind>, key),
+        issues: findIssues(draft.body as ContentBodyOf<Kind>, key, starterBody),
       },
+      starterBody,
     };
   });
 }
@@ -138,7 +157,8 @@ export async function publishDraft<Kind extends ContentKind>(
       throw new ApiError(409, 'draft_missing', `${kind} ${key} has no draft to publish`, 'key');
     }
     const body = draft.body as ContentBodyOf<Kind>;
-    const [issue] = contentDefinitions[kind].findIssues(body, key);
+    const starterBodies = await loadStarterBodies(transaction, actor.centreId, kind, [key]);
+    const [issue] = contentDefinitions[kind].findIssues(body, key, starterBodies.get(key) ?? null);
     if (issue) {
       throw new ApiError(422, 'content_invalid', `${issue.path}: ${issue.code}`, issue.path);
     }

@@ -75,6 +75,18 @@ it('refuses to publish a draft that has issues', async () => {
   expect((await administrator.api.post(`${FEVER_PATH}/publish`)).body.code).toBe('content_invalid');
 });
 
+it('refuses to publish a later version without the 38.0 °C answer', async () => {
+  await publishNewTitle();
+  const protocol = (await administrator.api.get(FEVER_PATH)).body.published.body;
+  const question = protocol.questions.find(({ id }) => id === 'temperature');
+  question.options = question.options.filter(({ id }) => id !== 'from_38');
+  await administrator.api.put(`${FEVER_PATH}/draft`).send(protocol).expect(200);
+
+  const response = await administrator.api.post(`${FEVER_PATH}/publish`);
+
+  expect(response.body.message).toBe('questions.1: required_answer_missing');
+});
+
 it('has nothing to publish after the draft is discarded', async () => {
   await saveFeverDraft(NEW_TITLE);
 

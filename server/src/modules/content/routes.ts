@@ -50,6 +50,7 @@ export function createContentRoutes(kind: ContentKind): Route[] {
         })
         .nullable(),
       draft: z.object({ body, updatedAt: instantSchema, issues: z.array(issueSchema) }).nullable(),
+      starterBody: body.nullable(),
     })
     .meta({ id: `${name}ContentEntry` });
   const editorAccess = kind === 'drug' ? 'professional' : 'administrator';

@@ -54,12 +54,14 @@ it("leaves another centre's item published", async () => {
   expect((await professional.api.get(FATIGUE_PATH)).body.published.isWithdrawn).toBe(false);
 });
 
-it.each(['symptomProtocol/fever', 'symptomProtocol/other', 'measurementProtocol/default'])(
-  'refuses to withdraw %s',
-  async path => {
-    expect((await withdrawItem(`/content/${path}`)).body.code).toBe('content_required');
-  },
-);
+it.each([
+  'symptomProtocol/fever',
+  'symptomProtocol/pain',
+  'symptomProtocol/other',
+  'measurementProtocol/default',
+])('refuses to withdraw %s', async path => {
+  expect((await withdrawItem(`/content/${path}`)).body.code).toBe('content_required');
+});
 
 it('refuses a nurse who withdraws a drug', async () => {
   const nurse = await server.createProfessional(team.centreId, { role: 'nurse' });

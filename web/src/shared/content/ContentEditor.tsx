@@ -41,7 +41,7 @@ interface ContentEditorProps<Kind extends ContentKind> {
   /** Opens the tab or section that holds `path`, before its field is focused. */
   onRevealPath?: (path: string) => void;
   renderPreview?: (props: ContentFieldsProps<Kind>) => ReactNode;
-  children: (props: ContentFieldsProps<Kind>) => ReactNode;
+  children: (props: ContentFieldsProps<Kind>, entry: ContentEntry<Kind>) => ReactNode;
 }
 
 /** The frame of a content editor: loading, draft, the validator's messages and publishing. */
@@ -101,7 +101,7 @@ function LoadedEditor<Kind extends ContentKind>({
   const issues =
     shapeIssues.length > 0
       ? shapeIssues
-      : findIssues(body, entry.key).map(issue =>
+      : findIssues(body, entry.key, entry.starterBody).map(issue =>
           toDescribedIssue(issue.path, describeIssue(issue, body)),
         );
   const fieldsProps = { form, isValid: issues.length === 0, isReadOnly };
@@ -158,7 +158,7 @@ function LoadedEditor<Kind extends ContentKind>({
         </Banner>
       )}
       <div className={classes.columns}>
-        <Stack miw={0}>{children(fieldsProps)}</Stack>
+        <Stack miw={0}>{children(fieldsProps, entry)}</Stack>
         <Stack className={classes.sidePanel}>
           <IssueList issues={issues} onSelect={showIssue} />
           {renderPreview?.(fieldsProps)}

@@ -11,6 +11,7 @@ export interface ContentEntry<Kind extends ContentKind> {
     isWithdrawn: boolean;
   } | null;
   draft: { body: ContentBodyOf<Kind>; updatedAt: string } | null;
+  starterBody: ContentBodyOf<Kind> | null;
 }
 
 export interface ContentPage<Kind extends ContentKind> {

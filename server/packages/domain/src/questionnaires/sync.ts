@@ -23,6 +23,7 @@ export const questionnaireOperationPayloads = {
 export const questionnaireContentDefinitions = {
   questionnaire: defineContent({
     schema: questionnaireSchema,
-    findIssues: findQuestionnaireIssues,
+    findIssues: (body, _key, starterBody) => findQuestionnaireIssues(body, starterBody),
+    usesStarterBody: true,
   }),
 };

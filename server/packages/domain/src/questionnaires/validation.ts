@@ -1,4 +1,4 @@
-import { createIssueIf, checkRequiredText } from '../sync/contentIssues';
+import { createIssueIf, checkRequiredText, isSameText } from '../sync/contentIssues';
 import type { ContentIssue } from '../sync/definitions';
 import { getAnswerLimit, type NumericQuestionnaireItem } from './answers';
 import type { Questionnaire, QuestionnaireItem, QuestionnaireItemOf } from './schemas';
@@ -6,6 +6,8 @@ import { getScoreRange } from './scoring';
 
 /** The phone shows one button a step. */
 const MAX_SCALE_STEPS = 11;
+/** The starter item that asks about fever, chills, chest pain, bleeding and breathlessness. */
+const WARNING_SIGNS_ITEM_ID = 'warning_signs';
 
 function checkUniqueIds(entries: { id: string }[], path: string): ContentIssue[] {
   return createIssueIf(
@@ -79,13 +81,41 @@ function checkBands(questionnaire: Questionnaire): ContentIssue[] {
   });
 }
 
-export function findQuestionnaireIssues(questionnaire: Questionnaire): ContentIssue[] {
+function checkWarningSigns(
+  items: QuestionnaireItem[],
+  starterItems: QuestionnaireItem[],
+): ContentIssue[] {
+  const starterItem = starterItems.find(({ id }) => id === WARNING_SIGNS_ITEM_ID);
+  if (starterItem?.kind !== 'single_choice') {
+    return [];
+  }
+  const [item] = items;
+  if (item?.id !== starterItem.id || item.kind !== 'single_choice') {
+    return [{ code: 'warning_signs_not_first', path: 'items' }];
+  }
+  const isIntact =
+    isSameText(item.text, starterItem.text) &&
+    item.options.length === starterItem.options.length &&
+    starterItem.options.every(({ text, alertLevel }) =>
+      item.options.some(
+        option =>
+          isSameText(option.text, text) && (alertLevel !== 'red' || option.alertLevel === 'red'),
+      ),
+    );
+  return createIssueIf(!isIntact, 'warning_signs_changed', 'items.0');
+}
+
+export function findQuestionnaireIssues(
+  questionnaire: Questionnaire,
+  starterQuestionnaire: Questionnaire | null = null,
+): ContentIssue[] {
   const { items, bands, alertAdvice } = questionnaire;
   return [
     ...checkRequiredText(questionnaire.title, 'title'),
     ...checkRequiredText(questionnaire.description, 'description'),
     ...createIssueIf(!items.some(item => item.isScored), 'no_scored_item', 'items'),
     ...checkUniqueIds(items, 'items'),
+    ...checkWarningSigns(items, starterQuestionnaire?.items ?? []),
     ...items.flatMap((item, index) => [
       ...checkRequiredText(item.text, `items.${index}.text`),
       ...checkAnswerDefinition(item, `items.${index}`),

@@ -5,6 +5,7 @@ export * from './protocolSchemas';
 export * from './questionPath';
 export * from './reports';
 export * from './reportSchemas';
+export * from './requiredQuestions';
 export * from './steps';
 export * from './stopRules';
 export * from './triageDrugs';

@@ -14,7 +14,10 @@ export interface QuestionPath {
   nextQuestion: SymptomQuestion | null;
 }
 
-function getNextQuestion(protocol: QuestionGraph, option: SymptomOption): SymptomQuestion | null {
+export function getNextQuestion(
+  protocol: QuestionGraph,
+  option: SymptomOption,
+): SymptomQuestion | null {
   if (option.redFlag !== null) {
     return null;
   }

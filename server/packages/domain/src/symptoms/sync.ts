@@ -6,8 +6,9 @@ import {
   symptomReportSchema,
   symptomRetractPayloadSchema,
 } from './reportSchemas';
+import { isRequiredCategory } from './requiredQuestions';
 import { ACTIVE_STOP_RULE_GROUP, hasActiveStopRule } from './stopRules';
-import { findSymptomProtocolIssues, hasRequiredRedFlags } from './validation';
+import { findSymptomProtocolIssues } from './validation';
 
 export const symptomRecordDefinitions = {
   symptomReport: defineRecord({
@@ -28,6 +29,7 @@ export const symptomContentDefinitions = {
   symptomProtocol: defineContent({
     schema: symptomProtocolSchema,
     findIssues: findSymptomProtocolIssues,
-    isRequired: hasRequiredRedFlags,
+    usesStarterBody: true,
+    isRequired: isRequiredCategory,
   }),
 };

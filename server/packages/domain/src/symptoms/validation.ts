@@ -1,10 +1,13 @@
 import { createIssueIf, checkRequiredText, checkOptionalText } from '../sync/contentIssues';
 import type { ContentIssue } from '../sync/definitions';
 import { getMinimumAction, isMilderAction, SYMPTOM_ACTIONS } from './actions';
-import type { RedFlag, SymptomOption, SymptomProtocol, SymptomQuestion } from './protocolSchemas';
+import type { SymptomOption, SymptomProtocol, SymptomQuestion } from './protocolSchemas';
 import { listNextQuestions } from './questionPath';
-
-type NamedRedFlag = Exclude<RedFlag, 'other'>;
+import {
+  checkRequiredQuestion,
+  listRequiredQuestions,
+  type RequiredQuestionIssue,
+} from './requiredQuestions';
 
 export type SymptomProtocolIssueCode =
   | 'missing_translation'
@@ -19,28 +22,23 @@ export type SymptomProtocolIssueCode =
   | 'drug_rule_without_drugs'
   | 'drug_rule_lowers_action'
   | 'stop_rule_without_alert'
-  | `missing_red_flag_${NamedRedFlag}`;
+  | 'fever_not_urgent'
+  | RequiredQuestionIssue['code'];
 
 export interface SymptomProtocolIssue extends ContentIssue {
   code: SymptomProtocolIssueCode;
 }
 
-/** The red flags that a centre may reword but not remove, by category. */
-const REQUIRED_RED_FLAGS = new Map<string, NamedRedFlag[]>([
-  ['fever', ['fever', 'fever_with_chills', 'confusion']],
-  ['skin_rash', ['blistering_rash']],
-  ['shortness_of_breath', ['breathlessness_at_rest']],
-  ['bleeding', ['bleeding']],
-  ['chest_pain', ['chest_pain']],
-  ['other', ['confusion']],
-]);
+const FEVER_TEMPERATURE = /\b(3[89]|4[0-3])([.,]\d+)?\s*(°|º|degrees|grados)/i;
+const BELOW_FEVER =
+  /(under|below|less than|menos de|debajo de|inferior a|<)\s*38([.,]0+)?(?![.,]?\d)/gi;
 
-export function hasRequiredRedFlags(category: string): boolean {
-  return REQUIRED_RED_FLAGS.has(category);
+/** Covers the centre's own questions and protocols, which have no starter version to compare with. */
+function mentionsFeverTemperature({ label, hint }: SymptomOption): boolean {
+  return [...Object.values(label), ...Object.values(hint)].some(text =>
+    FEVER_TEMPERATURE.test(text.replace(BELOW_FEVER, '')),
+  );
 }
-
-/** The fever protocol's answers of 38.0 °C or more, each of which must stay urgent. */
-const FEVER_OPTION_IDS = ['from_38', 'over_39', 'over_40'];
 
 function hasDuplicateId(items: readonly { id: string }[], index: number): boolean {
   return items.findIndex(item => item.id === items[index]?.id) !== index;
@@ -71,10 +69,12 @@ function checkOption(
     option.nextQuestionId !== null &&
     !protocol.questions.some(question => question.id === option.nextQuestionId);
   const isBelowMinimum = isMilderAction(option.action, getMinimumAction(option));
+  const isMildFever = option.action !== 'urgent' && mentionsFeverTemperature(option);
   return [
     ...checkRequiredText(option.label, `${path}.label`),
     ...checkOptionalText(option.hint, `${path}.hint`),
     ...createIssueIf(isBelowMinimum, 'action_below_minimum', `${path}.action`),
+    ...createIssueIf(isMildFever, 'fever_not_urgent', `${path}.action`),
     ...createIssueIf(isDeadEnd, 'dead_end', `${path}.nextQuestionId`),
     ...option.drugRules.flatMap((rule, index) => {
       const rulePath = `${path}.drugRules.${index}`;
@@ -128,37 +128,21 @@ function checkQuestions(protocol: SymptomProtocol): SymptomProtocolIssue[] {
   });
 }
 
-/** Covers an answer whose red flag was removed while another answer still has it. */
-function checkFeverOptions({ questions }: SymptomProtocol): SymptomProtocolIssue[] {
-  return questions.flatMap(({ options }, questionIndex) =>
-    options.flatMap((option, optionIndex) =>
-      createIssueIf(
-        FEVER_OPTION_IDS.includes(option.id) &&
-          option.redFlag === null &&
-          option.action !== 'urgent',
-        'action_below_minimum',
-        `questions.${questionIndex}.options.${optionIndex}.action`,
-      ),
-    ),
-  );
-}
-
 /** Lists the reasons that `protocol` cannot be published under the content key `category`. */
 export function findSymptomProtocolIssues(
   protocol: SymptomProtocol,
   category: string,
+  starterProtocol: SymptomProtocol | null = null,
 ): SymptomProtocolIssue[] {
   const options = protocol.questions.flatMap(question => question.options);
   const hasStopRule = options.some(option => option.drugRules.some(rule => rule.isStopRule));
   const checkStopRuleText = hasStopRule ? checkRequiredText : checkOptionalText;
   return [
     ...checkRequiredText(protocol.title, 'title'),
-    ...(REQUIRED_RED_FLAGS.get(category) ?? []).flatMap(redFlag => {
-      const isMissing = !options.some(option => option.redFlag === redFlag);
-      return createIssueIf(isMissing, `missing_red_flag_${redFlag}`, 'questions');
-    }),
+    ...listRequiredQuestions(category, starterProtocol).flatMap(requiredQuestion =>
+      checkRequiredQuestion(protocol, requiredQuestion),
+    ),
     ...checkQuestions(protocol),
-    ...(category === 'fever' ? checkFeverOptions(protocol) : []),
     ...SYMPTOM_ACTIONS.flatMap(action =>
       checkRequiredText(protocol.advice[action], `advice.${action}`),
     ),

@@ -26,3 +26,7 @@ export function checkOptionalText(
   const isEmpty = findMissingLanguages(text).length === LANGUAGES.length;
   return isEmpty ? [] : checkRequiredText(text, path);
 }
+
+export function isSameText(text: LocalizedText, otherText: LocalizedText): boolean {
+  return LANGUAGES.every(language => text[language].trim() === otherText[language].trim());
+}

@@ -27,7 +27,9 @@ export interface ContentDefinition<Body> {
   /** The shape of a draft, which may be incomplete. */
   schema: z.ZodType<Body>;
   /** The rules that a body must meet to be published. */
-  findIssues: (body: Body, key: string) => ContentIssue[];
+  findIssues: (body: Body, key: string, starterBody: Body | null) => ContentIssue[];
+  /** True when `findIssues` compares a body with the starter version of its item. */
+  usesStarterBody?: boolean;
   /** True for an item that a centre may replace but not withdraw. */
   isRequired?: (key: string) => boolean;
 }

@@ -7,6 +7,7 @@ interface ItemControlsProps {
   name: string;
   index: number;
   itemCount: number;
+  isRemovable: boolean;
   onMove: (targetIndex: number) => void;
   onRemove: () => void;
 }
@@ -15,6 +16,7 @@ export function ItemControls({
   name,
   index,
   itemCount,
+  isRemovable,
   onMove,
   onRemove,
 }: ItemControlsProps): ReactNode {
@@ -38,7 +40,12 @@ export function ItemControls({
       >
         <ArrowDown size={18} />
       </ActionIcon>
-      <ActionIcon aria-label={t('editor.remove', { name })} onClick={onRemove}>
+      <ActionIcon
+        aria-label={t('editor.remove', { name })}
+        bg="transparent"
+        disabled={!isRemovable}
+        onClick={onRemove}
+      >
         <Trash2 size={18} />
       </ActionIcon>
     </Group>

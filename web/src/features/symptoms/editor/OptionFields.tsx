@@ -24,17 +24,21 @@ interface OptionFieldsProps extends ContentFieldsProps<'symptomProtocol'> {
   option: SymptomOption;
   questionId: string;
   path: string;
+  /** The starter version of this answer, when a centre may not make it laxer. */
+  requiredOption: SymptomOption | undefined;
 }
 
 export function OptionFields({
   option,
   questionId,
   path,
+  requiredOption,
   ...fields
 }: OptionFieldsProps): ReactNode {
   const { t } = useTranslation('symptoms');
   const { localize } = useFormat();
   const { form, isReadOnly } = fields;
+  const isRequired = requiredOption !== undefined;
   const nextQuestions = form.values.questions
     .map((question, index) => ({
       value: question.id,
@@ -57,12 +61,14 @@ export function OptionFields({
         multiline
         minRows={1}
         {...form.getInputProps(`${path}.label`)}
+        disabled={isReadOnly || isRequired}
       />
       <LocalizedTextInput
         label={t('editor.fields.hint')}
         multiline
         minRows={1}
         {...form.getInputProps(`${path}.hint`)}
+        disabled={isReadOnly || isRequired}
       />
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xs">
         <Select
@@ -79,7 +85,7 @@ export function OptionFields({
         <Select
           label={t('redFlag')}
           allowDeselect={false}
-          disabled={isReadOnly}
+          disabled={isReadOnly || Boolean(requiredOption?.redFlag)}
           value={option.redFlag ?? NONE}
           data={[
             { value: NONE, label: t('editor.redFlags.none') },

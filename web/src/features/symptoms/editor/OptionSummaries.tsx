@@ -1,6 +1,6 @@
 import { Divider, Group, Stack, Text } from '@mantine/core';
 import { ACTION_TONES, type SymptomOption, type SymptomQuestion } from '@senda/domain';
-import { Flag, Pill } from 'lucide-react';
+import { Flag, Lock, Pill } from 'lucide-react';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
@@ -9,9 +9,14 @@ import { StatusBadge } from '../../../shared/ui';
 interface OptionSummariesProps {
   question: SymptomQuestion;
   questions: SymptomQuestion[];
+  requiredOptions: SymptomOption[];
 }
 
-export function OptionSummaries({ question, questions }: OptionSummariesProps): ReactNode {
+export function OptionSummaries({
+  question,
+  questions,
+  requiredOptions,
+}: OptionSummariesProps): ReactNode {
   const { t } = useTranslation('symptoms');
   const { localize } = useFormat();
 
@@ -35,6 +40,11 @@ export function OptionSummaries({ question, questions }: OptionSummariesProps): 
                 {t('grade', { grade: option.grade })} → {describeNextStep(option)}
               </Text>
             </Stack>
+            {requiredOptions.some(({ id }) => id === option.id) && (
+              <StatusBadge tone="primary" icon={Lock}>
+                {t('editor.required.badge')}
+              </StatusBadge>
+            )}
             {option.drugRules.length > 0 && (
               <StatusBadge tone="accent" icon={Pill}>
                 {t('editor.drugRuleCount', { count: option.drugRules.length })}

@@ -1,5 +1,5 @@
 import { SegmentedControl } from '@mantine/core';
-import type { SymptomProtocolIssueCode } from '@senda/domain';
+import { listRequiredQuestions, type SymptomProtocolIssueCode } from '@senda/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
@@ -45,7 +45,7 @@ export function ProtocolEditorPage(): ReactNode {
       onRevealPath={revealPath}
       renderPreview={({ form }) => <ProtocolPreview protocol={form.values} />}
     >
-      {fields => (
+      {(fields, { starterBody }) => (
         <>
           <SegmentedControl<EditorSection>
             aria-label={t('editor.sections.label')}
@@ -57,6 +57,7 @@ export function ProtocolEditorPage(): ReactNode {
           {section === 'questions' && (
             <QuestionList
               {...fields}
+              requiredQuestions={listRequiredQuestions(category, starterBody)}
               openIndex={openQuestionIndex}
               onOpenIndexChange={setOpenQuestionIndex}
             />

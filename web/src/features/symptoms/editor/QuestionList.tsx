@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { MAX_PROTOCOL_QUESTIONS } from '@senda/domain';
+import { MAX_PROTOCOL_QUESTIONS, type RequiredQuestion } from '@senda/domain';
 import { Plus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +10,17 @@ import { ItemControls } from './ItemControls';
 import { OptionSummaries } from './OptionSummaries';
 import { createEmptyQuestion } from './protocolDraft';
 import { QuestionFields } from './QuestionFields';
+import { RequiredQuestionsNotice } from './RequiredQuestionsNotice';
 
 interface QuestionListProps extends ContentFieldsProps<'symptomProtocol'> {
+  requiredQuestions: RequiredQuestion[];
   /** The question that shows its fields. The others show a summary. */
   openIndex: number | null;
   onOpenIndexChange: (index: number | null) => void;
 }
 
 export function QuestionList({
+  requiredQuestions,
   openIndex,
   onOpenIndexChange,
   ...fields
@@ -48,10 +51,14 @@ export function QuestionList({
 
   return (
     <>
+      {!isReadOnly && <RequiredQuestionsNotice {...fields} requiredQuestions={requiredQuestions} />}
       {questions.map((question, index) => {
         const name = t('editor.question', { number: index + 1 });
         const isOpen = index === openIndex;
         const openLabel = t(isReadOnly ? 'editor.view' : 'editor.edit');
+        const requiredOptions =
+          requiredQuestions.find(({ starterQuestion }) => starterQuestion.id === question.id)
+            ?.requiredOptions ?? [];
         return (
           <SectionCard
             key={question.id}
@@ -64,6 +71,7 @@ export function QuestionList({
                     name={name}
                     index={index}
                     itemCount={questions.length}
+                    isRemovable={requiredOptions.length === 0}
                     onMove={to => moveQuestion(index, to)}
                     onRemove={() => setRemovalIndex(index)}
                   />
@@ -79,9 +87,18 @@ export function QuestionList({
             }
           >
             {isOpen ? (
-              <QuestionFields {...fields} question={question} path={`questions.${index}`} />
+              <QuestionFields
+                {...fields}
+                question={question}
+                requiredOptions={requiredOptions}
+                path={`questions.${index}`}
+              />
             ) : (
-              <OptionSummaries question={question} questions={questions} />
+              <OptionSummaries
+                question={question}
+                questions={questions}
+                requiredOptions={requiredOptions}
+              />
             )}
           </SectionCard>
         );
