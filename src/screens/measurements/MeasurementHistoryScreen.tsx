@@ -70,7 +70,6 @@ export function MeasurementHistoryScreen({
               from={from}
               to={to}
               thresholds={protocol?.thresholds}
-              isTitleHidden
             />
           ) : (
             <EmptyState

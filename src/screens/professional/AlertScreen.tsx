@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../features/navigation';
@@ -65,7 +65,7 @@ export function AlertScreen({ navigation, route }: ScreenProps<'Alert'>): ReactE
   const query = useOpenAlert(patientId, alertId);
   const recordButton = (
     <IconButton
-      icon={FolderOpen}
+      icon={FolderHeart}
       label={t('patient.title')}
       onPress={() => navigation.navigate('ProfessionalPatient', { patientId })}
     />

@@ -33,13 +33,12 @@ export function BirthDateField({ value, isInvalid, onChange }: BirthDateFieldPro
 
   return (
     <View role="group" aria-label={t('birthDate.label')} style={styles.container}>
-      <Text variant="bodyStrong" style={styles.legend}>
-        {t('birthDate.label')}
-      </Text>
+      <Text variant="bodyStrong">{t('birthDate.label')}</Text>
       <View style={styles.row}>
         <TextField
           label={t('birthDate.day')}
           value={value.day}
+          isInvalid={isInvalid}
           onChangeText={changeDay}
           inputMode="numeric"
           autoComplete="birthdate-day"
@@ -50,6 +49,7 @@ export function BirthDateField({ value, isInvalid, onChange }: BirthDateFieldPro
           ref={monthRef}
           label={t('birthDate.month')}
           value={value.month}
+          isInvalid={isInvalid}
           onChangeText={changeMonth}
           inputMode="numeric"
           autoComplete="birthdate-month"
@@ -60,6 +60,7 @@ export function BirthDateField({ value, isInvalid, onChange }: BirthDateFieldPro
           ref={yearRef}
           label={t('birthDate.year')}
           value={value.year}
+          isInvalid={isInvalid}
           onChangeText={year => onChange({ ...value, year })}
           inputMode="numeric"
           autoComplete="birthdate-year"
@@ -74,7 +75,6 @@ export function BirthDateField({ value, isInvalid, onChange }: BirthDateFieldPro
 
 const styles = StyleSheet.create({
   container: { gap: 6, paddingVertical: spacing.xs },
-  legend: { paddingHorizontal: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   shortField: { flex: 2 },
   longField: { flex: 3 },

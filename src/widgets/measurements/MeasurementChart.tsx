@@ -29,8 +29,7 @@ interface MeasurementChartProps {
   thresholds: MeasurementThresholds;
   timeZone?: string;
   selectedId: string | null;
-  /** Without it the chart ignores touches. */
-  onSelect?: (measurementId: string | null) => void;
+  onSelect: (measurementId: string | null) => void;
 }
 
 const AXIS_FONT_SIZE = 12;
@@ -55,7 +54,7 @@ export function MeasurementChart({
   const labelFont = useFont(fontAssets.Inter_600SemiBold, AXIS_FONT_SIZE);
   const { state: pressState } = useChartPressState({ x: 0, y: { value1: 0, value2: 0 } });
 
-  const selectIndex = (index: number): void => onSelect?.(series[index]?.id ?? null);
+  const selectIndex = (index: number): void => onSelect(series[index]?.id ?? null);
   const { matchedIndex } = pressState;
   useAnimatedReaction(
     () => matchedIndex.get(),
@@ -85,7 +84,7 @@ export function MeasurementChart({
       yKeys={['value1', 'value2']}
       domain={{ x: [Date.parse(from), Date.parse(to)], y: [valueAxis.min, valueAxis.max] }}
       domainPadding={{ top: 14, bottom: 8, left: 4, right: isWeek ? 4 : 22 }}
-      chartPressState={onSelect && pressState}
+      chartPressState={pressState}
       chartPressConfig={{ tap: true, selectOnRelease: true }}
       frame={{ lineWidth: 0 }}
       xAxis={{

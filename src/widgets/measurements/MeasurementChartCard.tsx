@@ -2,7 +2,6 @@ import {
   DEFAULT_THRESHOLDS,
   downsampleSeries,
   formatMeasurement,
-  MEASUREMENT_NAMES,
   selectSeries,
   summarizeSeries,
   type Measurement,
@@ -10,12 +9,11 @@ import {
   type MeasurementType,
 } from '@senda/domain';
 import { spacing } from '@senda/theme';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../shared/localisation';
-import { Card, Icon, Skeleton, SkeletonGroup, Text } from '../../shared/ui';
+import { Card, IconCircle, Skeleton, SkeletonGroup, Text } from '../../shared/ui';
 import { FindingBadge } from './FindingBadge';
 import { MeasurementChart } from './MeasurementChart';
 import { MEASUREMENT_ICONS } from './measurementIcons';
@@ -30,9 +28,6 @@ interface MeasurementChartCardProps {
   to: string;
   thresholds?: MeasurementThresholds;
   timeZone?: string;
-  isTitleHidden?: boolean;
-  /** Makes the card a button, in place of the chart's touch read-out. */
-  onPress?: () => void;
 }
 
 const CHART_HEIGHT = 216;
@@ -41,8 +36,6 @@ const MAX_CHART_POINTS = 160;
 export function MeasurementChartCard({
   measurements,
   thresholds = DEFAULT_THRESHOLDS,
-  isTitleHidden = false,
-  onPress,
   ...chartProps
 }: MeasurementChartCardProps): ReactElement {
   const { type, timeZone } = chartProps;
@@ -56,16 +49,7 @@ export function MeasurementChartCard({
   const displayed = selected ?? summary?.latest;
 
   return (
-    <Card onPress={onPress} style={styles.card}>
-      {!isTitleHidden && (
-        <View style={styles.titleRow}>
-          <Icon icon={MEASUREMENT_ICONS[type]} color="primary" size={20} />
-          <Text variant="bodyStrong" isHeading={!onPress} style={styles.grow}>
-            {MEASUREMENT_NAMES[type][language]}
-          </Text>
-          {onPress && <Icon icon={ChevronRight} color="textMuted" size={20} />}
-        </View>
-      )}
+    <Card style={styles.card}>
       {summary && displayed ? (
         <>
           <View>
@@ -75,7 +59,7 @@ export function MeasurementChartCard({
               })}
             </Text>
             <View style={styles.valueRow}>
-              <MeasurementValue values={displayed} size={isTitleHidden ? 'large' : 'regular'} />
+              <MeasurementValue values={displayed} size="large" />
               <FindingBadge measurement={displayed} />
             </View>
           </View>
@@ -89,19 +73,24 @@ export function MeasurementChartCard({
               highest: formatMeasurement(summary.highest, language),
               latest: formatMeasurement(summary.latest, language),
             })}
-            style={[styles.chart, onPress && styles.passiveChart]}
+            style={styles.chart}
           >
             <MeasurementChart
               {...chartProps}
               series={plottedSeries}
               thresholds={thresholds}
               selectedId={selected?.id ?? null}
-              onSelect={onPress ? undefined : setSelectedId}
+              onSelect={setSelectedId}
             />
           </View>
         </>
       ) : (
-        <Text color="textMuted">{t('history.emptyTitle')}</Text>
+        <View style={styles.emptyRow}>
+          <IconCircle icon={MEASUREMENT_ICONS[type]} tone="neutral" size={40} />
+          <Text variant="bodyMedium" style={styles.grow}>
+            {t('history.emptyTitle')}
+          </Text>
+        </View>
       )}
     </Card>
   );
@@ -121,7 +110,7 @@ export function MeasurementChartCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  emptyRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   grow: { flex: 1 },
   valueRow: {
     flexDirection: 'row',
@@ -131,5 +120,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   chart: { height: CHART_HEIGHT },
-  passiveChart: { pointerEvents: 'none' },
 });

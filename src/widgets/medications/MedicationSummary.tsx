@@ -4,7 +4,7 @@ import {
   formatRegimen,
   type MedicationInput,
 } from '@senda/domain';
-import { spacing } from '@senda/theme';
+import { sizes, spacing } from '@senda/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../shared/localisation';
@@ -51,6 +51,6 @@ export function MedicationSummary({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.minTarget },
   text: { flex: 1 },
 });

@@ -49,13 +49,7 @@ export function ChartSection({
       </ChipGroup>
       <QueryState query={query} skeleton={<MeasurementChartCardSkeleton />} isCompact>
         {measurements => (
-          <MeasurementChartCard
-            {...chartProps}
-            measurements={measurements}
-            from={from}
-            to={to}
-            isTitleHidden
-          />
+          <MeasurementChartCard {...chartProps} measurements={measurements} from={from} to={to} />
         )}
       </QueryState>
     </>

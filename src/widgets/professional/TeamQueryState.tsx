@@ -1,5 +1,6 @@
 import { isApiError } from '@senda/api-client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hideRefusedData } from '../../features/professional/hideRefusedData';
@@ -25,7 +26,11 @@ export function TeamQueryState<Data>({
         tone="warning"
         title={t('common:errorState.offlineTitle')}
         message={t('offlineMessage')}
-        action={{ label: t('common:actions.retry'), onPress: () => query.refetch() }}
+        action={{
+          label: t('common:actions.retry'),
+          icon: RotateCw,
+          onPress: () => query.refetch(),
+        }}
       />
     );
   }

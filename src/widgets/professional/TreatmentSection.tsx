@@ -1,4 +1,4 @@
-import { formatDoseTimes, formatRegimen, isMedicationCurrent, joinTextParts } from '@senda/domain';
+import { formatDoseLines, formatRegimen, isMedicationCurrent } from '@senda/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
@@ -48,11 +48,13 @@ export function TreatmentSection({ patient }: { patient: PatientDetails }): Reac
                 icon={Pill}
                 tone={medication.origin === 'prescribed' ? 'accent' : 'neutral'}
                 title={`${getDrugName(medication)} ${medication.strength}`}
-                subtitle={joinTextParts([
-                  formatDoseTimes(medication, language, formatLocalTime),
+                subtitle={[
+                  ...formatDoseLines(medication, language, formatLocalTime),
                   formatRegimen(medication.regimen, language),
                   medication.origin === 'patient' && t('patient.addedByPatient'),
-                ])}
+                ]
+                  .filter(Boolean)
+                  .join('\n')}
                 trailing={
                   medication.status === 'held' && <Badge label={t('patient.held')} tone="warning" />
                 }

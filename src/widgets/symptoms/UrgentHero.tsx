@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { spacing } from '@senda/theme';
+import { radius, spacing } from '@senda/theme';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Hero, Icon, IconButton, Text, useIsNarrowScreen } from '../../shared/ui';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  Hero,
+  Icon,
+  IconButton,
+  Text,
+  useIsNarrowScreen,
+} from '../../shared/ui';
 
 interface UrgentHeroProps {
   title: string;
@@ -16,11 +23,14 @@ interface UrgentHeroProps {
 export function UrgentHero({ title, advice, message }: UrgentHeroProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
   return (
     <Hero variant="urgent">
       <View style={styles.topRow}>
-        <Icon icon={TriangleAlert} color="onFill" size={44} />
+        <View style={styles.icon}>
+          <Icon icon={TriangleAlert} color="onFill" size={30} />
+        </View>
         <IconButton
           icon={X}
           label={t('actions.close')}
@@ -45,7 +55,8 @@ export function UrgentHero({ title, advice, message }: UrgentHeroProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  texts: { gap: spacing.sm },
-});
+  icon: { padding: spacing.md, borderRadius: radius.round, backgroundColor: colors.heroCard },
+  texts: { gap: spacing.sm, paddingHorizontal: spacing.xs },
+}));

@@ -64,7 +64,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.border,
   },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.minTarget, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.minTarget,
+    minHeight: sizes.minTarget,
+    paddingVertical: spacing.xs,
+  },
   halfSegment: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,

@@ -28,7 +28,7 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement |
   }
   if (hint) {
     return (
-      <Text variant="secondary" color="textMuted" style={styles.hint}>
+      <Text variant="secondary" color="textMuted">
         {hint}
       </Text>
     );
@@ -37,8 +37,7 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', gap: 6 },
   icon: { paddingTop: spacing.xxs },
   error: { flex: 1 },
-  hint: { paddingHorizontal: spacing.sm },
 });

@@ -24,6 +24,8 @@ export interface TextFieldProps extends TextInputProps, FieldMessageProps {
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
+  /** Marks a field whose error is shown under its group. */
+  isInvalid?: boolean;
   /** `large` suits the single number or code that a screen asks for. */
   size?: 'regular' | 'large';
   icon?: IconComponent;
@@ -42,6 +44,7 @@ export function TextField({
   suffix,
   trailing,
   error,
+  isInvalid = Boolean(error),
   hint,
   containerStyle,
   style,
@@ -62,14 +65,8 @@ export function TextField({
 
   return (
     <View style={[styles.container, containerStyle]}>
-      {!isLabelHidden && (
-        <Text variant="secondaryStrong" style={styles.label}>
-          {label}
-        </Text>
-      )}
-      <View
-        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
-      >
+      {!isLabelHidden && <Text variant="secondaryStrong">{label}</Text>}
+      <View style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}>
         {icon && (
           <View style={styles.icon}>
             <Icon icon={icon} color="textMuted" size={20} />
@@ -116,7 +113,6 @@ export function TextField({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { gap: 6 },
-  label: { paddingHorizontal: spacing.sm },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -130,7 +130,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: `0 6px 24px ${colors.heroCard}`,
   },
   content: {
