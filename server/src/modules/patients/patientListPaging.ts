@@ -11,6 +11,9 @@ import { listSearchTerms } from './search';
 
 const { sql } = Prisma;
 
+/** Only a patient with an open alert matches these. */
+const ALERT_FILTERS: PatientListFilter[] = ['alerts', 'redAlerts', 'amberAlerts'];
+
 const HAS_OPEN_ALERT = sql`EXISTS (SELECT FROM alerts WHERE patient_id = p.id AND status = 'open')`;
 
 /** A discharged patient stays in the list until their last alert is closed. */
@@ -55,8 +58,24 @@ function createFilterCondition(
   return conditions[filter];
 }
 
+/**
+ * Selects the patients who have an open alert, by their most urgent one. Subqueries make PostgreSQL
+ * read the alerts in index order; with joins it underestimates the rows and starts from the patients.
+ */
+function createUrgencyQuery(condition: Prisma.Sql): Prisma.Sql {
+  return sql`SELECT a.patient_id FROM alerts a
+    WHERE a.status = 'open' AND (SELECT ${condition} FROM patients p WHERE p.id = a.patient_id)
+      AND a.id IN (
+        SELECT id FROM alerts WHERE patient_id = a.patient_id AND status = 'open'
+        ORDER BY level DESC, due_at, id LIMIT 1)
+    ORDER BY a.level DESC, a.due_at, a.id`;
+}
+
 /** Returns the ordered queries whose results, one after the other, make up the list. */
-function createSegmentQueries(sort: PatientListQuery['sort'], condition: Prisma.Sql): Prisma.Sql[] {
+function createSegmentQueries(
+  { filter, sort }: PatientListQuery,
+  condition: Prisma.Sql,
+): Prisma.Sql[] {
   const patients = sql`SELECT p.id FROM patients p WHERE ${condition}`;
   switch (sort) {
     case 'name':
@@ -64,15 +83,12 @@ function createSegmentQueries(sort: PatientListQuery['sort'], condition: Prisma.
     case 'lastSync':
       return [sql`${patients} ORDER BY p.last_sync_at, p.id`];
     case 'urgency':
-      return [
-        sql`SELECT p.id FROM alerts a JOIN patients p ON p.id = a.patient_id
-          WHERE a.status = 'open' AND ${condition}
-            AND a.id = (
-              SELECT id FROM alerts WHERE patient_id = a.patient_id AND status = 'open'
-              ORDER BY level DESC, due_at, id LIMIT 1)
-          ORDER BY a.level DESC, a.due_at, a.id`,
-        sql`${patients} AND NOT ${HAS_OPEN_ALERT} ORDER BY p.search_text, p.id`,
-      ];
+      return ALERT_FILTERS.includes(filter)
+        ? [createUrgencyQuery(condition)]
+        : [
+            createUrgencyQuery(condition),
+            sql`${patients} AND NOT ${HAS_OPEN_ALERT} ORDER BY p.search_text, p.id`,
+          ];
   }
 }
 
@@ -99,7 +115,7 @@ export async function findPatientIds(
     ' AND ',
   );
   const rowCount = query.offset + query.limit + 1;
-  const segments = createSegmentQueries(query.sort, condition).map(
+  const segments = createSegmentQueries(query, condition).map(
     segment => sql`ARRAY(${segment} LIMIT ${rowCount})`,
   );
   // One statement reads one snapshot, so a patient whose alert opens meanwhile cannot fall between segments.
