@@ -16,6 +16,8 @@ interface BaseActor {
 export interface PatientActor extends BaseActor {
   kind: 'patient';
   patientId: string;
+  timeZone: string;
+  cardiacGroup: boolean;
   /** Stays true while a renewed consent is pending, so that care is not interrupted. */
   hasConsented: boolean;
   isLocked: boolean;
@@ -42,6 +44,7 @@ const ACTOR_QUERY = `
         'sessionId', s.id, 'locksAt', s.locks_at,
         'centreId', c.id, 'contentVersion', c.content_version, 'syncEpoch', c.sync_epoch,
         'patientId', p.id, 'version', p.version, 'lastSyncAt', p.last_sync_at,
+        'timeZone', p.time_zone, 'cardiacGroup', p.cardiac_group,
         'hasConsented', p.consent_at IS NOT NULL,
         'isLocked', p.deletion_requested_at IS NOT NULL)
       FROM patients p JOIN centres c ON c.id = p.centre_id

@@ -19,7 +19,7 @@ import { scheduleModule } from './schedule/module';
 import { staffModule } from './staff/module';
 import { symptomsModule } from './symptoms/module';
 import type { ServerModule } from './serverModule';
-import type { OperationHandlers } from './sync/operationHandler';
+import type { OperationHandlers, OperationPlanners } from './sync/operationHandler';
 import type { RecordSources } from './sync/recordSource';
 import { createSyncRoutes } from './sync/routes';
 
@@ -49,12 +49,16 @@ export const operationHandlers = modules.reduce<OperationHandlers>(
   (handlers, module) => ({ ...handlers, ...module.operationHandlers }),
   {},
 );
+const operationPlanners = modules.reduce<OperationPlanners>(
+  (planners, module) => ({ ...planners, ...module.operationPlanners }),
+  {},
+);
 export const recordSources = modules.reduce<RecordSources>(
   (sources, module) => ({ ...sources, ...module.recordSources }),
   {},
 );
 export const routes: Route[] = [
-  ...createSyncRoutes(operationHandlers, recordSources),
+  ...createSyncRoutes(operationHandlers, operationPlanners, recordSources),
   ...modules.flatMap(module => module.routes ?? []),
 ];
 export const socketEvents = modules.flatMap(module => module.socketEvents ?? []);

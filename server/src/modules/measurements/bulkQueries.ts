@@ -1,6 +1,7 @@
 import type { Measurement, MeasurementType } from '@senda/domain';
 import type { Pool } from 'pg';
-import type { PatientWrite } from '../sync/patientWrite';
+import { Prisma } from '../../generated/prisma/client';
+import type { PatientStatement } from '../sync/patientStatements';
 
 /** The `to_char` pattern that matches `Date.toISOString` in a UTC session. */
 const INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
@@ -13,18 +14,18 @@ export interface MeasurementFilter {
   offset: number;
 }
 
-/** Returns the measurements that were new. A monitor reading that is imported again has the same id. */
-export async function insertMeasurements(
-  { transaction, patient, version, now }: PatientWrite,
+export function createMeasurementInsert(
   measurements: Measurement[],
-): Promise<Measurement[]> {
+  receivedAt: Date,
+): PatientStatement {
   const getColumn = <Key extends keyof Measurement>(key: Key): Measurement[Key][] =>
     measurements.map(measurement => measurement[key]);
-  const rows = await transaction.$queryRaw<{ id: string }[]>`
+  return Prisma.sql`
     INSERT INTO measurements (
       patient_id, version, received_at, id, type, value1, value2, unit, taken_at,
       is_time_uncertain, source, is_pulse_irregular, finding)
-    SELECT ${patient.id}::uuid, ${version}::integer, ${now}::timestamptz, * FROM unnest(
+    SELECT patient.id, patient.version, ${receivedAt.toISOString()}::timestamptz, measurement.*
+    FROM patient, unnest(
       ${getColumn('id')}::uuid[],
       ${getColumn('type')}::text[],
       ${getColumn('value1')}::float8[],
@@ -34,14 +35,7 @@ export async function insertMeasurements(
       ${getColumn('isTimeUncertain')}::boolean[],
       ${getColumn('source')}::text[],
       ${getColumn('isPulseIrregular')}::boolean[],
-      ${getColumn('finding')}::text[])
-    ON CONFLICT DO NOTHING
-    RETURNING id`;
-  const insertedIds = new Set(rows.map(row => row.id));
-  const receivedAt = now.toISOString();
-  return measurements
-    .filter(measurement => insertedIds.has(measurement.id))
-    .map(measurement => ({ ...measurement, receivedAt }));
+      ${getColumn('finding')}::text[]) AS measurement`;
 }
 
 /**

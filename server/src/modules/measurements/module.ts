@@ -2,7 +2,8 @@ import { MEASUREMENT_PROTOCOL_KEY } from '@senda/domain';
 import { starterMeasurementProtocol } from '../../../data/measurementProtocol';
 import type { ServerModule } from '../serverModule';
 import { handleEach } from '../sync/operationHandler';
-import { recordMeasurements, storeFollowUpAnswer, storeMeasurementRetraction } from './operations';
+import { storeFollowUpAnswer, storeMeasurementRetraction } from './operations';
+import { planRoutineMeasurements, recordMeasurements } from './recording';
 import { loadMeasurements } from './records';
 import { measurementRoutes } from './routes';
 
@@ -13,6 +14,7 @@ export const measurementsModule: ServerModule = {
     'measurement.answerFollowUp': handleEach(storeFollowUpAnswer),
     'measurement.retract': handleEach(storeMeasurementRetraction),
   },
+  operationPlanners: { 'measurement.record': planRoutineMeasurements },
   recordSources: { measurement: { table: 'measurements', load: loadMeasurements } },
   starterContent: [
     {

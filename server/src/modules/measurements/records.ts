@@ -1,12 +1,15 @@
-import type {
-  Measurement,
-  MeasurementFinding,
-  MeasurementSource,
-  MeasurementType,
+import {
+  getWeightContextRange,
+  type Measurement,
+  type MeasurementFinding,
+  type MeasurementSource,
+  type MeasurementType,
 } from '@senda/domain';
 import type { Database } from '../../database/client';
 import { toNullableInstant } from '../../database/conversions';
 import type { Measurement as MeasurementRow } from '../../generated/prisma/client';
+import type { PatientReader } from '../sync/patientStatements';
+import type { PatientWrite } from '../sync/patientWrite';
 
 export function toMeasurement(row: MeasurementRow): Measurement {
   return {
@@ -33,4 +36,35 @@ export async function loadMeasurements(
 ): Promise<Measurement[]> {
   const rows = await database.measurement.findMany({ where: { patientId, id: { in: ids } } });
   return rows.map(toMeasurement);
+}
+
+/** Loads the stored weights that the weights among `measurements` are compared with or affect. */
+export async function loadNearbyWeights(
+  { database, patient }: PatientReader,
+  measurements: Measurement[],
+): Promise<Measurement[]> {
+  const range = getWeightContextRange(measurements);
+  if (!range) {
+    return [];
+  }
+  const rows = await database.measurement.findMany({
+    where: {
+      patientId: patient.id,
+      type: 'weight',
+      takenAt: { gte: range.from, lt: range.to },
+    },
+  });
+  return rows.map(toMeasurement);
+}
+
+export async function updateMeasurements(
+  write: PatientWrite,
+  measurements: Measurement[],
+): Promise<void> {
+  for (const { id, finding, isUnwell, retractedAt } of measurements) {
+    await write.transaction.measurement.update({
+      where: { patientId_id: { patientId: write.patient.id, id } },
+      data: { finding, isUnwell, retractedAt, version: write.version },
+    });
+  }
 }

@@ -1,20 +1,20 @@
 import type { Measurement } from '@senda/domain';
 import { ApiError } from '../../http/ApiError';
-import type { PatientWrite } from '../sync/patientWrite';
+import type { PatientReader } from '../sync/patientStatements';
 
 /**
  * Refuses monitor readings from outside the cardiac group. A former member's phone may have been
  * offline, so a reading that precedes the removal, or that is out of range, is still accepted.
  */
 export async function requireMonitorAccess(
-  { transaction, patient }: PatientWrite,
+  { database, patient }: PatientReader,
   measurements: Measurement[],
 ): Promise<void> {
   const monitorReadings = measurements.filter(({ source }) => source === 'device');
   if (patient.cardiacGroup || monitorReadings.length === 0) {
     return;
   }
-  const { cardiacGroupLeftAt } = await transaction.patient.findUniqueOrThrow({
+  const { cardiacGroupLeftAt } = await database.patient.findUniqueOrThrow({
     where: { id: patient.id },
     select: { cardiacGroupLeftAt: true },
   });

@@ -12,29 +12,23 @@ import {
   type Medication,
   type Task,
 } from '@senda/domain';
-import type { Prisma } from '../../generated/prisma/client';
+import { Prisma } from '../../generated/prisma/client';
 import { ApiError } from '../../http/ApiError';
+import { executeStatements, type PatientStatement } from '../sync/patientStatements';
 import type { PatientWrite } from '../sync/patientWrite';
 import { listMedications, listTasks } from './queries';
 
 /** Bounds the tasks that one patient can make the server store. */
 const MAX_CURRENT_MEDICATIONS_PER_ORIGIN = 40;
 
-/** Inserts or replaces tasks in one statement. `tasks` must have distinct ids. */
-export async function saveTasks(
-  { transaction, patient, version }: PatientWrite,
-  tasks: Task[],
-): Promise<void> {
-  if (tasks.length === 0) {
-    return;
-  }
-  await transaction.$executeRaw`
+function createTaskUpsert(tasks: Task[]): PatientStatement {
+  return Prisma.sql`
     INSERT INTO tasks (
       patient_id, version, id, kind, origin, ref_id, assignment_id, title, local_date, local_time,
       due_at, status, cancel_reason, done_at, received_at, is_time_uncertain, dose, dose_index,
       is_as_needed, skip_reason, postpone_count, remind_at, location, notes, history)
-    SELECT ${patient.id}::uuid, ${version}::integer, task.*
-    FROM jsonb_to_recordset(${JSON.stringify(tasks)}::jsonb) AS task(
+    SELECT patient.id, patient.version, task.*
+    FROM patient, jsonb_to_recordset(${JSON.stringify(tasks)}::jsonb) AS task(
       id uuid, kind text, origin text, "refId" text, "assignmentId" uuid, title text,
       "localDate" date, "localTime" text, "dueAt" timestamptz, status text, "cancelReason" text,
       "doneAt" timestamptz, "receivedAt" timestamptz, "isTimeUncertain" boolean, dose jsonb,
@@ -48,6 +42,15 @@ export async function saveTasks(
       dose = excluded.dose, skip_reason = excluded.skip_reason,
       postpone_count = excluded.postpone_count, remind_at = excluded.remind_at,
       location = excluded.location, notes = excluded.notes, history = excluded.history`;
+}
+
+/** Returns the statement that inserts or replaces `tasks`, which must have distinct ids, or none. */
+export function planTaskSave(tasks: Task[]): PatientStatement[] {
+  return tasks.length === 0 ? [] : [createTaskUpsert(tasks)];
+}
+
+export function saveTasks(write: PatientWrite, tasks: Task[]): Promise<void> {
+  return executeStatements(write, planTaskSave(tasks));
 }
 
 /** The next local midnight, or null when the tasks planned at `plannedAt` reach `endDate`. */

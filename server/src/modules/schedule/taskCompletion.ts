@@ -7,12 +7,19 @@ import {
   type Task,
   type TaskCompletion,
 } from '@senda/domain';
+import { Prisma } from '../../generated/prisma/client';
+import {
+  executeStatements,
+  toPatientReader,
+  type PatientReader,
+  type PatientStatement,
+} from '../sync/patientStatements';
 import type { PatientWrite } from '../sync/patientWrite';
 import { listTasks } from './queries';
-import { saveTasks } from './storage';
+import { planTaskSave, saveTasks } from './storage';
 
 async function listCandidateTasks(
-  write: PatientWrite,
+  { database, patient }: PatientReader,
   completions: TaskCompletion[],
 ): Promise<Task[]> {
   const times = completions.map(completion => completion.completedAt).sort();
@@ -21,7 +28,7 @@ async function listCandidateTasks(
     return [];
   }
   // A local date is at most one day from the UTC date of the same instant.
-  return listTasks(write.transaction, write.patient.id, {
+  return listTasks(database, patient.id, {
     fromDate: addDays(getCompletionRange(firstTime).from.slice(0, 10), -1),
     toDate: addDays(getCompletionRange(lastTime).to.slice(0, 10), 1),
     kind: [...new Set(completions.map(completion => completion.kind))],
@@ -30,38 +37,45 @@ async function listCandidateTasks(
 
 /** Costs much less than loading the tasks, and every stored reading pays for it. */
 async function hasPendingTask(
-  { transaction, patient }: PatientWrite,
+  { runQuery, patient }: PatientReader,
   completions: TaskCompletion[],
 ): Promise<boolean> {
   const { fromDate, toDate } = getCompletionDates(completions, patient.timeZone);
   const refIds = [...new Set(completions.map(completion => completion.refId))];
-  const rows = await transaction.$queryRaw<unknown[]>`
+  const rows = await runQuery(Prisma.sql`
     SELECT id FROM tasks
     WHERE patient_id = ${patient.id}::uuid AND ref_id = ANY (${refIds}::text[])
       AND local_date BETWEEN ${fromDate}::date AND ${toDate}::date
       AND status NOT IN ('done', 'cancelled')
-    LIMIT 1`;
+    LIMIT 1`);
   return rows.length > 0;
 }
 
-/** Marks the assigned tasks that new measurements or questionnaire responses fulfil. */
+/** Plans to mark the assigned tasks that new measurements or questionnaire responses fulfil. */
+export async function planTaskCompletions(
+  reader: PatientReader,
+  completions: TaskCompletion[],
+): Promise<PatientStatement[]> {
+  if (completions.length === 0 || !(await hasPendingTask(reader, completions))) {
+    return [];
+  }
+  let tasks = await listCandidateTasks(reader, completions);
+  const doneTasks: Task[] = [];
+  for (const completion of completions) {
+    const doneTask = completeMatchingTask(tasks, completion, reader.patient.timeZone);
+    if (doneTask) {
+      tasks = tasks.map(task => (task.id === doneTask.id ? doneTask : task));
+      doneTasks.push({ ...doneTask, receivedAt: reader.now.toISOString() });
+    }
+  }
+  return planTaskSave(doneTasks);
+}
+
 export async function completeTasks(
   write: PatientWrite,
   completions: TaskCompletion[],
 ): Promise<void> {
-  if (completions.length === 0 || !(await hasPendingTask(write, completions))) {
-    return;
-  }
-  let tasks = await listCandidateTasks(write, completions);
-  const doneTasks: Task[] = [];
-  for (const completion of completions) {
-    const doneTask = completeMatchingTask(tasks, completion, write.patient.timeZone);
-    if (doneTask) {
-      tasks = tasks.map(task => (task.id === doneTask.id ? doneTask : task));
-      doneTasks.push({ ...doneTask, receivedAt: write.now.toISOString() });
-    }
-  }
-  await saveTasks(write, doneTasks);
+  await executeStatements(write, await planTaskCompletions(toPatientReader(write), completions));
 }
 
 /** Reopens the task that a retracted entry had completed, unless another entry completes it. */
@@ -70,7 +84,7 @@ export async function reopenTask(
   completion: TaskCompletion,
   remainingCompletions: TaskCompletion[],
 ): Promise<void> {
-  const tasks = await listCandidateTasks(write, [completion]);
+  const tasks = await listCandidateTasks(toPatientReader(write), [completion]);
   const task = reopenCompletedTask(tasks, completion, remainingCompletions, write.patient.timeZone);
   await saveTasks(write, task ? [task] : []);
 }

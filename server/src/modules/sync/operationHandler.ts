@@ -1,4 +1,5 @@
 import type { OperationOf, OperationType } from '@senda/domain';
+import type { PatientReader, PatientStatement } from './patientStatements';
 import type { PatientWrite } from './patientWrite';
 
 /**
@@ -11,6 +12,17 @@ export type OperationHandler<Type extends OperationType> = (
 ) => Promise<void>;
 
 export type OperationHandlers = { [Type in OperationType]?: OperationHandler<Type> };
+
+/**
+ * Returns the statements that have the same effect as the type's handler, without writing.
+ * Returns null when `operations` need the handler's transaction, as they do to raise an alert.
+ */
+export type OperationPlanner<Type extends OperationType> = (
+  reader: PatientReader,
+  operations: OperationOf<Type>[],
+) => Promise<PatientStatement[] | null>;
+
+export type OperationPlanners = { [Type in OperationType]?: OperationPlanner<Type> };
 
 /** Builds a handler from a function that applies one operation. */
 export function handleEach<Type extends OperationType>(

@@ -1,5 +1,6 @@
 import type { Language, PatientStatus } from '@senda/domain';
 import type { Database } from '../../database/client';
+import { Prisma } from '../../generated/prisma/client';
 import { createNotFoundError } from '../../http/ApiError';
 import type { Services } from '../../services';
 
@@ -31,9 +32,24 @@ export interface PatientWrite {
   afterCommit: (callback: () => void) => void;
 }
 
+export type PatientRecipients = Pick<LockedPatient, 'id' | 'userId' | 'careTeamUserIds'>;
+
+/** Selects `PatientRecipients` from the row of `patients` whose alias is `p`. */
+export const RECIPIENT_COLUMNS = Prisma.sql`
+  p.id, p.user_id AS "userId",
+  ARRAY(
+    SELECT member.user_id::text
+    FROM care_links JOIN professionals member ON member.id = professional_id
+    WHERE patient_id = p.id AND member.user_id IS NOT NULL AND member.deactivated_at IS NULL
+  ) AS "careTeamUserIds"`;
+
 /** The users who may receive this patient's events: the care team and the patient. */
-export function getRecipientUserIds(patient: LockedPatient): string[] {
+export function getRecipientUserIds(patient: PatientRecipients): string[] {
   return patient.userId ? [...patient.careTeamUserIds, patient.userId] : patient.careTeamUserIds;
+}
+
+export function emitPatientChange({ realtime }: Services, patient: PatientRecipients): void {
+  realtime.toUsers(getRecipientUserIds(patient)).emit('patient:changed', { patientId: patient.id });
 }
 
 async function incrementVersion(
@@ -42,15 +58,10 @@ async function incrementVersion(
 ): Promise<LockedPatient & { version: number }> {
   const [patient] = await transaction.$queryRaw<(LockedPatient & { version: number })[]>`
     UPDATE patients p SET version = version + 1 WHERE id = ${patientId}::uuid
-    RETURNING id, version, name, language::text, status::text,
-      centre_id AS "centreId", user_id AS "userId", time_zone AS "timeZone",
+    RETURNING ${RECIPIENT_COLUMNS}, version, name, language::text, status::text,
+      centre_id AS "centreId", time_zone AS "timeZone",
       cardiac_group AS "cardiacGroup", last_sync_at AS "lastSyncAt",
-      (SELECT content_version FROM centres WHERE id = p.centre_id) AS "contentVersion",
-      ARRAY(
-        SELECT member.user_id::text
-        FROM care_links JOIN professionals member ON member.id = professional_id
-        WHERE patient_id = p.id AND member.user_id IS NOT NULL AND member.deactivated_at IS NULL
-      ) AS "careTeamUserIds"`;
+      (SELECT content_version FROM centres WHERE id = p.centre_id) AS "contentVersion"`;
   if (!patient) {
     throw createNotFoundError('patientId');
   }
@@ -79,11 +90,7 @@ export async function writePatientData<Result>(
       now: services.clock.now(),
       afterCommit,
     });
-    afterCommit(() =>
-      services.realtime
-        .toUsers(getRecipientUserIds(patient))
-        .emit('patient:changed', { patientId }),
-    );
+    afterCommit(() => emitPatientChange(services, patient));
     return actionResult;
   });
 

@@ -1,10 +1,12 @@
 import type { Operation, OperationOf, OperationType } from '@senda/domain';
+import type { PatientActor } from '../../access/actor';
 import { isUniqueViolation } from '../../database/errors';
 import { ApiError } from '../../http/ApiError';
 import { toApiError } from '../../http/errorHandler';
 import type { Services } from '../../services';
-import type { OperationHandlers } from './operationHandler';
+import type { OperationHandlers, OperationPlanners } from './operationHandler';
 import { claimOperations, loadStoredResults, storeRejection } from './operationResults';
+import { commitIfUnchanged, createUnlockedReader } from './optimisticWrite';
 import { writePatientData, type PatientWrite } from './patientWrite';
 import { operationSchema, type OperationResult } from './schemas';
 
@@ -12,6 +14,8 @@ interface Push {
   services: Services;
   handlers: OperationHandlers;
   patientId: string;
+  /** Enables an optimistic write, which is planned on the state that `actor` was loaded with. */
+  optimistic?: { planners: OperationPlanners; actor: PatientActor };
 }
 
 interface OperationRun<Type extends OperationType> {
@@ -43,6 +47,21 @@ function applyRun<Type extends OperationType>(
     throw new Error(`No module handles the operation type ${run.type}`);
   }
   return handler(write, run.operations);
+}
+
+/** Returns false, having stored nothing, when the run has no plan or the plan is outdated. */
+async function applyOptimistically<Type extends OperationType>(
+  { services, optimistic }: Push,
+  { type, operations }: OperationRun<Type>,
+): Promise<boolean> {
+  const planOperations = optimistic?.planners[type];
+  if (!planOperations) {
+    return false;
+  }
+  const { actor } = optimistic;
+  const statements = await planOperations(createUnlockedReader(services, actor), operations);
+  const ids = operations.map(operation => operation.id);
+  return statements !== null && commitIfUnchanged(services, actor, ids, statements);
 }
 
 function applyInTransaction(push: Push, operations: Operation[]): Promise<OperationResult[]> {
@@ -82,6 +101,18 @@ async function applyIndividually(push: Push, operations: Operation[]): Promise<O
   return results;
 }
 
+/** Tries the cheapest method first. Each is atomic, and only the last reports its errors. */
+async function applyOperations(push: Push, operations: Operation[]): Promise<OperationResult[]> {
+  const [run, ...laterRuns] = groupIntoRuns(operations);
+  if (!run) {
+    return [];
+  }
+  if (laterRuns.length === 0 && (await applyOptimistically(push, run).catch(() => false))) {
+    return operations.map(({ id }) => ({ id, status: 'applied' }));
+  }
+  return applyInTransaction(push, operations).catch(() => applyIndividually(push, operations));
+}
+
 /** Applies a phone's queued writes and returns one result for each input, in the same order. */
 export async function pushOperations(
   push: Push,
@@ -95,11 +126,7 @@ export async function pushOperations(
     }
   }
 
-  const operations = [...operationsById.values()];
-  const results =
-    operations.length === 0
-      ? []
-      : await applyInTransaction(push, operations).catch(() => applyIndividually(push, operations));
+  const results = await applyOperations(push, [...operationsById.values()]);
   const resultsById = new Map(results.map(result => [result.id, result]));
 
   return parsedInputs.map(({ id, data: operation, error }) => {

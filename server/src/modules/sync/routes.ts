@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route';
-import type { OperationHandlers } from './operationHandler';
+import type { OperationHandlers, OperationPlanners } from './operationHandler';
 import { pullChanges } from './pull';
 import { pushOperations } from './push';
 import type { RecordSources } from './recordSource';
@@ -11,7 +11,11 @@ import {
   pushRequestSchema,
 } from './schemas';
 
-export function createSyncRoutes(handlers: OperationHandlers, sources: RecordSources): Route[] {
+export function createSyncRoutes(
+  handlers: OperationHandlers,
+  planners: OperationPlanners,
+  sources: RecordSources,
+): Route[] {
   return [
     defineRoute({
       method: 'get',
@@ -34,7 +38,7 @@ export function createSyncRoutes(handlers: OperationHandlers, sources: RecordSou
       response: z.object({ results: z.array(operationResultSchema) }),
       handle: async ({ services, actor, body }) => ({
         results: await pushOperations(
-          { services, handlers, patientId: actor.patientId },
+          { services, handlers, patientId: actor.patientId, optimistic: { planners, actor } },
           body.operations,
         ),
       }),
