@@ -45,8 +45,10 @@ export const accessCodeRoutes: Route[] = [
     body: z.object({ kind: patientCodeKindSchema }),
     response: issuedCodeSchema,
     status: 201,
-    handle: ({ services, params, body }) =>
-      writePatientData(services, params.patientId, write => issuePatientCode(write, body.kind)),
+    handle: ({ services, actor, params, body }) =>
+      writePatientData(services, params.patientId, write =>
+        issuePatientCode(write, body.kind, actor),
+      ),
   }),
   defineRoute({
     method: 'delete',

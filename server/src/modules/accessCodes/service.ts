@@ -1,4 +1,5 @@
 import { getCodeStatus, type CodeStatus } from '@senda/domain';
+import type { ProfessionalActor } from '../../access/actor';
 import { toNullableInstant } from '../../database/conversions';
 import { toPage, type Page } from '../../database/paging';
 import type { Prisma } from '../../generated/prisma/client';
@@ -9,6 +10,7 @@ import { requireCompletedSetup } from '../centres/settings';
 import { createSearchFilter } from '../patients/search';
 import type { PatientWrite } from '../sync/patientWrite';
 import { requireCodeKind } from './codeKinds';
+import { issueRecoveryCode } from './recoveryCodes';
 import type { AccessCode, AccessCodeQuery, PatientCodeKind } from './schemas';
 
 function createStatusFilter(status: CodeStatus, now: Date): Prisma.CodeWhereInput {
@@ -66,6 +68,7 @@ export async function listAccessCodes(
 export async function issuePatientCode(
   { services, transaction, patient }: PatientWrite,
   kind: PatientCodeKind,
+  issuer: ProfessionalActor,
 ): Promise<IssuedCode> {
   requireCodeKind(kind, patient.userId);
   if (kind === 'access' && patient.status === 'discharged') {
@@ -77,7 +80,10 @@ export async function issuePatientCode(
     );
   }
   await requireCompletedSetup(transaction, patient.centreId);
-  return issueCode(services, transaction, kind, { patientId: patient.id });
+  const owner = { patientId: patient.id };
+  return kind === 'recovery'
+    ? issueRecoveryCode(services, transaction, owner, issuer)
+    : issueCode(services, transaction, kind, owner);
 }
 
 export async function revokePatientCode(

@@ -17,7 +17,7 @@ it.each(['handover', 'deactivation'])(
 
     await administrator.api
       .post(`/staff/${team.professional.id}/${route}`)
-      .send({ successorId: successor.id, keepsAccess: true })
+      .send({ successorId: successor.id })
       .expect(204);
 
     expect(

@@ -1,7 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH, DAY_MS } from '@senda/domain';
+import { listAcceptedKeys } from '../../config';
 import type { Database } from '../../database/client';
-import type { CodeKind } from '../../generated/prisma/client';
+import type { CodeKind, Prisma } from '../../generated/prisma/client';
 import { ApiError } from '../../http/ApiError';
 import type { Services } from '../../services';
 
@@ -28,8 +29,13 @@ export function generateCode(): string {
 }
 
 /** A keyed hash, because a short code could be recovered from a plain one by brute force. */
-export function hashCode(services: Services, code: string): string {
-  return createHmac('sha256', services.config.keys.code).update(code).digest('base64url');
+export function hashCode(services: Services, code: string, keys = services.config.keys): string {
+  return createHmac('sha256', keys.code).update(code).digest('base64url');
+}
+
+/** The hashes under which `code` can be stored, given that the key may have been replaced. */
+export function listCodeHashes(services: Services, code: string): string[] {
+  return listAcceptedKeys(services.config).map(keys => hashCode(services, code, keys));
 }
 
 /** The same error for every cause, so that it reveals nothing about a guessed code. */
@@ -42,6 +48,10 @@ export function createInvalidCodeError(): ApiError {
   );
 }
 
+function createUsableCodeFilter(now: Date): Prisma.CodeWhereInput {
+  return { usedAt: null, revokedAt: null, expiresAt: { gt: now } };
+}
+
 /** Revokes the owner's unused codes: those of `kind`, or all of them. */
 export async function revokeCodes(
   database: Database,
@@ -50,7 +60,22 @@ export async function revokeCodes(
   kind?: CodeKind,
 ): Promise<void> {
   await database.code.updateMany({
-    where: { ...owner, kind, usedAt: null, revokedAt: null, expiresAt: { gt: now } },
+    where: { ...owner, kind, ...createUsableCodeFilter(now) },
+    data: { revokedAt: now },
+  });
+}
+
+/**
+ * Whoever issued a recovery code could use it, so it ends with their right to issue it.
+ * `patientId` null selects the codes of staff; without it, all of the issuer's codes end.
+ */
+export async function revokeIssuerCodes(
+  database: Database,
+  filter: { issuerId: string } & Pick<Prisma.CodeWhereInput, 'patientId'>,
+  now: Date,
+): Promise<void> {
+  await database.code.updateMany({
+    where: { ...filter, ...createUsableCodeFilter(now) },
     data: { revokedAt: now },
   });
 }
@@ -61,13 +86,21 @@ export async function issueCode(
   transaction: Database,
   kind: CodeKind,
   owner: CodeOwner,
+  issuerId: string | null = null,
 ): Promise<IssuedCode> {
   const now = services.clock.now();
   const code = generateCode();
   const expiresAt = new Date(now.getTime() + CODE_LIFETIME_MS[kind]);
   await revokeCodes(transaction, owner, now, kind);
   const { id } = await transaction.code.create({
-    data: { ...owner, kind, codeHash: hashCode(services, code), issuedAt: now, expiresAt },
+    data: {
+      ...owner,
+      kind,
+      issuerId,
+      codeHash: hashCode(services, code),
+      issuedAt: now,
+      expiresAt,
+    },
   });
   return { id, code, expiresAt: expiresAt.toISOString() };
 }
@@ -75,7 +108,7 @@ export async function issueCode(
 /** Marks a code as used. Of two concurrent calls, the second throws. */
 export async function consumeCode(transaction: Database, codeId: string, now: Date): Promise<void> {
   const { count } = await transaction.code.updateMany({
-    where: { id: codeId, usedAt: null, revokedAt: null, expiresAt: { gt: now } },
+    where: { id: codeId, ...createUsableCodeFilter(now) },
     data: { usedAt: now },
   });
   if (count === 0) {

@@ -12,6 +12,7 @@ import {
   requireCareTeams,
 } from '../staff/staffing';
 import { notifyAccessChange } from '../staff/staffMembers';
+import { extendCovers } from '../staff/succession';
 import { writePatientData, type PatientWrite } from '../sync/patientWrite';
 import type { CareTeam, CareTeamMember, CareTeamQuery } from './schemas';
 import { createSearchFilter } from './search';
@@ -69,47 +70,53 @@ export async function listCareTeams(
   return toPage(careTeams, query.limit);
 }
 
-async function writeCareLink(
+function writeCareTeam<Result>(
   services: Services,
   centreId: string,
-  link: CareLinkId,
-  action: (write: PatientWrite) => Promise<void>,
-): Promise<void> {
-  await writePatientData(services, link.patientId, async write => {
+  patientId: string,
+  action: (write: PatientWrite) => Promise<Result>,
+): Promise<Result> {
+  return writePatientData(services, patientId, async write => {
     if (write.patient.centreId !== centreId) {
       throw createNotFoundError('patientId');
     }
     await lockStaffing(write.transaction, centreId);
-    await action(write);
+    return action(write);
   });
-  await notifyAccessChange(services, [link.professionalId]);
 }
 
-export function grantCareLink(
+/** Also makes permanent a link that a cover gave. */
+export async function grantCareLink(
   services: Services,
   centreId: string,
   link: CareLinkId,
 ): Promise<void> {
-  return writeCareLink(services, centreId, link, async ({ transaction, now }) => {
-    await requireActiveProfessionals(
-      transaction,
-      centreId,
-      [link.professionalId],
-      'professionalId',
-    );
-    await transaction.careLink.createMany({
-      data: { ...link, grantedAt: now },
-      skipDuplicates: true,
+  const { patientId, professionalId } = link;
+  const successorIds = await writeCareTeam(services, centreId, patientId, async write => {
+    const { transaction, now } = write;
+    await requireActiveProfessionals(transaction, centreId, [professionalId], 'professionalId');
+    await transaction.careLink.upsert({
+      where: { patientId_professionalId: link },
+      create: { ...link, grantedAt: now },
+      update: { isTemporary: false },
     });
+    return extendCovers(transaction, [professionalId], now, patientId);
   });
+  await notifyAccessChange(services, [professionalId, ...successorIds]);
 }
 
-export function endCareLink(services: Services, centreId: string, link: CareLinkId): Promise<void> {
-  return writeCareLink(services, centreId, link, async ({ transaction }) => {
+export async function endCareLink(
+  services: Services,
+  centreId: string,
+  link: CareLinkId,
+): Promise<void> {
+  const { patientId, professionalId } = link;
+  await writeCareTeam(services, centreId, patientId, async ({ transaction, now }) => {
     if ((await transaction.careLink.count({ where: link })) === 0) {
       throw createNotFoundError('professionalId');
     }
-    await deleteCareLinks(transaction, link);
-    await requireCareTeams(transaction, { id: link.patientId });
+    await deleteCareLinks(transaction, { professionalId, patientIds: [patientId] }, now);
+    await requireCareTeams(transaction, { id: patientId });
   });
+  await notifyAccessChange(services, [professionalId]);
 }

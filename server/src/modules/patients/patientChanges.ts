@@ -14,6 +14,7 @@ import { requireCompletedSetup } from '../centres/settings';
 import { applyPatientStatus } from '../schedule/patientSchedule';
 import { lockStaffing, requireActiveProfessionals, requireCareTeams } from '../staff/staffing';
 import { notifyAccessChange } from '../staff/staffMembers';
+import { extendCovers } from '../staff/succession';
 import type { PatientWrite } from '../sync/patientWrite';
 import { toPatientDetails } from './patientDetails';
 import type { PatientDetails } from './schemas';
@@ -56,7 +57,7 @@ export async function createPatient(
   const { centreId } = actor;
   const now = services.clock.now();
   const memberIds = [...new Set([actor.professionalId, ...colleagueIds])];
-  const result = await services.prisma.$transaction(async transaction => {
+  const { successorIds, ...result } = await services.prisma.$transaction(async transaction => {
     await lockStaffing(transaction, centreId);
     await requireCompletedSetup(transaction, centreId);
     await requireActiveProfessionals(transaction, centreId, memberIds, 'colleagueIds');
@@ -85,6 +86,7 @@ export async function createPatient(
     return {
       patient: toPatientDetails(row, now),
       accessCode: await issueCode(services, transaction, 'access', { patientId: row.id }),
+      successorIds: await extendCovers(transaction, memberIds, now, row.id),
     };
   });
   // The route's own entry precedes the patient, so it cannot name them.
@@ -93,7 +95,7 @@ export async function createPatient(
     isWrite: true,
     patientId: result.patient.id,
   });
-  await notifyAccessChange(services, memberIds);
+  await notifyAccessChange(services, [...memberIds, ...successorIds]);
   return result;
 }
 

@@ -21,7 +21,7 @@ it('refuses to assign an alert to a professional who is being removed', async ()
 
   await server.prisma.$transaction(async transaction => {
     await lockStaffing(transaction, centreId);
-    await deleteCareLinks(transaction, { professionalId: professional.id });
+    await deleteCareLinks(transaction, { professionalId: professional.id }, server.clock.now());
     void professional.api
       .put(`/patients/${patient.id}/alerts/${alert.id}/assignee`)
       .send({ assigneeId: professional.id })

@@ -1,10 +1,31 @@
 import type { Database } from '../../database/client';
-import { toNullableInstant } from '../../database/conversions';
-import type { Professional } from '../../generated/prisma/client';
-import type { Colleague, StaffMember } from './schemas';
+import { toLocalDate, toNullableInstant } from '../../database/conversions';
+import type { Prisma, Professional } from '../../generated/prisma/client';
+import type { Colleague, Cover, StaffMember } from './schemas';
 import { ACTIVE_PROFESSIONAL, PATIENT_IN_FOLLOW_UP } from './staffing';
 
 export const COLLEAGUE_SELECTION = { id: true, name: true, role: true } as const;
+
+const COVER_QUERY = {
+  select: {
+    professional: { select: COLLEAGUE_SELECTION },
+    successor: { select: COLLEAGUE_SELECTION },
+    endDate: true,
+  },
+} satisfies Prisma.CoverDefaultArgs;
+
+function toCover(row: Prisma.CoverGetPayload<typeof COVER_QUERY>): Cover {
+  return { ...row, endDate: toLocalDate(row.endDate) };
+}
+
+export async function listOwnCovers(database: Database, professionalId: string): Promise<Cover[]> {
+  const rows = await database.cover.findMany({
+    ...COVER_QUERY,
+    where: { OR: [{ professionalId }, { successorId: professionalId }] },
+    orderBy: { endDate: 'asc' },
+  });
+  return rows.map(toCover);
+}
 
 export function listColleagues(database: Database, centreId: string): Promise<Colleague[]> {
   return database.professional.findMany({
@@ -46,6 +67,7 @@ export async function listStaff(
       codes: {
         where: { kind: 'invitation', usedAt: null, revokedAt: null, expiresAt: { gt: now } },
       },
+      cover: COVER_QUERY,
       _count: { select: { careLinks: true } },
     },
   });
@@ -61,6 +83,7 @@ export async function listStaff(
       email: row.user?.email ?? null,
       invitationExpiresAt: toNullableInstant(row.codes[0]?.expiresAt ?? null),
       isTotpEnabled: Boolean(row.user?.totpEnabledAt),
+      cover: row.cover && toCover(row.cover),
       patientCount,
       solePatientCount: patientCount === 0 ? 0 : await countSolePatients(database, row.id),
     });

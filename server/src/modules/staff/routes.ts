@@ -1,10 +1,10 @@
-import { coverSchema, handoverSchema, staffInputSchema, uuidSchema } from '@senda/domain';
+import { handoverSchema, staffInputSchema, uuidSchema } from '@senda/domain';
 import { z } from 'zod';
 import { recordAudit } from '../../access/audit';
 import { defineRoute, type Route } from '../../http/route';
 import { issuedCodeSchema } from '../accessCodes/schemas';
 import { listColleagues, listStaff } from './queries';
-import { colleagueSchema, staffMemberSchema } from './schemas';
+import { colleagueSchema, staffMemberSchema, staffParamsSchema } from './schemas';
 import {
   deactivateStaffMember,
   handOverPatients,
@@ -13,8 +13,6 @@ import {
   reactivateStaffMember,
   updateStaffMember,
 } from './staffMembers';
-
-const staffParamsSchema = z.object({ professionalId: uuidSchema });
 
 export const staffRoutes: Route[] = [
   defineRoute({
@@ -28,16 +26,6 @@ export const staffRoutes: Route[] = [
     handle: async ({ services, actor }) => ({
       items: await listColleagues(services.prisma, actor.centreId),
     }),
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/colleagues/cover',
-    operationId: 'arrangeCover',
-    summary: "Add a colleague to the caller's care teams and give them the caller's open alerts",
-    access: 'professional',
-    body: coverSchema,
-    handle: ({ services, actor, body }) =>
-      handOverPatients(services, actor, actor.professionalId, { ...body, keepsAccess: true }),
   }),
   defineRoute({
     method: 'get',
@@ -92,19 +80,19 @@ export const staffRoutes: Route[] = [
     body: z.object({ kind: z.enum(['invitation', 'recovery']) }),
     response: issuedCodeSchema,
     status: 201,
-    handle: ({ services, actor: { centreId }, params, body }) =>
-      issueStaffCode(services, { centreId, ...params }, body.kind),
+    handle: ({ services, actor, params, body }) =>
+      issueStaffCode(services, actor, params.professionalId, body.kind),
   }),
   defineRoute({
     method: 'post',
     path: '/staff/{professionalId}/handover',
     operationId: 'handOverPatients',
-    summary: "Give a professional's patients and open alerts to a colleague",
+    summary: "Give a professional's patients and open alerts to a colleague permanently",
     access: 'administrator',
     params: staffParamsSchema,
     body: handoverSchema,
     handle: ({ services, actor, params, body }) =>
-      handOverPatients(services, actor, params.professionalId, body),
+      handOverPatients(services, actor, params.professionalId, body.successorId),
   }),
   defineRoute({
     method: 'post',

@@ -1,10 +1,17 @@
-import { instantSchema, professionalRoleSchema, uuidSchema } from '@senda/domain';
+import { instantSchema, localDateSchema, professionalRoleSchema, uuidSchema } from '@senda/domain';
 import { z } from 'zod';
+
+export const staffParamsSchema = z.object({ professionalId: uuidSchema });
 
 export const colleagueSchema = z
   .object({ id: uuidSchema, name: z.string(), role: professionalRoleSchema })
   .meta({ id: 'Colleague' });
 export type Colleague = z.infer<typeof colleagueSchema>;
+
+export const coverSchema = z
+  .object({ professional: colleagueSchema, successor: colleagueSchema, endDate: localDateSchema })
+  .meta({ id: 'Cover' });
+export type Cover = z.infer<typeof coverSchema>;
 
 export const staffMemberSchema = z
   .object({
@@ -16,6 +23,7 @@ export const staffMemberSchema = z
       .nullable()
       .meta({ description: 'Null without a usable invitation.' }),
     isTotpEnabled: z.boolean(),
+    cover: coverSchema.nullable(),
     patientCount: z.int(),
     solePatientCount: z
       .int()

@@ -1,19 +1,15 @@
-import type { Handover, StaffInput } from '@senda/domain';
+import type { StaffInput } from '@senda/domain';
 import type { ProfessionalActor } from '../../access/actor';
 import type { Database } from '../../database/client';
 import type { Professional } from '../../generated/prisma/client';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import type { Services } from '../../services';
 import { requireCodeKind } from '../accessCodes/codeKinds';
-import { issueCode, revokeCodes, type IssuedCode } from '../auth/codes';
+import { issueRecoveryCode } from '../accessCodes/recoveryCodes';
+import { issueCode, revokeCodes, revokeIssuerCodes, type IssuedCode } from '../auth/codes';
 import { revokeSessions } from '../auth/sessions';
-import {
-  deleteCareLinks,
-  lockStaffing,
-  requireActiveProfessionals,
-  requireAdministrator,
-  requireCareTeams,
-} from './staffing';
+import { deleteCareLinks, lockStaffing, requireAdministrator, requireCareTeams } from './staffing';
+import { addPermanentSuccessor } from './succession';
 
 /** A professional, looked up within the acting administrator's centre. */
 export interface StaffTarget {
@@ -21,7 +17,7 @@ export interface StaffTarget {
   professionalId: string;
 }
 
-function writeStaffMember<Result>(
+export function writeStaffMember<Result>(
   services: Services,
   { centreId, professionalId }: StaffTarget,
   action: (transaction: Database, member: Professional) => Promise<Result>,
@@ -83,6 +79,9 @@ export async function updateStaffMember(
   await writeStaffMember(services, target, async (transaction, { id, centreId }) => {
     await transaction.professional.update({ where: { id }, data: input });
     await requireAdministrator(transaction, centreId);
+    if (!input.isAdministrator) {
+      await revokeIssuerCodes(transaction, { issuerId: id, patientId: null }, services.clock.now());
+    }
   });
   await notifyAccessChange(services, [target.professionalId]);
 }
@@ -90,9 +89,11 @@ export async function updateStaffMember(
 /** Issues an invitation to a member who has no account yet, or a recovery code to one who has. */
 export function issueStaffCode(
   services: Services,
-  target: StaffTarget,
+  actor: ProfessionalActor,
+  professionalId: string,
   kind: 'invitation' | 'recovery',
 ): Promise<IssuedCode> {
+  const target = { centreId: actor.centreId, professionalId };
   return writeStaffMember(services, target, (transaction, member) => {
     if (member.deactivatedAt) {
       throw new ApiError(
@@ -103,42 +104,9 @@ export function issueStaffCode(
       );
     }
     requireCodeKind(kind, member.userId);
-    return issueCode(services, transaction, kind, { professionalId: member.id });
-  });
-}
-
-/** Adds the successor to each of the member's care teams and gives them the member's open alerts. */
-async function addSuccessor(
-  transaction: Database,
-  actor: ProfessionalActor,
-  member: Professional,
-  successorId: string,
-  now: Date,
-): Promise<void> {
-  if (successorId === member.id) {
-    throw new ApiError(
-      422,
-      'professional_unavailable',
-      'successorId must differ from professionalId',
-      'successorId',
-    );
-  }
-  await requireActiveProfessionals(transaction, member.centreId, [successorId], 'successorId');
-  // The route's own audit entry names neither the patients nor the successor.
-  await transaction.$executeRaw`
-    WITH new_links AS (
-      INSERT INTO care_links (patient_id, professional_id, granted_at)
-      SELECT patient_id, ${successorId}::uuid, ${now} FROM care_links
-      WHERE professional_id = ${member.id}::uuid
-      ON CONFLICT DO NOTHING RETURNING *
-    )
-    INSERT INTO audit_entries (centre_id, professional_id, patient_id, action, is_write, subject, created_at)
-    SELECT ${actor.centreId}::uuid, ${actor.professionalId}::uuid, patient_id, 'grantCareLink', true,
-      professional_id::text, granted_at
-    FROM new_links`;
-  await transaction.alert.updateMany({
-    where: { assigneeId: member.id, status: 'open' },
-    data: { assigneeId: successorId },
+    return kind === 'recovery'
+      ? issueRecoveryCode(services, transaction, { professionalId }, actor)
+      : issueCode(services, transaction, kind, { professionalId });
   });
 }
 
@@ -146,14 +114,13 @@ export async function handOverPatients(
   services: Services,
   actor: ProfessionalActor,
   professionalId: string,
-  { successorId, keepsAccess }: Handover,
+  successorId: string,
 ): Promise<void> {
+  const now = services.clock.now();
   const target = { centreId: actor.centreId, professionalId };
-  await writeStaffMember(services, target, async (transaction, member) => {
-    await addSuccessor(transaction, actor, member, successorId, services.clock.now());
-    if (!keepsAccess) {
-      await deleteCareLinks(transaction, { professionalId: member.id });
-    }
+  await writeStaffMember(services, target, async transaction => {
+    await addPermanentSuccessor(transaction, actor, { professionalId, successorId }, now);
+    await deleteCareLinks(transaction, { professionalId }, now);
   });
   await notifyAccessChange(services, [professionalId, successorId]);
 }
@@ -175,11 +142,14 @@ export async function deactivateStaffMember(
     });
     await requireAdministrator(transaction, centreId);
     if (successorId) {
-      await addSuccessor(transaction, actor, member, successorId, now);
+      await addPermanentSuccessor(transaction, actor, { professionalId, successorId }, now);
+    } else {
+      await transaction.cover.deleteMany({ where: { successorId: professionalId } });
     }
     await requireCareTeams(transaction, { careLinks: { some: { professionalId } } });
-    await deleteCareLinks(transaction, { professionalId });
+    await deleteCareLinks(transaction, { professionalId }, now);
     await revokeCodes(transaction, { professionalId }, now);
+    await revokeIssuerCodes(transaction, { issuerId: professionalId }, now);
     return member.userId;
   });
   if (userId) {

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/client';
 import type { Prisma } from '../../generated/prisma/client';
 import { ApiError } from '../../http/ApiError';
+import { revokeIssuerCodes } from '../auth/codes';
 
 /** Has accepted the invitation and is not deactivated. */
 export const ACTIVE_PROFESSIONAL = {
@@ -74,14 +75,24 @@ export async function requireAdministrator(transaction: Database, centreId: stri
   }
 }
 
-/** Ends one CareLink, or all of a professional's. Their open alerts go back to the whole team. */
+/**
+ * Ends a professional's CareLinks to `patientIds`, or all of them. Their open alerts go back to the
+ * whole team, and the recovery codes that they issued for those patients are revoked.
+ */
 export async function deleteCareLinks(
   transaction: Database,
-  { professionalId, patientId }: { professionalId: string; patientId?: string },
+  { professionalId, patientIds }: { professionalId: string; patientIds?: string[] },
+  now: Date,
 ): Promise<void> {
+  const patientId = patientIds && { in: patientIds };
   await transaction.careLink.deleteMany({ where: { professionalId, patientId } });
   await transaction.alert.updateMany({
     where: { assigneeId: professionalId, patientId, status: 'open' },
     data: { assigneeId: null },
   });
+  await revokeIssuerCodes(
+    transaction,
+    { issuerId: professionalId, patientId: patientId ?? { not: null } },
+    now,
+  );
 }

@@ -4,6 +4,8 @@ import { UserPlus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, DataTable, QueryState, SectionCard } from '../../shared/ui';
+import { CoverModal } from './CoverModal';
+import { EndCoverDialog } from './EndCoverDialog';
 import { DeactivationModal, HandoverModal } from './handoverModals';
 import { ReactivationDialog, StaffCodeDialog } from './staffDialogs';
 import { EditStaffModal, InviteStaffModal } from './staffFormModals';
@@ -14,6 +16,8 @@ const COLUMNS = ['name', 'role', 'status', 'patients'] as const;
 const ACTION_DIALOGS = {
   edit: EditStaffModal,
   issueCode: StaffCodeDialog,
+  arrangeCover: CoverModal,
+  endCover: EndCoverDialog,
   handOver: HandoverModal,
   deactivate: DeactivationModal,
   reactivate: ReactivationDialog,

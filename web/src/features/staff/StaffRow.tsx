@@ -1,6 +1,15 @@
 import { Anchor, Group, Table, Text } from '@mantine/core';
 import type { Schemas } from '@senda/api-client';
-import { ArrowRightLeft, KeyRound, Pencil, ShieldCheck, UserCheck, UserX } from 'lucide-react';
+import {
+  ArrowRightLeft,
+  CalendarClock,
+  CalendarX,
+  KeyRound,
+  Pencil,
+  ShieldCheck,
+  UserCheck,
+  UserX,
+} from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -9,7 +18,8 @@ import { PersonSummary, RowMenu, StatusBadge } from '../../shared/ui';
 
 const STATUS_TONES = { active: 'success', invited: 'primary', deactivated: 'neutral' } as const;
 
-export type StaffAction = 'edit' | 'issueCode' | 'handOver' | 'deactivate' | 'reactivate';
+export type StaffAction =
+  'edit' | 'issueCode' | 'arrangeCover' | 'endCover' | 'handOver' | 'deactivate' | 'reactivate';
 
 interface StaffRowProps {
   member: Schemas['StaffMember'];
@@ -19,7 +29,7 @@ interface StaffRowProps {
 export function StaffRow({ member, onSelectAction }: StaffRowProps): ReactNode {
   const { t } = useTranslation(['staff', 'common']);
   const { formatDate } = useFormat();
-  const { status, invitationExpiresAt, patientCount, solePatientCount } = member;
+  const { status, invitationExpiresAt, cover, patientCount, solePatientCount } = member;
   const isDeactivated = status === 'deactivated';
   const invitationText = invitationExpiresAt
     ? t('invitationUntil', { date: formatDate(invitationExpiresAt, 'short') })
@@ -57,6 +67,14 @@ export function StaffRow({ member, onSelectAction }: StaffRowProps): ReactNode {
         ) : (
           <Text c="dimmed">{t('noPatients')}</Text>
         )}
+        {cover && (
+          <Text size="xs" c="dimmed">
+            {t('cover.summary', {
+              name: cover.successor.name,
+              date: formatDate(cover.endDate, 'short'),
+            })}
+          </Text>
+        )}
         {solePatientCount > 0 && (
           <Text size="xs" c="warning">
             {t('solePatientCount', { count: solePatientCount })}
@@ -78,6 +96,18 @@ export function StaffRow({ member, onSelectAction }: StaffRowProps): ReactNode {
               icon: KeyRound,
               isAvailable: !isDeactivated,
               onSelect: () => onSelectAction('issueCode'),
+            },
+            {
+              label: t(cover ? 'cover.change' : 'cover.arrangeForColleague'),
+              icon: CalendarClock,
+              isAvailable: patientCount > 0,
+              onSelect: () => onSelectAction('arrangeCover'),
+            },
+            {
+              label: t('cover.end.action'),
+              icon: CalendarX,
+              isAvailable: cover !== null,
+              onSelect: () => onSelectAction('endCover'),
             },
             {
               label: t('handover.action'),

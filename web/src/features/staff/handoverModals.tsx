@@ -1,4 +1,4 @@
-import { Checkbox, Select, Text } from '@mantine/core';
+import { Select, Text } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import { handoverSchema } from '@senda/domain';
 import type { ReactNode } from 'react';
@@ -13,8 +13,8 @@ export function HandoverModal({ member, onClose }: StaffDialogProps): ReactNode 
   const { t } = useTranslation('staff');
   const { id: professionalId, name } = member;
   const colleagueSelect = useColleagueSelect([professionalId]);
-  const form = useForm<{ successorId: string | null; keepsAccess: boolean }>({
-    initialValues: { successorId: null, keepsAccess: true },
+  const form = useForm<{ successorId: string | null }>({
+    initialValues: { successorId: null },
     validate: useSchemaValidator(handoverSchema),
   });
   const handover = useApiMutation({
@@ -41,11 +41,6 @@ export function HandoverModal({ member, onClose }: StaffDialogProps): ReactNode 
         label={t('handover.successor')}
         {...colleagueSelect}
         {...form.getInputProps('successorId')}
-      />
-      <Checkbox
-        label={t('handover.keepsAccess', { name })}
-        description={t('handover.keepsAccessHint')}
-        {...form.getInputProps('keepsAccess', { type: 'checkbox' })}
       />
     </FormModal>
   );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { professionalRoleSchema } from '../accounts';
-import { createTextSchema, uuidSchema } from '../common';
+import { createTextSchema, localDateSchema, uuidSchema } from '../common';
 
 export const staffInputSchema = z
   .object({
@@ -11,13 +11,13 @@ export const staffInputSchema = z
   .meta({ id: 'StaffInput' });
 export type StaffInput = z.infer<typeof staffInputSchema>;
 
-export const handoverSchema = z
+export const handoverSchema = z.object({ successorId: uuidSchema }).meta({ id: 'Handover' });
+
+export const coverInputSchema = z
   .object({
     successorId: uuidSchema,
-    /** True for cover during an absence: the colleague stays in the care teams. */
-    keepsAccess: z.boolean(),
+    /** The last covered day, in the centre's time zone. */
+    endDate: localDateSchema,
   })
-  .meta({ id: 'Handover' });
-export type Handover = z.infer<typeof handoverSchema>;
-
-export const coverSchema = z.object({ successorId: uuidSchema });
+  .meta({ id: 'CoverInput' });
+export type CoverInput = z.infer<typeof coverInputSchema>;
