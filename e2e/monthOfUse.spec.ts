@@ -59,6 +59,7 @@ test('a month on capecitabine: toxicity, admission, a lower dose, travel and a n
   const nurseWeb = await addWeb();
   // A context's `timezoneId` is permanent, so the travelling phone gets its zone through CDP.
   const phone = await addPhone({ timezoneId: undefined });
+  const newPhone = await addPhone();
   const cdpSession = await phone.page.context().newCDPSession(phone.page);
   const setPhoneTimeZone = (timezoneId: string) =>
     cdpSession.send('Emulation.setTimezoneOverride', { timezoneId });
@@ -73,13 +74,14 @@ test('a month on capecitabine: toxicity, admission, a lower dose, travel and a n
     await expect(getTaskRow(phone, '21:00', 'Capecitabine')).toContainText('Taken at 21:00');
   });
 
-  await test.step('her only professional arranges cover for a week away', async () => {
+  await test.step('her only professional arranges cover for a holiday', async () => {
     const { page } = pharmacistWeb;
     await pharmacistWeb.signIn(pharmacist, '/patients');
     await expect(page.getByRole('row', { name: patient.name })).toContainText('Capecitabina');
     await page.getByRole('button', { name: 'Cubrir mi ausencia' }).click();
     await selectColleague(page, 'Profesional', nurse.name);
-    await page.getByRole('button', { name: 'Compartir mis pacientes' }).click();
+    await page.getByLabel('Último día').fill('2027-02-07');
+    await page.getByRole('button', { name: 'Iniciar sustitución' }).click();
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.goto('about:blank');
   });
@@ -179,7 +181,6 @@ test('a month on capecitabine: toxicity, admission, a lower dose, travel and a n
   await test.step('a new phone knows the morning dose and reminds from the evening on', async () => {
     await setClock('2027-02-11T09:05:00+01:00');
     await confirmNextDose(phone);
-    const newPhone = await addPhone();
     await newPhone.signIn(patient);
     await expect(getTaskRow(newPhone, '09:00', 'Capecitabine')).toContainText('Taken at 09:05');
     await expect(getTaskRow(newPhone, '21:00', 'Capecitabine')).toContainText('2 tablets');
@@ -188,6 +189,17 @@ test('a month on capecitabine: toxicity, admission, a lower dose, travel and a n
     await expect
       .poll(() => newPhone.runCommand('getNotifications'))
       .toMatchObject({ displayed: [] });
+  });
+
+  await test.step('she signs the old phone out from the new one, which stops its reminders', async () => {
+    await newPhone.pressButton('Sign it out');
+    await newPhone.pressButton('Sign out of that device');
+    await expect(getVisibleText(phone, 'You have been signed out')).toBeVisible();
+    await expect.poll(() => listReminderTitles(phone)).toEqual([]);
+  });
+
+  await test.step('the cover has ended by itself', async () => {
+    expect(await nurse.api.get('/patients')).toMatchObject({ items: [] });
   });
 
   await test.step('the pharmacist reads the month in Spanish', async () => {

@@ -10,6 +10,14 @@ export interface Login {
   password: string;
 }
 
+async function readJson(response: Response, requestLine: string) {
+  const text = await response.text();
+  if (!response.ok) {
+    throw new Error(`${requestLine} returned ${response.status}: ${text}`);
+  }
+  return text ? JSON.parse(text) : undefined;
+}
+
 /** A JSON client for a test's set-up. It throws on any error status. */
 function createJsonClient(baseUrl: string, getAccessToken?: () => Promise<string>) {
   async function sendRequest(method: string, path: string, body?: unknown) {
@@ -21,11 +29,7 @@ function createJsonClient(baseUrl: string, getAccessToken?: () => Promise<string
       },
       body: JSON.stringify(body),
     });
-    const text = await response.text();
-    if (!response.ok) {
-      throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
-    }
-    return text ? JSON.parse(text) : undefined;
+    return readJson(response, `${method} ${path}`);
   }
 
   return {
@@ -34,6 +38,25 @@ function createJsonClient(baseUrl: string, getAccessToken?: () => Promise<string
     put: (path: string, body: unknown = {}) => sendRequest('PUT', path, body),
     patch: (path: string, body: unknown = {}) => sendRequest('PATCH', path, body),
     delete: (path: string) => sendRequest('DELETE', path),
+  };
+}
+
+/**
+ * Refreshes for each request, so that moving the clock never leaves it with an expired token.
+ * The session is a browser's, because the app would offer to sign out another phone.
+ */
+function createAccessTokenSource(baseUrl: string, { email, password }: Login) {
+  let cookie = '';
+  return async () => {
+    const path = cookie ? '/auth/refresh' : '/auth/login';
+    const response = await fetch(baseUrl + path, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', Cookie: cookie },
+      body: JSON.stringify(cookie ? {} : { email, password, client: 'web' }),
+    });
+    const { accessToken } = await readJson(response, `POST ${path}`);
+    [cookie] = response.headers.get('Set-Cookie').split(';');
+    return accessToken;
   };
 }
 
@@ -61,15 +84,8 @@ export async function startServer() {
     }
   });
 
-  /** Signs in for each request, so that moving the clock never leaves it with an expired token. */
-  function createApi({ email, password }: Login) {
-    let session;
-    const client = createJsonClient(url, async () => {
-      session = session
-        ? await api.post('/auth/refresh', { refreshToken: session.refreshToken })
-        : await api.post('/auth/login', { email, password });
-      return session.accessToken;
-    });
+  function createApi(login: Login) {
+    const client = createJsonClient(url, createAccessTokenSource(url, login));
 
     /** Applies one operation as the patient's other phone would. */
     async function pushOperation(type: string, payload: unknown, occurredAt?: string) {

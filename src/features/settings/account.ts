@@ -13,7 +13,7 @@ import { useLanguagePreference } from './preferences';
 
 export type SignedInDevice = Schemas['SignedInDevice'];
 
-const DEVICES_QUERY_KEY = ['account', 'sessions'];
+export const DEVICES_QUERY_KEY = ['account', 'sessions'];
 
 export const passwordChangeFormSchema = z.object({
   currentPassword: currentPasswordSchema,

@@ -3,6 +3,7 @@ import { useDoseStopRules } from '../../features/schedule/doseStopRules';
 import { usePatient } from '../../features/sync/hooks';
 import { WaitingReadingsBanner } from '../bluetooth/WaitingReadingsBanner';
 import { ReminderBanners } from '../reminders/ReminderBanners';
+import { OlderPhonePrompt } from '../settings/OlderPhonePrompt';
 import { StopRuleBanner } from '../symptoms/StopRuleBanner';
 import { HoldBanners } from './HoldBanners';
 import { MedicationChangeCards } from './MedicationChangeCards';
@@ -20,6 +21,7 @@ export function ScheduleNotices(): ReactElement {
       ))}
       <MedicationChangeCards />
       <HoldBanners />
+      <OlderPhonePrompt />
       <WaitingReadingsBanner />
       <PatientStatusBanner />
       {status === 'active' && (
