@@ -1,16 +1,20 @@
+import { resolveDeviceTimeZone } from '@senda/domain';
 import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { LocaleContext, resolveLocale } from '../../shared/localisation';
 import { useDeviceTimeZone, useServices } from '../../shared/services';
 import { useLanguagePreference } from '../settings/preferences';
-import { useOptionalPatient } from '../sync/hooks';
+import { useOptionalCentre, useOptionalPatient } from '../sync/hooks';
 import { i18n } from './i18n';
 
 export function LocalisationProvider({ children }: { children: ReactNode }): ReactElement {
-  const { device } = useServices();
+  const { clock, device } = useServices();
   const { value: language } = useLanguagePreference();
   const deviceTimeZone = useDeviceTimeZone();
-  const defaultTimeZone = useOptionalPatient()?.timeZone ?? deviceTimeZone;
+  const centreTimeZone = useOptionalCentre()?.timeZone ?? 'UTC';
+  const defaultTimeZone =
+    useOptionalPatient()?.timeZone ??
+    resolveDeviceTimeZone(deviceTimeZone, centreTimeZone, clock.now());
 
   useLayoutEffect(() => {
     if (i18n.language !== language) {

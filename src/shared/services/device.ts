@@ -8,7 +8,7 @@ export interface DeviceLocale {
 
 export interface Device {
   getLocale(): DeviceLocale;
-  /** The IANA zone that the phone is in now, which may differ from the patient's stored zone. */
+  /** The phone's own zone, not the patient's: an IANA name, or an offset such as `GMT+01:00`. */
   getTimeZone(): string;
   /** Names the phone in the list of signed-in devices. */
   getName(): string;

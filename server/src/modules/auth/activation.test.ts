@@ -147,6 +147,14 @@ describe('POST /auth/register', () => {
     });
   });
 
+  it("keeps the centre's zone for a phone that reports only its offset", async () => {
+    await postRegistration(await createRegistration({ timeZone: 'GMT+01:00' })).expect(201);
+
+    expect(await server.prisma.patient.findUnique({ where: { id: patient.id } })).toMatchObject({
+      timeZone: 'Europe/Madrid',
+    });
+  });
+
   it('hashes the password with Argon2id', async () => {
     const { account } = (await postRegistration(await createRegistration())).body;
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, type Language } from '@senda/domain';
+import { HOUR_MS, resolveDeviceTimeZone, type Language } from '@senda/domain';
 import { z } from 'zod';
 import { readSignedToken, signToken } from '../../access/signedTokens';
 import type { Services } from '../../services';
@@ -75,7 +75,10 @@ export async function registerPatient(
       where: { id: claims.patientId },
       data: { userId, language },
     });
-    await startPatientSchedule(write, timeZone);
+    await startPatientSchedule(
+      write,
+      resolveDeviceTimeZone(timeZone, write.patient.timeZone, write.now),
+    );
     return userId;
   });
 }

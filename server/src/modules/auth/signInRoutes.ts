@@ -1,11 +1,11 @@
 import {
   codeInputSchema,
+  createTextSchema,
   currentPasswordSchema,
   emailSchema,
   languageSchema,
   localDateSchema,
   newPasswordSchema,
-  timeZoneSchema,
 } from '@senda/domain';
 import { z } from 'zod';
 import { getClientAddress } from '../../http/clientAddress';
@@ -43,7 +43,9 @@ export const signInRoutes: Route[] = [
       activationToken: tokenSchema,
       email: emailSchema,
       password: newPasswordSchema,
-      timeZone: timeZoneSchema,
+      timeZone: createTextSchema(64, 0).meta({
+        description: "An IANA name or a GMT offset. Any other value keeps the centre's zone.",
+      }),
       language: languageSchema.optional(),
     }),
     response: sessionResultSchema,

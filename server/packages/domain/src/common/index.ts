@@ -1,3 +1,4 @@
+export * from './deviceTimeZone';
 export * from './languages';
 export * from './localisation';
 export * from './schemas';

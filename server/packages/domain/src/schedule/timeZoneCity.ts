@@ -17,8 +17,13 @@ const CITY_NAMES: Record<string, Partial<LocalizedText>> = {
   'Europe/London': { es: 'Londres' },
 };
 
-/** Returns `New York` or `Nueva York` for `America/New_York`. */
+/** Returns `New York` or `Nueva York` for `America/New_York`, and `UTC+9` for `Etc/GMT-9`. */
 export function getTimeZoneCity(timeZone: string, language: Language): string {
+  const invertedOffset = /^Etc\/GMT([+-]\d+)$/.exec(timeZone)?.[1];
+  if (invertedOffset !== undefined) {
+    const offsetHours = -Number(invertedOffset);
+    return `UTC${offsetHours < 0 ? '' : '+'}${offsetHours}`;
+  }
   return (
     CITY_NAMES[timeZone]?.[language] ??
     timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ')
