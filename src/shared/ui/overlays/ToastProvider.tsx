@@ -29,6 +29,8 @@ const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 9000;
 /** Clears the tab bar, or a footer with one button. */
 const BOTTOM_OFFSET = 76;
+/** Clears the header, which has the back and SOS buttons. */
+const TOP_OFFSET = 64;
 
 function isSuccess({ tone = 'success' }: Toast): boolean {
   return tone === 'success';
@@ -45,7 +47,6 @@ interface ToastCardProps {
 
 function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const { message, tone = 'success', action } = toast;
 
   function runAction(): unknown {
@@ -54,21 +55,38 @@ function ToastCard({ toast, onDismiss }: ToastCardProps): ReactElement {
   }
 
   return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      pointerEvents="box-none"
+      style={[styles.card, isError(toast) && styles.errorCard]}
+    >
+      <View accessible role="status" style={styles.content}>
+        <IconCircle icon={TONE_ICONS[tone]} tone={tone} size={36} />
+        <Text variant="secondaryStrong" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Button label={action.label} variant="tinted" size="compact" onPress={runAction} />
+      )}
+    </Animated.View>
+  );
+}
+
+/** At the bottom, an error would cover the button that retries, in a sheet or beside a message. */
+function PositionedToast(props: ToastCardProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return isError(props.toast) ? (
+    <View pointerEvents="box-none" style={[styles.container, { top: top + TOP_OFFSET }]}>
+      <ToastCard {...props} />
+    </View>
+  ) : (
     <KeyboardStickyView
       pointerEvents="box-none"
       style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
     >
-      <Animated.View entering={FadeIn.duration(150)} pointerEvents="box-none" style={styles.card}>
-        <View accessible role="status" style={styles.content}>
-          <IconCircle icon={TONE_ICONS[tone]} tone={tone} size={36} />
-          <Text variant="secondaryStrong" style={styles.message}>
-            {message}
-          </Text>
-        </View>
-        {action && (
-          <Button label={action.label} variant="tinted" size="compact" onPress={runAction} />
-        )}
-      </Animated.View>
+      <ToastCard {...props} />
     </KeyboardStickyView>
   );
 }
@@ -114,7 +132,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       <View onStartShouldSetResponderCapture={handleTouchOutside} style={styles.app}>
         {children}
       </View>
-      {toast && <ToastCard toast={toast} onDismiss={() => setToast(null)} />}
+      {toast && <PositionedToast toast={toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
@@ -133,6 +151,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 6px 24px ${colors.heroCard}`,
   },
+  errorCard: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
   content: {
     flex: 1,
     flexDirection: 'row',
