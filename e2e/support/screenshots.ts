@@ -14,14 +14,16 @@ const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light,dark,es,narrow,es-na
 interface CaptureTarget {
   page: Page;
   fileStem: string;
+  isFullPage: boolean;
   narrowViewport: { width: number; height: number };
   setLanguage: (language: string) => Promise<unknown>;
+  /** Runs after each capture, while its variant is still applied. */
+  checkVariant?: (variant: string) => Promise<void>;
 }
 
 /** Captures until two consecutive images are equal, so that no layout change is in progress. */
-async function saveScreenshot(page: Page, filePath: string) {
-  // A full-page capture misplaces fixed elements: a dialog's overlay, and any on a scrolled page.
-  const fullPage = (await page.getByRole('dialog').count()) === 0;
+async function saveScreenshot(page: Page, filePath: string, fullPage: boolean) {
+  // A full-page capture of a scrolled page misplaces fixed elements.
   await page.evaluate(() => window.scrollTo(0, 0));
   let image = Buffer.alloc(0);
   for (let attempt = 0; attempt < MAX_CAPTURE_ATTEMPTS; attempt += 1) {
@@ -35,7 +37,8 @@ async function saveScreenshot(page: Page, filePath: string) {
   await writeFile(filePath, image);
 }
 
-async function saveVariants({ page, fileStem, narrowViewport, setLanguage }: CaptureTarget) {
+async function saveVariants(target: CaptureTarget) {
+  const { page, fileStem, isFullPage, narrowViewport, setLanguage, checkVariant } = target;
   const viewport = page.viewportSize();
   const variantSwitches = {
     light: async () => undefined,
@@ -52,7 +55,9 @@ async function saveVariants({ page, fileStem, narrowViewport, setLanguage }: Cap
     await saveScreenshot(
       page,
       path.join(ROOT_DIRECTORY, 'screenshots', `${fileStem}.${variant}.png`),
+      isFullPage,
     );
+    await checkVariant?.(variant);
     await variantSwitches[variant](false);
   }
 }
@@ -78,15 +83,17 @@ function listControlViolations(page: Page) {
   );
 }
 
-/** Saves the phone's screen in every variant, and checks its controls. */
+/** Saves the phone's screen and checks its controls, in every variant. */
 export async function capturePhone(phone: Phone, name: string) {
   await saveVariants({
     page: phone.page,
     fileStem: `phone/${name}`,
+    isFullPage: false,
     narrowViewport: SMALL_PHONE_VIEWPORT,
     setLanguage: language => phone.runCommand('setLanguage', language),
+    checkVariant: async variant =>
+      expect.soft(await listControlViolations(phone.page), `${name}.${variant}`).toEqual([]),
   });
-  expect.soft(await listControlViolations(phone.page), name).toEqual([]);
 }
 
 /** Saves the web page in every variant, and checks it with axe. */
@@ -94,6 +101,8 @@ export async function captureWeb({ page }: Web, name: string, narrowViewport = T
   await saveVariants({
     page,
     fileStem: `web/${name}`,
+    // A full-page capture misplaces a dialog's overlay.
+    isFullPage: (await page.getByRole('dialog').count()) === 0,
     narrowViewport,
     // The web app follows a language chosen in another tab.
     setLanguage: language =>
