@@ -11,7 +11,7 @@ import { signInPatient, TEST_PATIENT } from './server';
 import { createTestServices } from './services';
 
 type MedicationOverrides = Partial<MedicationInput> &
-  Partial<Pick<Medication, 'origin' | 'status'>>;
+  Partial<Pick<Medication, 'origin' | 'status' | 'retractedAt'>>;
 
 export const OWN_WARFARIN: MedicationOverrides = {
   origin: 'patient',
@@ -26,13 +26,14 @@ export async function renderTreatment(...medicationOverrides: MedicationOverride
   const services = await createTestServices();
   const now = services.clock.now();
   const medications = medicationOverrides.map(
-    ({ origin = 'prescribed', status = 'active', ...input }) => ({
+    ({ origin = 'prescribed', status = 'active', retractedAt, ...input }) => ({
       ...createMedication(
         { id: services.createUuid(), origin, prescriberName: null },
         createMedicationInput(input),
         now,
       ),
       status,
+      retractedAt,
     }),
   );
   services.server.publishContent(STARTER_DRUGS.map(drug => ({ ...drug, version: 1 })));

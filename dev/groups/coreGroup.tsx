@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 
 export interface CoreCommands extends Pick<PreviewClock, 'refreshClock' | 'setClock'> {
   setFlightMode: (isOn: boolean) => void;
+  setClockSkewed: (isSkewed: boolean) => void;
   setPermission: (name: PermissionName, status: PermissionStatus) => void;
   /** A toast that appears while this is on stays until it is turned off. */
   setToastsPersistent: (isOn: boolean) => void;
@@ -112,6 +113,7 @@ export async function createCoreGroup(
       setPermission: (name, status) => permissions.setStatus(name, status),
       refreshClock: clock.refreshClock,
       setClock: clock.setClock,
+      setClockSkewed: clock.isSkewed.set,
       setToastsPersistent: areToastsPersistent.set,
       listDialedNumbers: dialedNumbers.get,
       pressBackButton,

@@ -1,8 +1,8 @@
 import { DAY_MS, getLocalDate, getLocalTime, HOUR_MS, MINUTE_MS } from '@senda/domain';
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { browserDevice } from '../fakes/browserDevice';
-import { ControlButton, ControlSection } from './controls';
-import type { PreviewClock } from './previewClock';
+import { ControlButton, ControlSection, ControlSwitch } from './controls';
+import { SKEW_HOURS, type PreviewClock } from './previewClock';
 
 const STEPS = [
   { label: '+15 min', durationMs: 15 * MINUTE_MS },
@@ -46,6 +46,7 @@ export function ClockControls({ clock }: { clock: PreviewClock }): ReactElement 
         />
       ))}
       <ControlButton label="Real time" onPress={() => clock.setClock(null)} />
+      <ControlSwitch label={`Phone ${SKEW_HOURS} h ahead`} setting={clock.isSkewed} />
     </ControlSection>
   );
 }

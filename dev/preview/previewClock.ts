@@ -1,6 +1,7 @@
+import { HOUR_MS } from '@senda/domain';
 import type { Clock } from '../../src/shared/services';
 import { createTickingClock } from '../../src/shared/services/tickingClock';
-import { createStoredSetting } from './setting';
+import { createStoredSetting, type Setting } from './setting';
 
 /** The body of `GET` and `PUT /dev/clock`. A null `now` is the real time. */
 interface ServerClock {
@@ -18,7 +19,11 @@ export interface PreviewClock extends Clock {
   refreshClock: () => Promise<void>;
   /** Sets the time of the phone and of the server. Null returns both to the real time. */
   setClock: (now: string | null, isFrozen?: boolean) => Promise<void>;
+  /** Puts the phone alone `SKEW_HOURS` ahead of the server. */
+  isSkewed: Setting<boolean>;
 }
+
+export const SKEW_HOURS = 3;
 
 const REFRESH_INTERVAL_MS = 15_000;
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -30,10 +35,12 @@ export async function createPreviewClock(
 ): Promise<PreviewClock> {
   const clockUrl = `${serverUrl}/dev/clock`;
   const adjustment = createStoredSetting<ClockAdjustment>('clock', { offsetMs: 0, frozenAt: null });
+  const isSkewed = createStoredSetting('isClockSkewed', false);
 
   function getNow(): Date {
     const { offsetMs, frozenAt } = adjustment.get();
-    return new Date(frozenAt ?? Date.now() + offsetMs);
+    const serverTimeMs = frozenAt ? Date.parse(frozenAt) : Date.now() + offsetMs;
+    return new Date(serverTimeMs + (isSkewed.get() ? SKEW_HOURS * HOUR_MS : 0));
   }
 
   async function refreshClock(): Promise<void> {
@@ -65,7 +72,8 @@ export async function createPreviewClock(
   setInterval(() => void refreshClock(), REFRESH_INTERVAL_MS);
   const clock = createTickingClock(getNow, listener => {
     adjustment.subscribe(listener);
+    isSkewed.subscribe(listener);
     subscribeToForeground(listener);
   });
-  return { ...clock, refreshClock, setClock };
+  return { ...clock, refreshClock, setClock, isSkewed };
 }

@@ -19,6 +19,7 @@ model Medication {
   prescriberName   String?   @map("prescriber_name")
   createdAt        DateTime  @map("created_at") @db.Timestamptz
   stoppedAt        DateTime? @map("stopped_at") @db.Timestamptz
+  retractedAt      DateTime? @map("retracted_at") @db.Timestamptz
   extendAt         DateTime? @map("extend_at") @db.Timestamptz
   zoneDataVersion  String?   @map("zone_data_version")
 

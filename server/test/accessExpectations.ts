@@ -130,6 +130,7 @@ export const ACCESS_EXPECTATIONS = [
       'holdPrescription',
       'resumePrescription',
       'stopPrescription',
+      'retractMedication',
       'createAppointment',
       'updateAppointment',
       'cancelAppointment',

@@ -67,7 +67,7 @@ export async function createScheduleScenario(server: ReturnType<typeof setUpTest
           .send(createMedicationInput(overrides))
           .expect(201)
       ).body,
-    changeStatus: ({ id }: { id: string }, action: 'hold' | 'resume' | 'stop') =>
+    changeStatus: ({ id }: { id: string }, action: 'hold' | 'resume' | 'stop' | 'retract') =>
       professional.api.post(`${path}/medications/${id}/${action}`).send({ reason: 'Sore hands' }),
     changePrescription: ({ id, revision }: Medication, overrides: Partial<MedicationInput>) =>
       professional.api.put(`${path}/medications/${id}`).send({

@@ -67,7 +67,8 @@ export abstract class InMemoryHttp {
     const response = { status: 200, statusText: '', headers: {}, config };
     try {
       const data = await limitDuration(this.dispatchRequest(config), config.timeout);
-      return { ...response, data: copyThroughJson(data) };
+      const headers = { date: this.getResponseDate().toUTCString() };
+      return { ...response, headers, data: copyThroughJson(data) };
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;
@@ -79,6 +80,7 @@ export abstract class InMemoryHttp {
   };
 
   protected abstract isReachable(): boolean;
+  protected abstract getResponseDate(): Date;
   protected abstract authorizeRequest(request: RouteRequest): void;
 
   /** Replaces any earlier handler of the route. A handler refuses by throwing an ApiError. */

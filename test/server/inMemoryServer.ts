@@ -40,6 +40,8 @@ export class InMemoryServer extends InMemoryHttp {
   readonly accessTokens = new Map<string, AccountKind>();
   readonly refreshTokens = new Map<string, AccountKind>();
   isPatientErased = false;
+  /** How far the phone's clock is ahead of the `Date` header. */
+  clockSkewMs = 0;
 
   readonly data = new InMemoryData();
   pullPageSize = 500;
@@ -158,6 +160,10 @@ export class InMemoryServer extends InMemoryHttp {
       records.forEach(([key, record]) => this.data.records.set(key, record));
       this.appliedOperations.length = operationCount;
     };
+  }
+
+  protected getResponseDate(): Date {
+    return new Date(this.clock.now().getTime() - this.clockSkewMs);
   }
 
   protected isReachable(): boolean {

@@ -1,5 +1,5 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
-import { createApiClient } from './apiClient';
+import { createApiClient, REQUEST_TIMEOUT_MS } from './apiClient';
 import { ApiError } from './apiError';
 import { getRetryDelayMs } from './backoff';
 
@@ -155,3 +155,29 @@ it('doubles the retry delay up to 60 s', () => {
     1000, 2000, 4000, 60_000, 60_000,
   ]);
 });
+
+it.each([
+  [REQUEST_TIMEOUT_MS, 1],
+  [REQUEST_TIMEOUT_MS + 1, 0],
+])(
+  'for a response read after %i ms, calls onServerDate %i times',
+  async (delayMs, expectedCount) => {
+    const dateNow = jest.spyOn(Date, 'now').mockReturnValue(0);
+    const onServerDate = jest.fn();
+    const api = createApiClient({
+      baseUrl: 'https://senda.test',
+      refreshAccessToken: jest.fn(),
+      onSessionEnd: jest.fn(),
+      onServerDate,
+      adapter: async config => {
+        dateNow.mockReturnValue(delayMs);
+        const headers = { date: 'Tue, 12 Jan 2027 07:00:00 GMT' };
+        return { data: {}, status: 200, statusText: '', headers, config };
+      },
+    });
+
+    await api.get('/sync', { isAnonymous: true }).finally(() => dateNow.mockRestore());
+
+    expect(onServerDate).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -20,7 +20,7 @@ export interface ApiClientOptions extends AccessTokenOptions {
   /** Empty in the web app, whose same-origin requests carry the refresh cookie. */
   baseUrl: string;
   adapter?: AxiosAdapter;
-  /** Receives the `Date` header of each successful response but a download, which may be cached. */
+  /** Receives the `Date` header of each prompt, successful response; a download may be cached. */
   onServerDate?: (dateHeader: string) => void;
 }
 
@@ -72,6 +72,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
     async function sendWithToken(accessToken: string | null): Promise<Result> {
       try {
+        const sentAtMs = Date.now();
         const response = await http.request<Result>({
           ...config,
           url: interpolatePath(path, input.params),
@@ -86,7 +87,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         if (typeof response.data === 'string' && response.data !== '') {
           throw new ApiError(NO_RESPONSE_STATUS, 'network_error', `Expected JSON from ${path}`);
         }
-        if (config.responseType !== 'blob' && typeof response.headers.date === 'string') {
+        // An app that was suspended reads its response long after the server dated it.
+        const isFresh =
+          config.responseType !== 'blob' && Date.now() - sentAtMs <= REQUEST_TIMEOUT_MS;
+        if (isFresh && typeof response.headers.date === 'string') {
           options.onServerDate?.(response.headers.date);
         }
         return response.data;

@@ -3,6 +3,7 @@ import {
   findInteractions,
   getMedicationPhase,
   isMedicationCurrent,
+  listInteractionSubjects,
   toInteractionSubject,
   type Drug,
   type DrugCatalog,
@@ -44,7 +45,7 @@ export function buildTreatment(
   medications: Medication[],
   { today, timeZone }: { today: string; timeZone: string },
 ): Treatment {
-  const subjects = medications.map(medication => toInteractionSubject(medication, timeZone));
+  const subjects = listInteractionSubjects(medications, timeZone);
   const currentIds = medications
     .filter(medication => isMedicationCurrent(medication, today))
     .map(({ id }) => id);
@@ -53,7 +54,8 @@ export function buildTreatment(
 
   const entries = medications.map(medication => {
     const isCurrent = currentIds.includes(medication.id);
-    const check = checkInteractions(toInteractionSubject(medication, timeZone));
+    const subject = toInteractionSubject(medication, timeZone);
+    const check = findInteractions(catalog, subject, medication.retractedAt ? [] : subjects, today);
     return {
       medication,
       drug: findDrug(catalog, medication),

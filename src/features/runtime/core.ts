@@ -10,11 +10,13 @@ import type { CoreServices } from '../../shared/services/coreServices';
 import type { DataServices } from '../../shared/services/dataServices';
 import { createSessionActions, type SessionActions } from '../session/sessionActions';
 import { SessionManager } from '../session/sessionManager';
+import { measureClockSkew } from '../sync/clockSkew';
 import { createDatabase, type Database } from '../sync/database';
 import { LocalRecords } from '../sync/localRecords';
 import { createServerConnection, type ServerConnection } from '../sync/serverConnection';
 import { createStoredValues, type StoredValues } from '../sync/storedValues';
 import { SyncEngine } from '../sync/syncEngine';
+import { syncActions } from '../sync/syncSlice';
 import { createLifecycle, type Lifecycle } from './lifecycle';
 import { createReduxStore, type ReduxStore } from './reduxStore';
 
@@ -51,6 +53,10 @@ export function createCore(services: CoreDependencies): Core {
     adapter: services.network.httpAdapter,
     refreshAccessToken: (): Promise<string> => sessionManager.refreshTokens(),
     onSessionEnd: error => void sessionManager.handleSessionEnd(error),
+    onServerDate: dateHeader => {
+      const skewMs = measureClockSkew(dateHeader, services.clock.now());
+      reduxStore.dispatch(syncActions.clockSkewMeasured(skewMs));
+    },
   });
   const sync: SyncEngine = new SyncEngine({
     api,

@@ -24,6 +24,13 @@ describe('summarizeChanges', () => {
     expect(summarizeChanges(changes.slice(0, 2))).toMatchObject([{ type: 'held' }]);
   });
 
+  it('does not present a retraction as a stop', () => {
+    const stopped = setTreatmentStatus(original, 'stopped', now);
+    const { medicationChange } = createChangeRecords('retracted', original, stopped);
+
+    expect(summarizeChanges(medicationChange)).toMatchObject([{ type: 'retracted' }]);
+  });
+
   it('compares a resumed medication with the version that the patient last saw', () => {
     expect(summarizeChanges(changes)).toMatchObject([
       { type: 'resumed', before: original.medication, after: resumed.medication },

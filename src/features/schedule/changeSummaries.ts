@@ -21,9 +21,8 @@ export function summarizeChanges(changes: MedicationChange[]): ChangeSummary[] {
   const summaries = new Map<string, ChangeSummary>();
   for (const change of changes) {
     const earlier = summaries.get(change.medicationId);
-    const { status } = change.after;
     summaries.set(change.medicationId, {
-      type: status === 'active' ? change.type : status,
+      type: change.after.status === 'held' ? 'held' : change.type,
       before: earlier?.before ?? change.before,
       after: change.after,
       changes: [...(earlier?.changes ?? []), change],

@@ -19,6 +19,8 @@ export interface SyncState {
   pullProgress: number;
   /** Why the last sync failed, or null if it succeeded. */
   errorCode: string | null;
+  /** The latest result of `measureClockSkew`. */
+  clockSkewMs: number;
 }
 
 export type SyncOutcome = Pick<SyncState, 'isOffline' | 'errorCode'>;
@@ -29,6 +31,7 @@ const initialState: SyncState = {
   isSyncing: false,
   pullProgress: 0,
   errorCode: null,
+  clockSkewMs: 0,
 };
 
 export const syncSlice = createSlice({
@@ -49,6 +52,9 @@ export const syncSlice = createSlice({
     },
     syncEnded(state, action: PayloadAction<SyncOutcome>) {
       return { ...state, ...action.payload, isSyncing: false };
+    },
+    clockSkewMeasured(state, action: PayloadAction<number>) {
+      state.clockSkewMs = action.payload;
     },
     dataCleared(state) {
       return { ...initialState, isOffline: state.isOffline };

@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../test/interactions';
 import { OWN_WARFARIN, renderTreatment } from '../../../test/medications';
+import { TEST_NOW } from '../../../test/services';
 
 const ON_OFF_REGIMEN = { type: 'onOff', daysOn: 14, daysOff: 7 } as const;
+
+const OWN_BRIVUDINE = { origin: 'patient', drugId: 'brivudine', strength: '125 mg' } as const;
 
 describe('Treatment tab', () => {
   it('shows the cycle day and the first rest day', async () => {
@@ -34,6 +37,15 @@ describe('Treatment tab', () => {
 
     expect(await screen.findByText('Dangerous with Brivudine')).toBeOnTheScreen();
   });
+
+  it('lists a drug that the team marked as a mistake without its warning', async () => {
+    await renderTreatment({}, { ...OWN_BRIVUDINE, status: 'stopped', retractedAt: TEST_NOW });
+
+    await pressButton('Show 1 past drug');
+
+    expect(await screen.findByText('Added by mistake')).toBeOnTheScreen();
+    expect(screen.queryByText(/Dangerous with|call first/, { hidden: true })).toBeNull();
+  });
 });
 
 describe('Drug Detail', () => {
@@ -44,6 +56,15 @@ describe('Drug Detail', () => {
 
     expect(await screen.findByText('Only your care team can change or stop it.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Edit|Stop taking)$/ })).toBeNull();
+  });
+
+  it('sends the patient to the team instead of editing a drug with a red interaction', async () => {
+    await renderTreatment({}, OWN_BRIVUDINE);
+
+    await pressButton(/Brivudine 125 mg/);
+
+    expect(await screen.findByText('Did you add it by mistake?')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
   it('shows a dash for adherence until a dose is due', async () => {

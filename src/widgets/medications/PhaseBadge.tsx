@@ -30,7 +30,7 @@ export function PhaseBadge({
     case 'finished':
     case 'stopped': {
       const date = formatDate(getLastTreatmentDate(medication, timeZone) ?? today);
-      return <Badge label={t(`phase.${phase}`, { date })} />;
+      return <Badge label={t(`phase.${medication.retractedAt ? 'retracted' : phase}`, { date })} />;
     }
   }
 }

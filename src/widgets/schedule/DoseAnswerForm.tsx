@@ -30,6 +30,7 @@ import { SuspensionBanner, type SuspensionReason } from './SuspensionBanner';
 import { TakenButton } from './TakenButton';
 import { useAnswerFeedback } from './useAnswerFeedback';
 import { useInstantPhrase } from './useInstantPhrase';
+import { WrongClockBanner } from './WrongClockBanner';
 
 /** A dose recorded later than this was most likely taken on time, so its time starts at `dueAt`. */
 const RETROSPECTIVE_ENTRY_AFTER_MS = 12 * HOUR_MS;
@@ -116,6 +117,7 @@ export function DoseAnswerForm({ details, onPostpone, onSkip }: DoseAnswerFormPr
       ) : (
         <MedicationChangeCards medicationId={medication.id} />
       )}
+      <WrongClockBanner />
       {isMissed && !isBlocked && (
         <Banner
           tone="warning"

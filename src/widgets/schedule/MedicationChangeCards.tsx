@@ -10,6 +10,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,6 +30,7 @@ const CHANGE_ICONS: Record<MedicationChange['type'], IconComponent> = {
   resumed: CirclePlay,
   changed: RefreshCw,
   stopped: CircleStop,
+  retracted: Undo2,
 };
 
 function DosingComparison({

@@ -22,6 +22,7 @@ import { raiseAlert, retractAlertSource } from '../alerts/raiseAlert';
 import { loadDrugName } from '../drugs/drugCatalog';
 import type { PatientWrite } from '../sync/patientWrite';
 import { raiseAdherenceAlerts } from './adherenceAlerts';
+import { raiseRetractedIntakeAlert } from './medicationRetraction';
 import { getOperationTime } from './operationTime';
 import { findTask, listTasks, loadMedications, loadTasks, requireMedication } from './queries';
 import { saveTasks } from './storage';
@@ -65,6 +66,9 @@ export async function storeDoseConfirmations(
 
     if (storedTask?.status === 'missed') {
       await retractAlertSource(write, task.id);
+    }
+    if (medication.retractedAt) {
+      await raiseRetractedIntakeAlert(write, medication, task);
     }
     const conflict = findDoseConflict(storedTask, task, context);
     if (conflict && medication.origin === 'prescribed') {
@@ -146,6 +150,9 @@ export async function storeAsNeededIntake(
   });
   await saveTasks(write, [{ ...task, receivedAt: write.now.toISOString(), isTimeUncertain }]);
 
+  if (medication.retractedAt) {
+    await raiseRetractedIntakeAlert(write, medication, task);
+  }
   const drugName = await loadDrugName(write, medication);
   const conflict = findAsNeededConflict(payload.dose, context);
   if (conflict && medication.origin === 'prescribed') {

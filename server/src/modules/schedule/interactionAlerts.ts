@@ -1,7 +1,9 @@
 import {
   findInteractions,
+  findRedInteraction,
   getInteractionAlert,
   getLocalDate,
+  listInteractionSubjects,
   toInteractionSubject,
   type Medication,
 } from '@senda/domain';
@@ -9,6 +11,19 @@ import { raiseAlert } from '../alerts/raiseAlert';
 import { loadDrugCatalog } from '../drugs/drugCatalog';
 import type { PatientWrite } from '../sync/patientWrite';
 import { listMedications } from './queries';
+
+export async function hasRedInteraction(
+  { transaction, patient }: PatientWrite,
+  medication: Medication,
+  localDate: string,
+): Promise<boolean> {
+  const sources = {
+    catalog: await loadDrugCatalog(transaction, patient),
+    medications: await listMedications(transaction, patient.id),
+    timeZone: patient.timeZone,
+  };
+  return findRedInteraction(medication, sources, localDate) !== null;
+}
 
 /** A prescriber has seen the warnings in the form, so only a red one alerts for a prescription. */
 export async function raiseInteractionAlert(
@@ -22,7 +37,7 @@ export async function raiseInteractionAlert(
     findInteractions(
       await loadDrugCatalog(transaction, patient),
       toInteractionSubject(medication, patient.timeZone),
-      medications.map(other => toInteractionSubject(other, patient.timeZone)),
+      listInteractionSubjects(medications, patient.timeZone),
       getLocalDate(savedAt, patient.timeZone),
     ),
   );

@@ -1,5 +1,6 @@
 import {
   createMedication,
+  getLocalDate,
   reviseMedication,
   setMedicationStatus,
   type Medication,
@@ -7,7 +8,8 @@ import {
 } from '@senda/domain';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import type { PatientWrite } from '../sync/patientWrite';
-import { raiseInteractionAlert } from './interactionAlerts';
+import { hasRedInteraction, raiseInteractionAlert } from './interactionAlerts';
+import { assertNotRetracted } from './medicationRetraction';
 import { getOperationTime } from './operationTime';
 import { loadMedicationChanges, requireMedication } from './queries';
 import { insertMedication, updateMedication } from './storage';
@@ -23,6 +25,15 @@ async function requireOwnMedication(
     throw new ApiError(403, 'prescription_locked', `${field} names a prescription`, field);
   }
   return medication;
+}
+
+/** Another name or other dates would end a red interaction, which only a professional may do. */
+async function assertEditable(write: PatientWrite, medication: Medication): Promise<void> {
+  const field = 'payload.medicationId';
+  assertNotRetracted(medication, field);
+  if (await hasRedInteraction(write, medication, getLocalDate(write.now, write.patient.timeZone))) {
+    throw new ApiError(409, 'red_interaction_locked', `${field} has a red interaction`, field);
+  }
 }
 
 export async function addOwnMedication(
@@ -47,7 +58,9 @@ export async function updateOwnMedication(
 ): Promise<void> {
   const { medicationId, medication: input } = operation.payload;
   const updatedAt = getOperationTime(write, operation);
-  const medication = reviseMedication(await requireOwnMedication(write, medicationId), input);
+  const storedMedication = await requireOwnMedication(write, medicationId);
+  await assertEditable(write, storedMedication);
+  const medication = reviseMedication(storedMedication, input);
   await updateMedication(write, medication, updatedAt);
   await raiseInteractionAlert(write, medication, updatedAt);
   await storeWithheldDosesSince(write, updatedAt);

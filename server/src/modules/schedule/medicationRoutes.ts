@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { defineRoute, pageQuerySchema, patientParamsSchema, type Route } from '../../http/route';
 import { getPatient } from '../patients/patientRecord';
 import { writePatientData } from '../sync/patientWrite';
+import { retractOwnMedication } from './medicationRetraction';
 import { changePrescription, changePrescriptionStatus, createPrescription } from './prescriptions';
 import { listMedicationChanges } from './queries';
 import { listMedicationsWithAdherence, medicationWithAdherenceSchema } from './treatmentSummaries';
@@ -87,6 +88,20 @@ export const medicationRoutes: Route[] = [
         ),
     }),
   ),
+  defineRoute({
+    method: 'post',
+    path: '/patients/{patientId}/medications/{medicationId}/retract',
+    operationId: 'retractMedication',
+    summary: 'Mark a drug that the patient added as entered by mistake',
+    access: 'careTeam',
+    params: medicationParamsSchema,
+    body: z.object({ reason: changeReasonSchema }),
+    response: medicationSchema,
+    handle: ({ services, actor, params, body }) =>
+      writePatientData(services, params.patientId, write =>
+        retractOwnMedication(write, params.medicationId, { ...body, professional: actor }),
+      ),
+  }),
   defineRoute({
     method: 'get',
     path: '/patients/{patientId}/medication-changes',

@@ -28,7 +28,7 @@ interface ChangeRequest extends ChangeDetails {
   endsHold?: boolean;
 }
 
-type StatusChangeType = Exclude<MedicationChange['type'], 'changed'>;
+type StatusChangeType = Exclude<MedicationChange['type'], 'changed' | 'retracted'>;
 
 const STATUS_TRANSITIONS: Record<
   StatusChangeType,
@@ -109,7 +109,8 @@ async function loadHeldVersion(
   return row && toMedicationChange(row).after;
 }
 
-async function applyChange(
+/** Stores `change.after`, and the change for the patient to acknowledge. */
+export async function applyMedicationChange(
   write: PatientWrite,
   change: Pick<MedicationChange, 'type' | 'before' | 'after'>,
   { reason, professional }: ChangeDetails,
@@ -145,7 +146,7 @@ export async function changePrescriptionStatus(
     throw createOutdatedError(before);
   }
   const after = setMedicationStatus(before, transition.to, write.now);
-  await applyChange(write, { type, before, after }, details);
+  await applyMedicationChange(write, { type, before, after }, details);
   return after;
 }
 
@@ -180,7 +181,11 @@ export async function changePrescription(
   const isResumed = request.endsHold && before.status === 'held';
   const revised = reviseMedication(before, request.medication);
   const after = isResumed ? setMedicationStatus(revised, 'active', write.now) : revised;
-  await applyChange(write, { type: isResumed ? 'resumed' : 'changed', before, after }, request);
+  await applyMedicationChange(
+    write,
+    { type: isResumed ? 'resumed' : 'changed', before, after },
+    request,
+  );
   await raiseInteractionAlert(write, after, write.now);
   return after;
 }

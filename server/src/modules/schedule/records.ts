@@ -27,6 +27,7 @@ export function toMedication(row: MedicationRow): Medication {
     prescriberName: row.prescriberName,
     createdAt: row.createdAt.toISOString(),
     stoppedAt: toNullableInstant(row.stoppedAt),
+    retractedAt: toNullableInstant(row.retractedAt),
   };
 }
 

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TreatmentEntry } from '../../../features/medications/treatment';
+import { hasRedInteraction, type TreatmentEntry } from '../../../features/medications/treatment';
 import type { RootNavigation } from '../../../features/navigation';
 import { useFormatter } from '../../../shared/localisation';
 import { Banner, Text } from '../../../shared/ui';
@@ -17,14 +17,15 @@ import { DrugInformation } from './DrugInformation';
 import { OwnDrugActions } from './OwnDrugActions';
 import { RegimenCard } from './RegimenCard';
 
-function PrescriptionNotice({ prescriberName }: { prescriberName: string | null }): ReactElement {
+/** Names what only the care team can do, and leads to them. */
+function TeamOnlyNotice({ title, message }: { title?: string; message: string }): ReactElement {
   const { t } = useTranslation('medications');
   const navigation = useNavigation<RootNavigation>();
   return (
     <Banner
       icon={Lock}
-      title={prescriberName ? t('detail.prescribedBy', { prescriberName }) : undefined}
-      message={t('detail.locked')}
+      title={title}
+      message={message}
       action={{
         label: t('detail.messageTeam'),
         icon: MessageCircle,
@@ -38,14 +39,22 @@ export function DrugDetail({ entry }: { entry: TreatmentEntry }): ReactElement {
   const { t } = useTranslation('medications');
   const { localizeText } = useFormatter();
   const { medication, drug, check, isCurrent } = entry;
+  const { prescriberName } = medication;
   return (
     <>
       <MedicationChangeCards medicationId={medication.id} />
       <MedicationAlerts entry={entry} />
+      {medication.origin === 'patient' && hasRedInteraction(check) && (
+        <TeamOnlyNotice title={t('detail.mistakeTitle')} message={t('detail.mistakeMessage')} />
+      )}
       <DrugHeaderCard entry={entry} />
       <RegimenCard entry={entry} />
       {isCurrent && medication.origin === 'patient' && (
-        <OwnDrugActions medicationId={medication.id} name={localizeText(check.name)} />
+        <OwnDrugActions
+          medicationId={medication.id}
+          name={localizeText(check.name)}
+          hasRedInteraction={hasRedInteraction(check)}
+        />
       )}
       {medication.regimen.type !== 'asNeeded' && <AdherenceCard medicationId={medication.id} />}
       {drug ? (
@@ -56,7 +65,10 @@ export function DrugDetail({ entry }: { entry: TreatmentEntry }): ReactElement {
         </DetailCard>
       )}
       {isCurrent && medication.origin === 'prescribed' && (
-        <PrescriptionNotice prescriberName={medication.prescriberName} />
+        <TeamOnlyNotice
+          title={prescriberName ? t('detail.prescribedBy', { prescriberName }) : undefined}
+          message={t('detail.locked')}
+        />
       )}
     </>
   );

@@ -9,9 +9,15 @@ import { Button, ButtonRow, ConfirmSheet, useToast } from '../../../shared/ui';
 interface OwnDrugActionsProps {
   medicationId: string;
   name: string;
+  /** An edit could end the warning, which only a professional may do. */
+  hasRedInteraction: boolean;
 }
 
-export function OwnDrugActions({ medicationId, name }: OwnDrugActionsProps): ReactElement {
+export function OwnDrugActions({
+  medicationId,
+  name,
+  hasRedInteraction,
+}: OwnDrugActionsProps): ReactElement {
   const { t } = useTranslation(['medications', 'common']);
   const navigation = useNavigation();
   const enqueueOperation = useEnqueueOperation();
@@ -28,12 +34,14 @@ export function OwnDrugActions({ medicationId, name }: OwnDrugActionsProps): Rea
   return (
     <>
       <ButtonRow>
-        <Button
-          label={t('common:actions.edit')}
-          icon={Pencil}
-          variant="tinted"
-          onPress={() => navigation.navigate('DrugForm', { medicationId })}
-        />
+        {!hasRedInteraction && (
+          <Button
+            label={t('common:actions.edit')}
+            icon={Pencil}
+            variant="tinted"
+            onPress={() => navigation.navigate('DrugForm', { medicationId })}
+          />
+        )}
         <Button
           label={t('stop.action')}
           icon={CircleStop}

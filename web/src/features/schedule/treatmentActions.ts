@@ -1,4 +1,4 @@
-export const STATUS_ACTIONS = ['hold', 'resume', 'stop'] as const;
+export const STATUS_ACTIONS = ['hold', 'resume', 'stop', 'retract'] as const;
 export type StatusAction = (typeof STATUS_ACTIONS)[number];
 export type TreatmentAction = StatusAction | 'prescribe' | 'change' | 'changeAndResume' | 'assign';
 

@@ -121,7 +121,7 @@ export function createMedicationEntries(
   medication: Medication,
   name: LocalizedText,
 ): TimelineEntry[] {
-  const { id, origin, stoppedAt } = medication;
+  const { id, origin, stoppedAt, retractedAt } = medication;
   const startEntry = createEntry(id, {
     category: 'treatment',
     refId: id,
@@ -132,9 +132,10 @@ export function createMedicationEntries(
       `${name[language]}: ${texts.medicationOrigin[origin]}`,
     ]),
     detail: composeText(() => [medication.prescriberName]),
+    isRetracted: Boolean(retractedAt),
   });
-  // The end of a prescription has a MedicationChange of its own.
-  if (origin === 'prescribed' || stoppedAt === null) {
+  // The end of a prescription and a retraction each have a MedicationChange of their own.
+  if (origin === 'prescribed' || retractedAt || stoppedAt === null) {
     return [startEntry];
   }
   const title = composeText((texts, language) => [

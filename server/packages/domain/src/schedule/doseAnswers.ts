@@ -12,7 +12,8 @@ const MAX_HISTORY_LENGTH = 50;
 const SAME_INTAKE_TOLERANCE_MS = 30 * MINUTE_MS;
 
 /** How a confirmed dose departs from what the team asks for now. */
-export type DoseConflict = 'held' | 'stopped' | 'paused' | 'withheld' | 'changed' | 'repeated';
+export type DoseConflict =
+  'held' | 'stopped' | 'paused' | 'withheld' | 'changed' | 'repeated' | 'retracted';
 
 export interface DoseContext {
   medication: Medication;

@@ -6,7 +6,7 @@ import {
   type Interaction,
 } from '../drugs';
 import { findActiveStopRules, type StopRule, type SymptomReport } from '../symptoms';
-import { isMedicationCurrent, toInteractionSubject } from './medications';
+import { isMedicationCurrent, listInteractionSubjects, toInteractionSubject } from './medications';
 import type { Medication } from './medicationSchemas';
 import type { Task } from './taskSchemas';
 import { DOSE_MISSED_AFTER_MS, getTaskStatus } from './taskStatus';
@@ -32,7 +32,7 @@ export function findRedInteraction(
   const { interactions } = findInteractions(
     catalog,
     toInteractionSubject(medication, timeZone),
-    medications.map(other => toInteractionSubject(other, timeZone)),
+    listInteractionSubjects(medications, timeZone),
     localDate,
   );
   return interactions.find(({ level }) => level === 'red') ?? null;
@@ -73,9 +73,10 @@ function wasUnderStopRule(dose: Task, sources: StopRuleSources): boolean {
   const reports = sources.reports.filter(({ createdAt, closedAt }) =>
     overlapsDoseWindow(dose, createdAt, closedAt),
   );
-  const medications = sources.medications.filter(({ createdAt }) =>
-    overlapsDoseWindow(dose, createdAt),
-  );
+  // A drug that was retracted later still warned the patient at the time.
+  const medications = sources.medications
+    .filter(({ createdAt, retractedAt }) => overlapsDoseWindow(dose, createdAt, retractedAt))
+    .map(other => ({ ...other, retractedAt: null }));
   return (
     reports.some(report => report.stopRules.some(rule => rule.drugId === drugId)) ||
     findRedInteraction(medication, { ...sources, medications }, dose.localDate) !== null

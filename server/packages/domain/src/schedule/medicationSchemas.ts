@@ -169,6 +169,8 @@ export const medicationSchema = z
     prescriberName: z.string().nullable(),
     createdAt: instantSchema,
     stoppedAt: instantSchema.nullable(),
+    /** When a professional marked it as entered by mistake. Older stored copies lack the key. */
+    retractedAt: instantSchema.nullish(),
   })
   .meta({ id: 'Medication' });
 export type Medication = z.infer<typeof medicationSchema>;
@@ -180,12 +182,12 @@ export type MedicationPhase = z.infer<typeof medicationPhaseSchema>;
 
 export const changeReasonSchema = createTextSchema(MAX_CHANGE_REASON_LENGTH);
 
-/** A professional's change to a prescription, which the patient must acknowledge. */
+/** A professional's change to a medication, which the patient must acknowledge. */
 export const medicationChangeSchema = z
   .object({
     id: uuidSchema,
     medicationId: uuidSchema,
-    type: z.enum(['held', 'resumed', 'changed', 'stopped']),
+    type: z.enum(['held', 'resumed', 'changed', 'stopped', 'retracted']),
     reason: z.string(),
     authorName: z.string(),
     before: medicationSchema,

@@ -13,6 +13,10 @@ const CONFLICT_TITLES: Record<DoseConflict, LocalizedText> = {
   withheld: { en: 'withheld dose taken late', es: 'tomó tarde una dosis que no debía tomar' },
   changed: { en: 'previous dose taken after a change', es: 'tomó la dosis anterior al cambio' },
   repeated: { en: 'dose may have been taken twice', es: 'posible dosis repetida' },
+  retracted: {
+    en: 'taken although marked as a mistake',
+    es: 'toma de un fármaco marcado como error',
+  },
 };
 
 const NOT_SYNCED_DETAIL: LocalizedText = {

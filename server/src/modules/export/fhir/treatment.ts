@@ -33,6 +33,7 @@ const MEDICATION_STATUSES = {
   held: 'on-hold',
   finished: 'completed',
   stopped: 'stopped',
+  retracted: 'entered-in-error',
 } as const;
 const WEEKDAY_CODES = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
@@ -62,7 +63,7 @@ export function convertMedication(
   const phase = getMedicationPhase(medication, getLocalDate(data.now, data.patient.timeZone));
   const commonFields = {
     id: medication.id,
-    status: MEDICATION_STATUSES[phase],
+    status: MEDICATION_STATUSES[medication.retractedAt ? 'retracted' : phase],
     medicationCodeableConcept: { text: formatMedicationName(medication) },
     subject: createReference(data.patient),
     note: createNotes(medication.notes),

@@ -12,8 +12,8 @@ export interface SummaryContext extends ExportData {
   formatDateTime: (instant: Date | string) => string;
 }
 
-function omitRetracted<Item extends { retractedAt: string | null }>(items: Item[]): Item[] {
-  return items.filter(item => item.retractedAt === null);
+function omitRetracted<Item extends { retractedAt?: string | null }>(items: Item[]): Item[] {
+  return items.filter(item => !item.retractedAt);
 }
 
 export function createSummaryContext(data: ExportData, period: RecordPeriod): SummaryContext {
@@ -27,6 +27,7 @@ export function createSummaryContext(data: ExportData, period: RecordPeriod): Su
   const formatDate = (localDate: string): string => dateFormat.format(new Date(localDate));
   return {
     ...data,
+    medications: omitRetracted(data.medications),
     measurements: omitRetracted(data.measurements),
     symptomReports: omitRetracted(data.symptomReports),
     responses: omitRetracted(data.responses),

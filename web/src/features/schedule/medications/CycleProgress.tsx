@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import classes from './CycleProgress.module.css';
 
-export function CycleProgress({ cycleDay }: { cycleDay: CycleDay }): ReactNode {
+interface CycleProgressProps {
+  cycleDay: CycleDay;
+  /** The cycle keeps counting during a hold, but it has no next dose. */
+  isHeld: boolean;
+}
+
+export function CycleProgress({ cycleDay, isHeld }: CycleProgressProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatDate } = useFormat();
   const { cycleNumber, dayNumber, lengthDays, doseDays, isRestDay } = cycleDay;
@@ -27,7 +33,7 @@ export function CycleProgress({ cycleDay }: { cycleDay: CycleDay }): ReactNode {
         <Text size="xs" fw={600}>
           {t('cycle.position', { cycleNumber, dayNumber, lengthDays })}
         </Text>
-        {nextDate && (
+        {nextDate && !isHeld && (
           <Text size="xs" c="dimmed">
             {t(isRestDay ? 'cycle.nextDose' : 'cycle.nextRest', {
               date: formatDate(nextDate, 'short'),

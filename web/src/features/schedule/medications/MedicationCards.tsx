@@ -18,6 +18,7 @@ import { useMedications } from '../queries';
 import { getTreatmentActionUrl } from '../treatmentActions';
 import { MedicationItem } from './MedicationItem';
 import { NoPrescriptions } from './NoPrescriptions';
+import { RetractMedicationButton } from './RetractMedicationButton';
 
 function PastMedicationItem({ medication }: { medication: Medication }): ReactNode {
   const { t } = useTranslation('schedule');
@@ -26,18 +27,17 @@ function PastMedicationItem({ medication }: { medication: Medication }): ReactNo
   const { language, formatDate } = useFormat();
   const isStopped = medication.status === 'stopped';
   const lastDate = getLastTreatmentDate(medication, patient.timeZone) ?? medication.startDate;
+  const endText = t(isStopped ? 'medication.stoppedOn' : 'medication.finishedOn', {
+    date: formatDate(lastDate),
+  });
   return (
     <Group component="li" justify="space-between" gap="xs">
       <div>
-        <Text fw={600}>
+        <Text fw={600} td={medication.retractedAt ? 'line-through' : undefined}>
           {formatMedicationName({ ...medication, name: getDrugName(medication) })}
         </Text>
         <Text c="dimmed">{formatDoseTimes(medication, language)}</Text>
-        <Text c="dimmed">
-          {t(isStopped ? 'medication.stoppedOn' : 'medication.finishedOn', {
-            date: formatDate(lastDate),
-          })}
-        </Text>
+        <Text c="dimmed">{medication.retractedAt ? t('medication.retracted') : endText}</Text>
       </div>
       {!isReadOnly && !isStopped && medication.origin === 'prescribed' && (
         <Button
@@ -49,6 +49,7 @@ function PastMedicationItem({ medication }: { medication: Medication }): ReactNo
           {t('actions.extend')}
         </Button>
       )}
+      <RetractMedicationButton medication={medication} />
     </Group>
   );
 }

@@ -3,6 +3,7 @@ import {
   findInteractions,
   formatRegimen,
   isMedicationCurrent,
+  listInteractionSubjects,
   toInteractionSubject,
   type Medication,
 } from '@senda/domain';
@@ -16,6 +17,7 @@ import { useMedications, type MedicationWithAdherence } from '../queries';
 import { MedicationHeading } from './MedicationHeading';
 import { MedicationProgress } from './MedicationProgress';
 import { PrescriptionActions } from './PrescriptionActions';
+import { RetractMedicationButton } from './RetractMedicationButton';
 
 /** Shows each interacting pair once, under the medication that is listed later. */
 function MedicationInteractions({ medication }: { medication: Medication }): ReactNode {
@@ -26,13 +28,13 @@ function MedicationInteractions({ medication }: { medication: Medication }): Rea
     return null;
   }
   const ownIndex = medications.findIndex(({ id }) => id === medication.id);
-  const subjects = medications
-    .filter((other, index) => index < ownIndex || !isMedicationCurrent(other, today))
-    .map(other => toInteractionSubject(other, patient.timeZone));
+  const others = medications.filter(
+    (other, index) => index < ownIndex || !isMedicationCurrent(other, today),
+  );
   const check = findInteractions(
     catalog,
     toInteractionSubject(medication, patient.timeZone),
-    subjects,
+    listInteractionSubjects(others, patient.timeZone),
     today,
   );
   const hasFindings = check.interactions.length + check.duplicates.length > 0;
@@ -58,6 +60,7 @@ export function MedicationItem({ medication }: { medication: MedicationWithAdher
       <MedicationProgress medication={medication} />
       <MedicationInteractions medication={medication} />
       <PrescriptionActions medication={medication} />
+      <RetractMedicationButton medication={medication} />
     </Stack>
   );
 }

@@ -17,7 +17,7 @@ export function MedicationProgress({
   const { percent } = medication.adherence;
   return (
     <>
-      {cycleDay && <CycleProgress cycleDay={cycleDay} />}
+      {cycleDay && <CycleProgress cycleDay={cycleDay} isHeld={medication.status === 'held'} />}
       {medication.regimen.type !== 'asNeeded' && (
         <Group justify="space-between" gap="xs">
           <Text c="dimmed">{t('medication.adherence')}</Text>

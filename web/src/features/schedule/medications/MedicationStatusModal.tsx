@@ -17,6 +17,7 @@ import { useDrugName } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { getTreatmentActionUrl, type StatusAction } from '../treatmentActions';
 import { DoseBlockWarnings } from './DoseBlockWarnings';
+import { RecordedIntakesWarning } from './RecordedIntakesWarning';
 
 const formSchema = z.object({ reason: changeReasonSchema });
 
@@ -53,7 +54,7 @@ export function MedicationStatusModal({
         name: formatMedicationName({ ...medication, name: getDrugName(medication) }),
       })}
       submitLabel={t(`statusChange.${action}.submit`)}
-      isDestructive={action === 'stop'}
+      isDestructive={action === 'stop' || action === 'retract'}
       isDirty={form.isDirty()}
       isPending={mutation.isPending}
       onSubmit={form.onSubmit(values => mutation.mutate(values))}
@@ -76,6 +77,7 @@ export function MedicationStatusModal({
           <DoseBlockWarnings medication={medication} />
         </>
       )}
+      {action === 'retract' && <RecordedIntakesWarning medicationId={medication.id} />}
       <Textarea
         label={t('form.reason')}
         description={t('form.reasonHint')}

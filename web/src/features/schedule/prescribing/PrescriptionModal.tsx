@@ -3,8 +3,8 @@ import { useForm } from '@mantine/form';
 import {
   findDrug,
   findInteractions,
+  listInteractionSubjects,
   medicationInputSchema,
-  toInteractionSubject,
   type DrugCatalog,
   type Medication,
   type Task,
@@ -126,7 +126,7 @@ export function PrescriptionModal({
       startDate: input?.startDate ?? today,
       endDate: input?.endDate ?? null,
     },
-    medications.map(medication => toInteractionSubject(medication, timeZone)),
+    listInteractionSubjects(medications, timeZone),
     today,
   );
 
