@@ -55,12 +55,13 @@ function listPatientRoutes(ids: RecordIds): RouteRow[] {
     ['SymptomResult', ALL_STATES, { reportId }],
     ['SymptomReport', ALL_STATES, { reportId }],
     ['Urgent', NO_QUERY],
-    ['Messages', ALL_STATES],
     ['PatientRecord', ALL_STATES],
     ['Timeline', ALL_STATES],
     ['CareTeam', ALL_STATES],
     ['DeletionRequest', NO_QUERY],
     ...SHARED_ROUTES,
+    // Last, because the toast of a draft that cannot be saved would stay over the next routes.
+    ['Messages', ALL_STATES],
   ];
 }
 

@@ -3,6 +3,8 @@ import type { DiskStatus } from '../../dev/fakes/diskFaults';
 import type { Phone } from './phone';
 
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: 'Simulated' } };
+/** A background sync that timed out would add the offline banner. */
+const UNAFFECTED_PATHS = /^\/(dev\/|sync$)/;
 
 /** Returns a function that stalls, fails or restores the phone's disk and requests together. */
 export async function createIoSwitch({ page, runCommand }: Phone, serverUrl: string) {
@@ -14,7 +16,7 @@ export async function createIoSwitch({ page, runCommand }: Phone, serverUrl: str
   };
   let status: DiskStatus = 'working';
   await page.route(
-    url => url.origin === serverUrl && !url.pathname.startsWith('/dev/'),
+    url => url.origin === serverUrl && !UNAFFECTED_PATHS.test(url.pathname),
     route => handlersByStatus[status](route),
   );
 

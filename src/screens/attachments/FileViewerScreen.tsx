@@ -4,10 +4,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../features/navigation';
-import { createThemedStyles, IconButton, Text } from '../../shared/ui';
+import { createThemedStyles, IconButton, LightStatusBar, Text } from '../../shared/ui';
 import { FileContent } from '../../widgets/attachments/FileContent';
 
 export function FileViewerScreen({ route, navigation }: ScreenProps<'FileViewer'>): ReactElement {
@@ -20,7 +20,7 @@ export function FileViewerScreen({ route, navigation }: ScreenProps<'FileViewer'
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar barStyle="light-content" />
+      <LightStatusBar />
       <View style={styles.bar}>
         <Text variant="heading" color="onFill" isHeading numberOfLines={2} style={styles.title}>
           {file?.title}

@@ -99,6 +99,7 @@ export function MeasurementHistoryScreen({
       onRefresh={syncNow}
       contentContainerStyle={styles.list}
       ListHeaderComponent={listHeader}
+      ListHeaderComponentStyle={measurements.length === 0 && styles.grow}
       renderItem={({ item, index }) => (
         <ListCardItem isFirst={index === 0} isLast={index === measurements.length - 1}>
           <MeasurementRow
@@ -113,5 +114,6 @@ export function MeasurementHistoryScreen({
 
 const styles = StyleSheet.create({
   list: { gap: 0 },
-  listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
+  grow: { flexGrow: 1 },
+  listHeader: { flexGrow: 1, gap: spacing.gap, paddingBottom: spacing.gap },
 });

@@ -80,6 +80,7 @@ export function CareTeamScreen(): ReactElement {
         </ListCardItem>
       )}
       ListHeaderComponent={careTeam}
+      ListHeaderComponentStyle={!careTeamQuery.data && styles.grow}
       ListEmptyComponent={careTeamQuery.data && emptyLog}
       onEndReached={() =>
         logQuery.hasNextPage && void logQuery.fetchNextPage({ cancelRefetch: false })
@@ -92,5 +93,6 @@ export function CareTeamScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: 0 },
-  careTeam: { gap: spacing.gap, paddingBottom: spacing.gap },
+  grow: { flexGrow: 1 },
+  careTeam: { flexGrow: 1, gap: spacing.gap, paddingBottom: spacing.gap },
 });

@@ -26,6 +26,7 @@ import {
 } from '../../shared/ui';
 import { CurrentPasswordField } from '../../widgets/auth/CredentialFields';
 import { FormIntro } from '../../widgets/auth/FormIntro';
+import { ConnectionRequiredBanner } from '../../widgets/sync/ConnectionRequiredBanner';
 
 const CONSEQUENCES = [
   { name: 'lock', icon: FolderLock, tone: 'warning' },
@@ -75,6 +76,7 @@ export function DeletionRequestScreen(): ReactElement {
       }
     >
       <FormIntro title={t('deletion.title')} message={t('deletion.message')} />
+      <ConnectionRequiredBanner />
       <ListCard>
         {CONSEQUENCES.map(({ name, icon, tone }) => (
           <ListRow

@@ -20,6 +20,7 @@ import {
   useToast,
 } from '../../shared/ui';
 import { CurrentPasswordField, NewPasswordField } from '../../widgets/auth/CredentialFields';
+import { ConnectionRequiredBanner } from '../../widgets/sync/ConnectionRequiredBanner';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
@@ -63,6 +64,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         </>
       }
     >
+      <ConnectionRequiredBanner />
       <Card>
         <CurrentPasswordField
           control={control}

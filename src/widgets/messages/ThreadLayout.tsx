@@ -19,26 +19,27 @@ interface ThreadLayoutProps {
 /** A whole screen: the messages, above a composer that follows the keyboard. */
 export function ThreadLayout({ thread, header, notice }: ThreadLayoutProps): ReactElement {
   const { t } = useTranslation('messages');
+  const entries = thread.query.data;
   const listRef = useRef<FlatList<ThreadRow>>(null);
   return (
     <Screen header={header} isScrollable={false} contentStyle={styles.content}>
       <View style={styles.notice}>{notice}</View>
       <View style={styles.messages}>
-        <QueryState query={thread.query} skeleton={<ThreadSkeleton />}>
-          {entries =>
-            entries.length > 0 ? (
-              <MessageList thread={thread} entries={entries} listRef={listRef} />
-            ) : (
-              <ScrollView contentContainerStyle={styles.empty}>
+        {entries?.length ? (
+          <MessageList thread={thread} entries={entries} listRef={listRef} />
+        ) : (
+          <ScrollView contentContainerStyle={styles.empty}>
+            <QueryState query={thread.query} skeleton={<ThreadSkeleton />}>
+              {() => (
                 <EmptyState
                   icon={MessageCircle}
                   title={t('empty.title')}
                   message={t(`empty.${thread.side}`)}
                 />
-              </ScrollView>
-            )
-          }
-        </QueryState>
+              )}
+            </QueryState>
+          </ScrollView>
+        )}
       </View>
       <MessageComposer
         thread={thread}

@@ -8,6 +8,7 @@ import type { PeriodSelection } from '../../features/patientRecord/useRecordPeri
 import { useSyncNow } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
 import { Button, Divider, ListRow, Sheet, Text } from '../../shared/ui';
+import { ConnectionRequiredBanner } from '../sync/ConnectionRequiredBanner';
 import { PeriodSelector } from './PeriodSelector';
 
 interface ExportSheetProps {
@@ -34,6 +35,7 @@ export function ExportSheet({ isOpen, selection, onClose }: ExportSheetProps): R
   return (
     <Sheet isOpen={isOpen} title={t('export.title')} onClose={onClose}>
       <Text color="textMuted">{t('export.message')}</Text>
+      <ConnectionRequiredBanner />
       <PeriodSelector selection={selection} />
       <ListRow
         icon={FileText}

@@ -9,13 +9,20 @@ import {
   StackHeader,
   type QueryResult,
 } from '../../shared/ui';
+import { CallTeamButton } from './CallTeamButton';
 import { GetHelpButton } from './GetHelpButton';
 
 /** Fills a report's screen while it loads, after a read error, and after the server refuses it. */
 export function ReportFallback({ query }: { query: QueryResult<unknown> }): ReactElement {
   const { t } = useTranslation('symptoms');
+  const footer = (
+    <>
+      <GetHelpButton />
+      {query.data === null && <CallTeamButton variant="primary" />}
+    </>
+  );
   return (
-    <Screen header={<StackHeader title={t('list.title')} />} footer={<GetHelpButton />}>
+    <Screen header={<StackHeader title={t('list.title')} />} footer={footer}>
       <QueryState query={query} skeleton={<SkeletonDetail />}>
         {() => (
           <EmptyState

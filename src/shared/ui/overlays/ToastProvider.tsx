@@ -29,8 +29,8 @@ const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 9000;
 /** Clears the tab bar, or a footer with one button. */
 const BOTTOM_OFFSET = 76;
-/** Clears the header, which has the back and SOS buttons. */
-const TOP_OFFSET = 64;
+/** Clears the offline banner and the header, which has the back and SOS buttons. */
+const TOP_OFFSET = 92;
 
 function isSuccess({ tone = 'success' }: Toast): boolean {
   return tone === 'success';
@@ -95,7 +95,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const { getRecommendedTimeoutMs } = useServices();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [content, setContent] = useState<Toast | { error: unknown } | null>(null);
+  // Translating an error here keeps `actions` the same across a change of language.
+  const toast = useMemo<Toast | null>(
+    () =>
+      content && 'error' in content
+        ? { message: getErrorMessage(content.error), tone: 'danger' }
+        : content,
+    [content, getErrorMessage],
+  );
 
   useEffect(() => {
     if (!toast) {
@@ -105,24 +113,25 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     const isPlainSuccess = isSuccess(toast) && !toast.action;
     const durationMs = isPlainSuccess ? SHORT_DURATION_MS : LONG_DURATION_MS;
     const timerPromise = getRecommendedTimeoutMs(durationMs).then(timeoutMs =>
-      setTimeout(() => setToast(null), timeoutMs),
+      setTimeout(() => setContent(null), timeoutMs),
     );
     return () => void timerPromise.then(clearTimeout);
   }, [toast, getRecommendedTimeoutMs]);
 
   const actions = useMemo<ToastActions>(
     () => ({
-      showToast: setToast,
-      showErrorToast: error => setToast({ message: getErrorMessage(error), tone: 'danger' }),
-      dismissErrorToast: () => setToast(current => (current && isError(current) ? null : current)),
+      showToast: setContent,
+      showErrorToast: error => setContent({ error }),
+      dismissErrorToast: () =>
+        setContent(current => (current && 'error' in current ? null : current)),
     }),
-    [getErrorMessage],
+    [],
   );
 
   /** An "Undo" must not stay over the controls of whatever the user goes on to do. */
   function handleTouchOutside(): false {
     if (toast?.action && isSuccess(toast)) {
-      setToast(null);
+      setContent(null);
     }
     return false;
   }
@@ -132,7 +141,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       <View onStartShouldSetResponderCapture={handleTouchOutside} style={styles.app}>
         {children}
       </View>
-      {toast && <PositionedToast toast={toast} onDismiss={() => setToast(null)} />}
+      {toast && <PositionedToast toast={toast} onDismiss={() => setContent(null)} />}
     </ToastContext>
   );
 }
@@ -161,5 +170,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 6,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.xs },
 }));
