@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { App } from '../src/app/App';
 import { AppProviders } from '../src/app/AppProviders';
 import { navigationRef } from '../src/features/navigation';
-import type { Runtime } from '../src/features/runtime/runtime';
+import { getRuntime, type Runtime } from '../src/features/runtime/runtime';
 import { useSession } from '../src/features/session/hooks';
 import { SheetHost } from '../src/shared/ui';
-import { signInPatient } from './server';
+import { restartApp, signInPatient } from './server';
 import { createTestServices, type TestServices } from './services';
 
 interface RenderOptions {
@@ -59,6 +59,15 @@ export async function renderPatientApp(
   const runtime = await signInPatient(services);
   await renderApp({ services });
   return { services, runtime };
+}
+
+/** Kills the rendered app and starts it again on the same storage, `delayMs` later. */
+export async function renderRestartedApp(services: TestServices, delayMs = 0): Promise<Runtime> {
+  await act(async () => screen.unmount());
+  services.clock.advanceBy(delayMs);
+  const restartedServices = restartApp(services);
+  await renderApp({ services: restartedServices });
+  return getRuntime(restartedServices);
 }
 
 /** Opens a route of the rendered app without tapping through the screens that lead to it. */

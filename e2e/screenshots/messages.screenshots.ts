@@ -103,6 +103,9 @@ test('messages', async ({
   await expect(getPhoneMessages(professionalPhone)).toHaveCount(4);
   await capturePhone(professionalPhone, 'messages-professional-thread');
   await professionalPhone.setFlightMode(true);
-  await writeMessage(professionalPhone, 'Please send a photo tomorrow.');
+  await professionalPhone.page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Please send a photo tomorrow.');
+  await expect(professionalPhone.page.getByText('you cannot send now')).toBeVisible();
   await capturePhone(professionalPhone, 'messages-professional-offline');
 });

@@ -14,6 +14,10 @@ test('entries that have not reached the team', async ({ phone, centre }) => {
   await phone.runCommand('sendCuffReadings', [{ systolic: 185, diastolic: 95, userId: 1 }]);
   await expect(phone.page.getByText('If the reading of 185/95 mmHg is yours')).toBeVisible();
   await capturePhone(phone, 'bluetooth-user-question-urgent');
+  await phone.page.getByRole('radio', { name: 'None is mine' }).click();
+  await pressButton(phone, 'Continue');
+  await expect(phone.page.getByRole('button', { name: 'Choose again' })).toBeInViewport();
+  await capturePhone(phone, 'bluetooth-discard-urgent');
 
   await phone.restartApp();
   await expect(phone.page.getByRole('button', { name: 'Choose mine' })).toBeVisible();
@@ -30,6 +34,22 @@ test('entries that have not reached the team', async ({ phone, centre }) => {
   await phone.setFlightMode(false);
   await expect(phone.page.getByText(/has not reached your team/)).toBeVisible();
   await capturePhone(phone, 'auth-session-expired-unsent');
+});
+
+test('unanswered questions', async ({ phone, patient }) => {
+  await phone.signIn(patient);
+  await phone.openTab('Self-control');
+  await openMeasurementEntry(phone, 'Temperature');
+  await saveMeasurementValue(phone, 'Temperature', '37,7');
+  await expect(phone.page.getByText('Do you feel unwell')).toBeVisible();
+  await phone.runCommand('openRoute', 'Questionnaire', { questionnaireKey: 'weekly-check-in' });
+  await pressButton(phone, 'Start');
+  await phone.page.getByRole('radio', { name: 'Yes' }).click();
+  await capturePhone(phone, 'questionnaire-warning-sign-selected');
+
+  await phone.restartApp();
+  await expect(phone.page.getByText('Weekly check-in: not sent')).toBeVisible();
+  await capturePhone(phone, 'schedule-unanswered-questions');
 });
 
 test('a time zone move that leaves out a dose', async ({

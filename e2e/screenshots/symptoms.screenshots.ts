@@ -116,6 +116,35 @@ test('stop rule, urgent result and history', async ({ phone, patient, pharmacist
   await capturePhone(phone, 'symptoms-report-urgent');
 });
 
+test('unfinished reports', async ({ phone, patient, setClock }) => {
+  const { page } = phone;
+  await phone.signIn(patient);
+  await openSymptomWizard(phone, 'Skin rash');
+  await answerSymptomQuestions(phone, GRADE_THREE_RASH_ANSWERS);
+  await page.getByRole('textbox').fill('It has spread to my chest and back.');
+  await attachFixtureFiles(phone, ['photo.png']);
+  await expect(page.getByText(/\d kB/i)).toBeVisible();
+  await phone.restartApp();
+  await expect(page.getByText('Skin rash: report not sent')).toBeVisible();
+  await capturePhone(phone, 'symptoms-draft-on-schedule');
+  await phone.pressButton('Finish report');
+  await expect(page.getByRole('button', { name: 'Remove Photo' })).toBeVisible();
+  await capturePhone(phone, 'symptoms-draft-resumed');
+
+  await setClock('2027-01-12T10:15:00+01:00');
+  await phone.restartApp();
+  await openSymptomWizard(phone, 'Fever');
+  await page.getByRole('radio', { name: 'Chills or shivering' }).click();
+  await capturePhone(phone, 'symptoms-red-flag-selected');
+  await phone.restartApp();
+  await phone.openTab('Symptoms');
+  await expect(page.getByRole('button', { name: 'Finish report' })).toHaveCount(2);
+  await capturePhone(phone, 'symptoms-drafts');
+  await page.getByRole('button', { name: 'Discard' }).first().click();
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await capturePhone(phone, 'symptoms-draft-discard');
+});
+
 test('alert queue', async ({ web, centre, patient, pharmacist, setClock }) => {
   const { page } = web;
   await web.signIn(pharmacist, '/alerts');
@@ -186,4 +215,17 @@ test('protocol editor', async ({ web, pharmacist }) => {
 
   await page.getByText('Advice', { exact: true }).click();
   await captureWeb(web, 'symptoms-editor-advice');
+});
+
+test('a safety question in the protocol editor', async ({ web, pharmacist }) => {
+  const { page } = web;
+  const question = page.getByRole('region', { name: 'Question 2' });
+  await web.signIn(pharmacist, '/protocols/symptoms/fever');
+  await question.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Answer text (English)').nth(2).fill('37.5 to 38.4 °C');
+  await expect(page.getByRole('button', { name: 'Restore question' })).toBeVisible();
+  await captureWeb(web, 'symptoms-editor-safety-question');
+
+  await question.getByRole('button', { name: 'Collapse' }).click();
+  await captureWeb(web, 'symptoms-editor-laxer-draft');
 });

@@ -97,6 +97,28 @@ describe('the upload queue', () => {
     expect(receivedUploads).toEqual([{ id, hasParent: true }]);
   });
 
+  it('uploads a draft file whose message was saved just before the app was killed', async () => {
+    const file: LocalFile = {
+      id: services.createUuid(),
+      kind: 'image',
+      fileName: '',
+      sizeBytes: 1,
+    };
+    const messageId = services.createUuid();
+    services.fileStorage.sizeBytesByUri.set('file:///picked', file.sizeBytes);
+    await services.fileStorage.moveFile('file:///picked', getFileLocation(file, 'cache'));
+    await runtime.uploads.addDraftFile(file, { parentType: 'message', parentId: messageId });
+    await runtime.enqueueOperation('message.send', {
+      messageId,
+      body: '',
+      attachmentIds: [file.id],
+    });
+
+    await syncAndUpload();
+
+    expect(receivedUploads).toEqual([{ id: file.id, hasParent: true }]);
+  });
+
   it.each([403, 429, 507])('tries again after status %i', async status => {
     await queueMessage();
     services.server.refuseRequests(status, 'any_code', { route: UPLOAD_ROUTE, count: 1 });

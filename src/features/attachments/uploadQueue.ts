@@ -4,13 +4,14 @@ import type { Core } from '../runtime/core';
 import type { ClearDataRequest } from '../runtime/lifecycle';
 import { selectPendingOperations } from '../sync/syncSlice';
 import { FileError } from './fileError';
-import { clearDirectory, moveLocalFile, type LocalFile } from './localFiles';
+import { clearDirectory, getFileLocation, moveLocalFile, type LocalFile } from './localFiles';
 import { uploadFile } from './uploadFile';
 import {
+  deleteDraftUpload,
   deleteUserUploads,
-  insertUpload,
   listAllUnsentUploads,
-  listPendingUploads,
+  listUserUploads,
+  saveUpload,
   setUploadStatus,
   type Upload,
   type UploadParent,
@@ -27,6 +28,10 @@ export interface UploadProgress {
 export interface UploadQueue {
   /** Resolves once the files and their rows are on disk. It never awaits the network. */
   addFiles: (files: LocalFile[], parent: UploadParent) => Promise<void>;
+  /** Stores a file durably without sending it, until `addFiles` or `deleteDraftFiles` names it. */
+  addDraftFile: (file: LocalFile, parent: UploadParent) => Promise<void>;
+  listDraftFiles: (parentId: string) => Promise<LocalFile[]>;
+  deleteDraftFiles: (files: LocalFile[]) => Promise<void>;
   retryUpload: (id: string) => Promise<void>;
   /** Null while no upload is running. */
   getProgress: () => UploadProgress | null;
@@ -51,13 +56,32 @@ export function createUploadQueue(core: Core, storage: FileStorage): UploadQueue
     listeners.forEach(listener => listener());
   }
 
-  async function listOwnPendingUploads(): Promise<Upload[]> {
+  async function listOwnUploads(status: Upload['status']): Promise<Upload[]> {
     const userId = core.getUserId();
-    return userId === null ? [] : listPendingUploads(database, userId);
+    return userId === null ? [] : listUserUploads(database, userId, status);
+  }
+
+  async function storeFile(upload: Omit<Upload, 'errorCode'>): Promise<void> {
+    const userId = core.getUserId();
+    if (userId === null) {
+      throw new Error('Uploads cannot be stored while nobody is signed in');
+    }
+    await saveUpload(database, userId, upload);
+    await moveLocalFile(storage, upload.file, 'cache', 'uploads');
+  }
+
+  /** Covers an app that was killed between saving a report or message and queuing its files. */
+  async function queueSubmittedDrafts(): Promise<void> {
+    for (const { file, parent } of await listOwnUploads('draft')) {
+      const record = await records.getStore().getRecord(parent.parentType, parent.parentId);
+      if (record?.attachmentIds.includes(file.id)) {
+        await storeFile({ file, parent, status: 'pending' });
+      }
+    }
   }
 
   async function findNextUpload(): Promise<Upload | undefined> {
-    const uploads = await listOwnPendingUploads();
+    const uploads = await listOwnUploads('pending');
     const blockedIds = selectPendingOperations(core.reduxStore.getState()).flatMap(({ payload }) =>
       'attachmentIds' in payload ? payload.attachmentIds : [],
     );
@@ -88,6 +112,7 @@ export function createUploadQueue(core: Core, storage: FileStorage): UploadQueue
   }
 
   async function sendPendingUploads(): Promise<void> {
+    await queueSubmittedDrafts();
     try {
       for (let upload = await findNextUpload(); upload; upload = await findNextUpload()) {
         await sendUpload(upload);
@@ -109,22 +134,30 @@ export function createUploadQueue(core: Core, storage: FileStorage): UploadQueue
 
   core.lifecycle.register({
     afterPush: sendPendingUploads,
-    countUnsent: async () => (await listOwnPendingUploads()).length,
+    countUnsent: async () => (await listOwnUploads('pending')).length,
     clearData,
   });
 
   return {
     addFiles: async (files, parent) => {
-      const userId = core.getUserId();
-      if (userId === null) {
-        throw new Error('Uploads cannot be queued while nobody is signed in');
-      }
       for (const file of files) {
-        await moveLocalFile(storage, file, 'cache', 'uploads');
-        await insertUpload(database, userId, file, parent);
+        await storeFile({ file, parent, status: 'pending' });
       }
       core.sync.requestSync();
       await records.notifyChange();
+    },
+    addDraftFile: (file, parent) => storeFile({ file, parent, status: 'draft' }),
+    listDraftFiles: async parentId => {
+      await queueSubmittedDrafts();
+      const drafts = await listOwnUploads('draft');
+      return drafts.filter(({ parent }) => parent.parentId === parentId).map(({ file }) => file);
+    },
+    deleteDraftFiles: async files => {
+      for (const file of files) {
+        await deleteDraftUpload(database, file.id);
+        await storage.deleteFile(getFileLocation(file, 'uploads'));
+        await storage.deleteFile(getFileLocation(file, 'cache'));
+      }
     },
     retryUpload: async id => {
       await setUploadStatus(database, id, 'pending');

@@ -7,8 +7,11 @@ export type UploadParent = Pick<Attachment, 'parentType' | 'parentId'>;
 export interface Upload {
   file: LocalFile;
   parent: UploadParent;
-  /** A `sent` row still describes the file until its attachment record has been pulled. */
-  status: 'pending' | 'sent' | 'refused';
+  /**
+   * A `draft` belongs to a report or message that is still being written.
+   * A `sent` row still describes the file until its attachment record has been pulled.
+   */
+  status: 'draft' | 'pending' | 'sent' | 'refused';
   errorCode: string | null;
 }
 
@@ -34,8 +37,12 @@ export async function findUpload(database: Database, id: string): Promise<Upload
   return upload ?? null;
 }
 
-export function listPendingUploads(database: Database, userId: string): Promise<Upload[]> {
-  return selectUploads(database, "user_id = ? AND status = 'pending'", [userId]);
+export function listUserUploads(
+  database: Database,
+  userId: string,
+  status: Upload['status'],
+): Promise<Upload[]> {
+  return selectUploads(database, 'user_id = ? AND status = ?', [userId, status]);
 }
 
 /** Includes those of other users, which wait for their next sign-in. */
@@ -43,16 +50,22 @@ export function listAllUnsentUploads(database: Database): Promise<Upload[]> {
   return selectUploads(database, "status <> 'sent'", []);
 }
 
-export async function insertUpload(
+/** Inserts a row or replaces a `draft`. A row in any other status is left unchanged. */
+export async function saveUpload(
   database: Database,
   userId: string,
-  file: LocalFile,
-  parent: UploadParent,
+  { file, parent, status }: Omit<Upload, 'errorCode'>,
 ): Promise<void> {
   await database.run(
-    "INSERT OR IGNORE INTO uploads (id, user_id, status, data) VALUES (?, ?, 'pending', ?)",
-    [file.id, userId, JSON.stringify({ file, parent })],
+    `INSERT INTO uploads (id, user_id, status, data) VALUES (?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET status = excluded.status, data = excluded.data
+     WHERE status = 'draft'`,
+    [file.id, userId, status, JSON.stringify({ file, parent })],
   );
+}
+
+export async function deleteDraftUpload(database: Database, id: string): Promise<void> {
+  await database.run("DELETE FROM uploads WHERE id = ? AND status = 'draft'", [id]);
 }
 
 export async function setUploadStatus(

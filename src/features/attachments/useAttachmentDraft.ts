@@ -1,13 +1,15 @@
 import { MAX_ATTACHMENTS_PER_RECORD, type AttachmentParentType } from '@senda/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getErrorCode } from '../../shared/localisation';
 import { useServices } from '../../shared/services';
 import type { PickedFile } from '../../shared/services/fileServices';
 import { useToast } from '../../shared/ui';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { getFileLocation, type LocalFile } from './localFiles';
+import { useSession } from '../session/hooks';
+import type { LocalFile } from './localFiles';
 import { prepareFile } from './prepareFile';
 import { uploadFile } from './uploadFile';
+import type { UploadParent } from './uploadTable';
 
 export interface DraftItem {
   /** `sizeBytes` is 0 until the file is ready. */
@@ -31,19 +33,24 @@ export interface AttachmentDraft {
   addFiles: (pickedFiles: PickedFile[]) => Promise<void>;
   removeFile: (file: LocalFile) => Promise<void>;
   /** Queues the files of `ids`. It never rejects, so that a failed file cannot fail its report. */
-  enqueue: (parentId: string) => Promise<void>;
+  enqueue: () => Promise<void>;
   /** Uploads the files of `ids` at once and deletes them, for a professional, who has no queue. */
-  upload: (target: { patientId: string; parentId: string }) => Promise<void>;
+  upload: (patientId: string) => Promise<void>;
 }
 
-/** Holds the files that the user has chosen for a report or a message that is not saved yet. */
+/**
+ * Holds the files that the user has chosen for a report or a message that is not saved yet.
+ * A patient's files are stored under `parentId`, and so survive a restart.
+ */
 export function useAttachmentDraft(
-  parentType: AttachmentParentType,
+  { parentType, parentId }: UploadParent,
   maxFileCount: number = MAX_ATTACHMENTS_PER_RECORD,
 ): AttachmentDraft {
   const services = useServices();
   const { api, uploads } = useRuntime();
   const { showErrorToast } = useToast();
+  const isPersistent = useSession().account?.kind === 'patient';
+  const [removedIds] = useState(() => new Set<string>());
   const [items, setItems] = useState<DraftItem[]>([]);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const readyFiles = items
@@ -51,6 +58,19 @@ export function useAttachmentDraft(
     .map(({ file }) => file);
   const ids = readyFiles.map(file => file.id);
   const remainingCount = maxFileCount - items.filter(({ status }) => status !== 'failed').length;
+
+  useEffect(() => {
+    function restoreFiles(files: LocalFile[]): void {
+      for (const file of files) {
+        setItems(currentItems =>
+          currentItems.some(item => item.file.id === file.id)
+            ? currentItems
+            : [...currentItems, { file, status: 'ready', progress: 1, errorCode: null }],
+        );
+      }
+    }
+    uploads.listDraftFiles(parentId).then(restoreFiles, showErrorToast);
+  }, [uploads, parentId, showErrorToast]);
 
   function updateItem(id: string, changes: Partial<DraftItem>): void {
     setItems(currentItems =>
@@ -84,6 +104,13 @@ export function useAttachmentDraft(
         const file = await prepareFile(services, id, pickedFile, progress =>
           updateItem(id, { progress }),
         );
+        if (isPersistent) {
+          await uploads.addDraftFile(file, { parentType, parentId });
+        }
+        // A file that was removed during its compression must not return after a restart.
+        if (removedIds.has(id)) {
+          await removeFile(file);
+        }
         updateItem(id, { file, status: 'ready' });
       } catch (error) {
         updateItem(id, { status: 'failed', errorCode: getErrorCode(error) ?? 'file_unreadable' });
@@ -93,10 +120,11 @@ export function useAttachmentDraft(
 
   async function removeFile(file: LocalFile): Promise<void> {
     setItems(currentItems => currentItems.filter(item => item.file.id !== file.id));
-    await services.fileStorage.deleteFile(getFileLocation(file, 'cache'));
+    removedIds.add(file.id);
+    await uploads.deleteDraftFiles([file]);
   }
 
-  async function enqueueFiles(parentId: string): Promise<void> {
+  async function enqueueFiles(): Promise<void> {
     clearSubmittedItems();
     if (readyFiles.length > 0) {
       await uploads
@@ -105,12 +133,12 @@ export function useAttachmentDraft(
     }
   }
 
-  async function uploadFiles(target: { patientId: string; parentId: string }): Promise<void> {
+  async function uploadFiles(patientId: string): Promise<void> {
     for (const file of readyFiles) {
       updateItem(file.id, { status: 'uploading', progress: 0 });
       await uploadFile(api, services.fileStorage, {
         file,
-        target: { ...target, parentType },
+        target: { patientId, parentType, parentId },
         onProgress: progress => updateItem(file.id, { progress }),
       }).finally(() => updateItem(file.id, { status: 'ready' }));
     }

@@ -7,8 +7,9 @@ import { useSocketEvent } from '../sync/socketHooks';
 import type { LocalFile } from './localFiles';
 import { findUpload, type Upload } from './uploadTable';
 
-export interface AttachmentState extends Pick<Upload, 'status' | 'errorCode'> {
+export interface AttachmentState extends Pick<Upload, 'errorCode'> {
   id: string;
+  status: Exclude<Upload['status'], 'draft'>;
   /** Null while the server has not received the file from another device. */
   file: LocalFile | null;
 }
@@ -22,7 +23,9 @@ export function useAttachments(ids: string[]): AttachmentState[] | null {
       ids.map(async (id): Promise<AttachmentState> => {
         const upload = await findUpload(database, id);
         const file = upload?.file ?? (await store.getRecord('attachment', id));
-        return { id, file, status: upload?.status ?? 'sent', errorCode: upload?.errorCode ?? null };
+        // A draft that a saved record names is about to be queued.
+        const status = upload?.status === 'draft' ? 'pending' : (upload?.status ?? 'sent');
+        return { id, file, status, errorCode: upload?.errorCode ?? null };
       }),
     ),
   );

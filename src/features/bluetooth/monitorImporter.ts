@@ -5,6 +5,7 @@ import {
   type Patient,
   type RecordMeasurementPayload,
 } from '@senda/domain';
+import { createMutex } from '../../shared/async/mutex';
 import type { CoreServices } from '../../shared/services';
 import {
   recordMeasurement,
@@ -44,20 +45,17 @@ export interface MonitorImporter {
   importCuffPayload: (bytes: Uint8Array) => Promise<void>;
   /** Pass null when the stream gave no usable sample. */
   importHeartRate: (heartRate: number | null) => Promise<void>;
-  /** Imports the waiting readings of `userId`; null discards them all as somebody else's. */
+  /**
+   * Imports the waiting readings of `userId`; null discards them all as somebody else's.
+   * A reading that cannot be saved goes on waiting.
+   */
   assignPatientUser: (userId: number | null) => Promise<void>;
 }
 
 export function createMonitorImporter(options: MonitorImporterOptions): MonitorImporter {
   const { core, services, patient, monitor, onOutcome, onPairingChange } = options;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createMutex();
   let lastReceiptTime = 0;
-
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
 
   /** Strictly increasing, so that readings without a timestamp keep the order they arrived in. */
   function createReceiptTime(): string {
@@ -87,47 +85,51 @@ export function createMonitorImporter(options: MonitorImporterOptions): MonitorI
   async function importMeasurements(
     payload: ReceivedPayload,
     reading: CuffMeasurements,
-  ): Promise<void> {
+  ): Promise<ImportOutcome[]> {
     if (reading.userId !== null) {
       const { patientUserId, unassignedPayloads } = await loadPairedMonitor(
         core.storedValues,
         monitor,
       );
       if (patientUserId === null) {
-        const otherPayloads = unassignedPayloads.filter(({ hex }) => hex !== payload.hex);
-        return updatePairing({ unassignedPayloads: [...otherPayloads, payload] });
+        const otherPayloads = unassignedPayloads.filter(
+          other => toCuffMeasurements(other, monitor, patient)?.pressure.id !== reading.pressure.id,
+        );
+        await updatePairing({ unassignedPayloads: [...otherPayloads, payload] });
+        return [];
       }
       if (patientUserId !== reading.userId) {
-        return onOutcome({ kind: 'otherUser' });
+        return [{ kind: 'otherUser' }];
       }
     }
     const pressureOutcome = await storeMeasurement(reading.pressure);
-    onOutcome(pressureOutcome);
     // The pulse of a frame whose pressures are impossible cannot be trusted either.
-    if (reading.heartRate && pressureOutcome.kind !== 'rejected') {
-      const heartRateOutcome = await storeMeasurement(reading.heartRate);
-      if (heartRateOutcome.kind !== 'duplicate') {
-        onOutcome(heartRateOutcome);
-      }
+    if (!reading.heartRate || pressureOutcome.kind === 'rejected') {
+      return [pressureOutcome];
     }
+    const heartRateOutcome = await storeMeasurement(reading.heartRate);
+    return heartRateOutcome.kind === 'duplicate'
+      ? [pressureOutcome]
+      : [pressureOutcome, heartRateOutcome];
   }
 
-  async function importPayload(payload: ReceivedPayload): Promise<void> {
+  async function importPayload(payload: ReceivedPayload): Promise<ImportOutcome[]> {
     const reading = toCuffMeasurements(payload, monitor, patient);
-    if (!reading) {
-      return onOutcome({ kind: 'failedReading' });
-    }
-    await importMeasurements(payload, reading).catch((error: unknown) =>
-      onOutcome({ kind: 'saveFailed', values: reading.pressure, error }),
-    );
+    const outcomes: ImportOutcome[] = reading
+      ? await importMeasurements(payload, reading).catch((error: unknown) => [
+          { kind: 'saveFailed', values: reading.pressure, error },
+        ])
+      : [{ kind: 'failedReading' }];
+    outcomes.forEach(outcome => onOutcome(outcome));
+    return outcomes;
   }
 
   return {
     rememberMonitor: () => enqueueTask(() => updatePairing({})),
 
-    importCuffPayload: bytes => {
+    importCuffPayload: async bytes => {
       const payload = { hex: encodeHex(bytes), receivedAt: createReceiptTime() };
-      return enqueueTask(() => importPayload(payload));
+      await enqueueTask(() => importPayload(payload));
     },
 
     importHeartRate: heartRate =>
@@ -151,14 +153,15 @@ export function createMonitorImporter(options: MonitorImporterOptions): MonitorI
       enqueueTask(async () => {
         const { unassignedPayloads } = await loadPairedMonitor(core.storedValues, monitor);
         await updatePairing({ patientUserId: userId });
+        const unsavedPayloads: ReceivedPayload[] = [];
         for (const payload of unassignedPayloads) {
           if (userId === null) {
             onOutcome({ kind: 'otherUser' });
-          } else {
-            await importPayload(payload);
+          } else if ((await importPayload(payload)).some(({ kind }) => kind === 'saveFailed')) {
+            unsavedPayloads.push(payload);
           }
         }
-        await updatePairing({ unassignedPayloads: [] });
+        await updatePairing({ unassignedPayloads: unsavedPayloads });
       }),
   };
 }

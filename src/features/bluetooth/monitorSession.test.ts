@@ -45,6 +45,7 @@ async function createScenario(monitor = FAKE_CUFF) {
   }
 
   return {
+    core,
     services,
     runSession,
     assignPatientUser: (userId: number | null) => createImporter().assignPatientUser(userId),
@@ -182,6 +183,30 @@ describe('a cuff with two users', () => {
       { value1: 106, value2: 71 },
     ]);
     expect(listOutcomeKinds()).toContain('otherUser');
+  });
+
+  it('retains a waiting reading that could not be saved', async () => {
+    const { core, transferPayloads, assignPatientUser, listMeasurements } = await createScenario();
+    await transferPayloads([encodeCuffPayload({ ...HIGH_READING, userId: 1 })]);
+    jest.spyOn(core, 'enqueueOperation').mockRejectedValueOnce(new Error('disk I/O error'));
+    await assignPatientUser(1);
+
+    await assignPatientUser(1);
+
+    expect(await listMeasurements()).toMatchObject([{ value1: 185 }]);
+  });
+
+  it('retains equal waiting readings from different days', async () => {
+    const { services, transferPayloads, assignPatientUser, listMeasurements } =
+      await createScenario();
+    const payload = encodeCuffPayload({ ...HIGH_READING, userId: 1 });
+    await transferPayloads([payload]);
+    services.clock.advanceBy(DAY_MS);
+    await transferPayloads([payload]);
+
+    await assignPatientUser(1);
+
+    expect(await listMeasurements()).toHaveLength(2);
   });
 
   it('remembers the user for the next session', async () => {

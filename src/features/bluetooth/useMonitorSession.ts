@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../../shared/services';
 import { useToast } from '../../shared/ui';
@@ -8,7 +7,7 @@ import { usePatient } from '../sync/hooks';
 import { createMonitorImporter, type ImportOutcome } from './monitorImporter';
 import type { Monitor } from './monitorProfiles';
 import { runMonitorSession, type MonitorProblem } from './monitorSession';
-import { PAIRED_MONITORS_QUERY_KEY } from './usePairedMonitors';
+import { useRefreshPairedMonitors } from './usePairedMonitors';
 
 export type SessionState =
   | { phase: 'connecting' }
@@ -28,7 +27,7 @@ export function useMonitorSession(monitor: Monitor): MonitorSessionControls {
   const core = useRuntime();
   const services = useServices();
   const patient = usePatient();
-  const queryClient = useQueryClient();
+  const refreshPairedMonitors = useRefreshPairedMonitors();
   const { showErrorToast } = useToast();
   const showUrgentMeasurement = useShowUrgentMeasurement();
   const [state, setState] = useState<SessionState>({ phase: 'connecting' });
@@ -41,8 +40,7 @@ export function useMonitorSession(monitor: Monitor): MonitorSessionControls {
       services,
       patient,
       monitor,
-      onPairingChange: () =>
-        void queryClient.invalidateQueries({ queryKey: PAIRED_MONITORS_QUERY_KEY }),
+      onPairingChange: () => void refreshPairedMonitors(),
       onOutcome: outcome => {
         setOutcomes(currentOutcomes => [...currentOutcomes, outcome]);
         if (outcome.kind === 'saved') {

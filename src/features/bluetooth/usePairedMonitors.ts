@@ -1,9 +1,9 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { LOCAL_QUERY_OPTIONS } from '../runtime/queryClient';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { forgetMonitor, loadPairedMonitors, type PairedMonitor } from './pairedMonitors';
 
-export const PAIRED_MONITORS_QUERY_KEY = ['pairedMonitors'];
+const PAIRED_MONITORS_QUERY_KEY = ['pairedMonitors'];
 
 export function usePairedMonitors(): UseQueryResult<PairedMonitor[]> {
   const { storedValues } = useRuntime();
@@ -14,11 +14,20 @@ export function usePairedMonitors(): UseQueryResult<PairedMonitor[]> {
   });
 }
 
+/** Returns a function that updates the screens and the reminders after a monitor has changed. */
+export function useRefreshPairedMonitors(): () => Promise<void> {
+  const { queryClient, reminders } = useRuntime();
+  return () => {
+    void reminders.reconcile();
+    return queryClient.invalidateQueries({ queryKey: PAIRED_MONITORS_QUERY_KEY });
+  };
+}
+
 export function useForgetMonitor(): (monitorId: string) => Promise<void> {
   const { storedValues } = useRuntime();
-  const queryClient = useQueryClient();
+  const refreshPairedMonitors = useRefreshPairedMonitors();
   return async monitorId => {
     await forgetMonitor(storedValues, monitorId);
-    await queryClient.invalidateQueries({ queryKey: PAIRED_MONITORS_QUERY_KEY });
+    await refreshPairedMonitors();
   };
 }

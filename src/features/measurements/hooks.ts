@@ -4,6 +4,7 @@ import {
   getMeasurementAlertLevel,
   getMeasurementStep,
   HOUR_MS,
+  isStepCurrent,
   type Measurement,
   type MeasurementProtocol,
   type MeasurementType,
@@ -11,10 +12,14 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../shared/localisation';
-import { useServices } from '../../shared/services';
+import { useNow, useServices } from '../../shared/services';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecordQuery } from '../sync/hooks';
-import { queryMeasurementProtocol, queryRecentMeasurements } from './queries';
+import {
+  queryMeasurementProtocol,
+  queryPendingFollowUps,
+  queryRecentMeasurements,
+} from './queries';
 
 /** Null while it loads. */
 export function useMeasurementProtocol(): MeasurementProtocol | null {
@@ -26,6 +31,14 @@ export function useMeasurementProtocol(): MeasurementProtocol | null {
 
 export function useRecentMeasurements(): UseQueryResult<Measurement[]> {
   return useRecordQuery(['measurements', 'recent'], queryRecentMeasurements);
+}
+
+export function usePendingFollowUp(): Measurement | null {
+  const now = useNow();
+  const { data } = useRecordQuery(['measurements', 'pendingFollowUps'], store =>
+    queryPendingFollowUps(store, now),
+  );
+  return data?.find(measurement => isStepCurrent(measurement, now)) ?? null;
 }
 
 /** Newest first, retracted readings included. */

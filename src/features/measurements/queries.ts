@@ -1,6 +1,8 @@
 import {
+  DAY_MS,
   DEFAULT_THRESHOLDS,
   getWeightContextRange,
+  isFollowUpPending,
   MEASUREMENT_PROTOCOL_KEY,
   MEASUREMENT_TYPES,
   type ContentOf,
@@ -47,4 +49,12 @@ export async function queryNearbyWeights(
 ): Promise<Measurement[]> {
   const range = getWeightContextRange([measurement]);
   return range ? store.listRecords('measurement', { groupKey: 'weight', ...range }) : [];
+}
+
+/** Lists the last day's readings whose follow-up question is unanswered, newest first. */
+export async function queryPendingFollowUps(store: RecordStore, now: Date): Promise<Measurement[]> {
+  const from = new Date(now.getTime() - DAY_MS).toISOString();
+  return (await store.listRecords('measurement', { from, order: 'desc' })).filter(
+    isFollowUpPending,
+  );
 }

@@ -7,7 +7,7 @@ import {
 import { useCallback, useMemo, useState } from 'react';
 import { useAppSelector, useRuntime } from '../runtime/RuntimeContext';
 import { useSession } from '../session/hooks';
-import { useCreateId, usePatient, useRecordQuery } from '../sync/hooks';
+import { usePatient, useRecordQuery } from '../sync/hooks';
 import { selectRejectedEntries } from '../sync/syncSlice';
 import { queryLatestMessages, queryUnreadMessages } from './queries';
 import type { Thread } from './thread';
@@ -45,7 +45,6 @@ function useFailedEntries(): (ThreadEntry & { operationId: string })[] {
 /** The patient's thread, read from the local records and written through the sync queue. */
 export function usePatientThread(): Thread {
   const { enqueueOperation, records } = useRuntime();
-  const createId = useCreateId();
   const failedEntries = useFailedEntries();
   const [limit, setLimit] = useState(MESSAGE_PAGE_SIZE);
   const {
@@ -75,10 +74,10 @@ export function usePatientThread(): Thread {
     query: { data: entries, error, refetch },
     hasOlder: (messages?.[0]?.sequence ?? 0) > 1,
     loadOlder: () => setLimit((messages?.length ?? 0) + MESSAGE_PAGE_SIZE),
-    sendMessage: async (body, attachments) => {
-      const messageId = createId();
+    canSend: true,
+    sendMessage: async (messageId, body, attachments) => {
       await enqueueOperation('message.send', { messageId, body, attachmentIds: attachments.ids });
-      await attachments.enqueue(messageId);
+      await attachments.enqueue();
     },
     retryMessage: async message => {
       const { id: messageId, body, attachmentIds } = message;

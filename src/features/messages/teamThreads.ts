@@ -6,7 +6,12 @@ import {
   type LoadedThread,
   type Schemas,
 } from '@senda/api-client';
-import { createPendingMessage, listThreadEntries } from '@senda/domain';
+import {
+  createPendingMessage,
+  listThreadEntries,
+  type Message,
+  type ThreadEntry,
+} from '@senda/domain';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -16,9 +21,8 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '../../shared/services';
-import { useRuntime } from '../runtime/RuntimeContext';
 import { useSession } from '../session/hooks';
 import { useApi } from '../sync/hooks';
 import { useConnectedSocket, useSocketEvent } from '../sync/socketHooks';
@@ -68,15 +72,17 @@ export function useThreadSummaries(search: string): UseInfiniteQueryResult<Threa
   });
 }
 
-/** A professional's view of one patient's thread, read from the server. */
+/**
+ * A professional's view of one patient's thread, read from the server. A reply is sent at once or
+ * fails visibly, because one that waited in memory would be lost unnoticed if the app were killed.
+ */
 export function useTeamThread(patientId: string): Thread {
-  const { api, teamOutbox } = useRuntime();
+  const api = useApi();
   const { clock, createUuid } = useServices();
   const { account } = useSession();
   const socket = useConnectedSocket();
   const queryClient = useQueryClient();
-  // A retry after a failed upload must attach the remaining files to the same message.
-  const [messageId, setMessageId] = useState(createUuid);
+  const [ownEntries, setOwnEntries] = useState<ThreadEntry[]>([]);
 
   const queryKey = ['messages', 'thread', patientId];
   useRefetchOnMessageEvents(queryKey, patientId);
@@ -91,21 +97,35 @@ export function useTeamThread(patientId: string): Thread {
       queryClient.setQueryData(queryKey, await fetchOlderMessages(api, patientId, loadedThread)),
   });
 
-  const outboxEntries = useSyncExternalStore(teamOutbox.subscribe, teamOutbox.getEntries);
   const entries = useMemo(
-    () =>
-      thread &&
-      listThreadEntries(
-        thread.messages,
-        outboxEntries.filter(entry => entry.message.patientId === patientId),
-      ),
-    [thread, outboxEntries, patientId],
+    () => thread && listThreadEntries(thread.messages, ownEntries),
+    [thread, ownEntries],
   );
   const markRead = useCallback(
     async (messageIds: string[]) =>
       socket?.markMessagesRead({ patientId, messageIds, readAt: clock.now().toISOString() }),
     [socket, patientId, clock],
   );
+
+  function discardMessage({ id }: Message): void {
+    setOwnEntries(currentEntries => currentEntries.filter(({ message }) => message.id !== id));
+  }
+
+  function replaceEntry(entry: ThreadEntry): void {
+    discardMessage(entry.message);
+    setOwnEntries(currentEntries => [...currentEntries, entry]);
+  }
+
+  async function deliverMessage(message: Message): Promise<void> {
+    const { id: messageId, body, attachmentIds, sentAt } = message;
+    replaceEntry({ message, status: 'pending' });
+    const sentMessage = await socket
+      ?.sendMessage({ messageId, patientId, body, attachmentIds, sentAt })
+      .catch(() => null);
+    replaceEntry(
+      sentMessage ? { message: sentMessage, status: 'sent' } : { message, status: 'failed' },
+    );
+  }
 
   return {
     side: 'team',
@@ -116,11 +136,12 @@ export function useTeamThread(patientId: string): Thread {
         olderPage.mutate(thread);
       }
     },
-    sendMessage: async (body, attachments) => {
+    canSend: socket !== null,
+    sendMessage: async (messageId, body, attachments) => {
       if (account?.kind !== 'professional') {
         throw new Error('useTeamThread requires a signed-in professional');
       }
-      await attachments.upload({ patientId, parentId: messageId });
+      await attachments.upload(patientId);
       const event = {
         messageId,
         patientId,
@@ -133,11 +154,10 @@ export function useTeamThread(patientId: string): Thread {
         senderName: account.name,
         senderRole: account.role,
       };
-      setMessageId(createUuid());
-      teamOutbox.addMessage(createPendingMessage(event, sender));
+      void deliverMessage(createPendingMessage(event, sender));
     },
-    retryMessage: message => teamOutbox.addMessage(message),
-    discardMessage: message => teamOutbox.discardMessage(message.id),
+    retryMessage: deliverMessage,
+    discardMessage,
     markRead: socket && markRead,
   };
 }

@@ -1,7 +1,9 @@
 import {
   DAY_MS,
   evaluateAnswer,
+  getHighestAlertLevel,
   parseDecimalInput,
+  type AlertLevel,
   type ContentOf,
   type QuestionnaireAnswer,
   type QuestionnaireItem,
@@ -35,6 +37,10 @@ function getStorageKey(questionnaireKey: string): string {
   return `questionnaireDraft/${questionnaireKey}`;
 }
 
+export function isDraftCurrent({ startedAt }: QuestionnaireDraft, now: Date): boolean {
+  return now.getTime() - Date.parse(startedAt) < DRAFT_LIFETIME_MS;
+}
+
 export function saveDraft(
   { storedValues }: DraftCore,
   questionnaireKey: string,
@@ -53,7 +59,7 @@ export async function loadQuestionnaireSession(
   const draft = await storedValues.getValue('user', getStorageKey(questionnaireKey), draftSchema);
   const isResumable =
     draft !== null &&
-    now.getTime() - Date.parse(draft.startedAt) < DRAFT_LIFETIME_MS &&
+    isDraftCurrent(draft, now) &&
     !(await store.getRecord('questionnaireResponse', draft.responseId));
   const draftContent =
     isResumable && (await store.getContent('questionnaire', questionnaireKey, draft.version));
@@ -68,4 +74,29 @@ export async function loadQuestionnaireSession(
 export function parseAnswer(item: QuestionnaireItem, input = ''): QuestionnaireAnswer | null {
   const value = item.kind === 'single_choice' ? input : parseDecimalInput(input);
   return value !== null && evaluateAnswer(item, value) ? { itemId: item.id, value } : null;
+}
+
+export interface AlertingDraft extends QuestionnaireSession {
+  draft: QuestionnaireDraft;
+  alertLevel: AlertLevel;
+}
+
+/** Lists the resumable drafts with an answer that will raise an alert once it is submitted. */
+export async function listAlertingDrafts(core: DraftCore, now: Date): Promise<AlertingDraft[]> {
+  const questionnaires = await core.records.getStore().listContent('questionnaire');
+  const sessions = await Promise.all(
+    questionnaires.map(({ key }) => loadQuestionnaireSession(core, key, now)),
+  );
+  return sessions.flatMap(session => {
+    if (!session?.draft) {
+      return [];
+    }
+    const { content, draft } = session;
+    const outcomes = content.body.items.flatMap(item => {
+      const answer = parseAnswer(item, draft.inputs[item.id]);
+      return (answer && evaluateAnswer(item, answer.value))?.outcomes ?? [];
+    });
+    const alertLevel = getHighestAlertLevel(outcomes);
+    return alertLevel ? [{ content, draft, alertLevel }] : [];
+  });
 }

@@ -1,10 +1,20 @@
 import type { ContentOf, QuestionnaireResponse } from '@senda/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useServices } from '../../shared/services';
-import { LOCAL_QUERY_OPTIONS } from '../runtime/queryClient';
+import { useNow, useServices } from '../../shared/services';
+import { LOCAL_QUERY_OPTIONS, RECORD_QUERY_KEY } from '../runtime/queryClient';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useRecordQuery } from '../sync/hooks';
-import { loadQuestionnaireSession, type QuestionnaireSession } from './draft';
+import {
+  isDraftCurrent,
+  listAlertingDrafts,
+  loadQuestionnaireSession,
+  saveDraft,
+  type AlertingDraft,
+  type QuestionnaireDraft,
+  type QuestionnaireSession,
+} from './draft';
+
+const ALERTING_DRAFTS_QUERY_KEY = ['questionnaires', 'alertingDrafts'];
 
 /** Includes the withdrawn ones, because an assignment outlasts a withdrawal. */
 export function useQuestionnaires(): UseQueryResult<ContentOf<'questionnaire'>[]> {
@@ -30,6 +40,29 @@ export function useQuestionnaireSession(
     queryFn: () => loadQuestionnaireSession(runtime, questionnaireKey, clock.now()),
     gcTime: 0,
   });
+}
+
+export function useAlertingDrafts(): AlertingDraft[] {
+  const runtime = useRuntime();
+  const now = useNow();
+  const { data = [] } = useRecordQuery(ALERTING_DRAFTS_QUERY_KEY, () =>
+    listAlertingDrafts(runtime, now),
+  );
+  return data.filter(({ draft }) => isDraftCurrent(draft, now));
+}
+
+/** Returns a function that stores a draft, then updates its banner and its reminders. */
+export function useSaveDraft(
+  questionnaireKey: string,
+): (draft: QuestionnaireDraft) => Promise<void> {
+  const runtime = useRuntime();
+  return async draft => {
+    await saveDraft(runtime, questionnaireKey, draft);
+    void runtime.reminders.reconcile();
+    await runtime.queryClient.invalidateQueries({
+      queryKey: [...RECORD_QUERY_KEY, ...ALERTING_DRAFTS_QUERY_KEY],
+    });
+  };
 }
 
 /** Newest first. */

@@ -7,12 +7,8 @@ import { useServices } from '../../shared/services';
 import { useToast } from '../../shared/ui';
 import type { RootNavigation } from '../navigation';
 import { useRuntime } from '../runtime/RuntimeContext';
-import {
-  parseAnswer,
-  saveDraft,
-  type QuestionnaireDraft,
-  type QuestionnaireSession,
-} from './draft';
+import { parseAnswer, type QuestionnaireDraft, type QuestionnaireSession } from './draft';
+import { useSaveDraft } from './hooks';
 
 export interface QuestionnaireStep {
   item: QuestionnaireItem;
@@ -44,6 +40,7 @@ export function useQuestionnaireFlow({
   const { clock, createUuid, haptics } = useServices();
   const { localizeText } = useFormatter();
   const { showErrorToast } = useToast();
+  const saveDraft = useSaveDraft(content.key);
   const [draft, setDraft] = useState(() => storedDraft ?? createDraft());
   const [isStarted, setIsStarted] = useState(false);
   const { items, title } = content.body;
@@ -63,7 +60,7 @@ export function useQuestionnaireFlow({
   function updateDraft(changes: Partial<QuestionnaireDraft>): void {
     const nextDraft = { ...draft, ...changes };
     setDraft(nextDraft);
-    saveDraft(runtime, content.key, nextDraft).catch(showErrorToast);
+    saveDraft(nextDraft).catch(showErrorToast);
   }
 
   async function submitAnswers(): Promise<void> {

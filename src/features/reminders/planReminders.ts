@@ -7,6 +7,7 @@ import {
   isTaskOpen,
   isVisitTask,
   listIntakeSourceIds,
+  MINUTE_MS,
   MISSED_AFTER_MS,
   omitHeldDuplicateDoses,
   sortTasks,
@@ -24,8 +25,11 @@ export const NOTIFICATION_POSTPONE_MINUTES: PostponeMinutes = 15;
 
 const FOLLOW_UP_DELAY_MS = 2 * HOUR_MS;
 const VISIT_LEAD_MS = 2 * HOUR_MS;
+/** The last one precedes the expiry of a questionnaire's draft and of a follow-up question. */
+const UNFINISHED_ENTRY_DELAYS_MS = [10 * MINUTE_MS, HOUR_MS, 23 * HOUR_MS];
 
-export type ReminderKind = 'dose' | 'followUp' | 'visit' | 'selfCheck' | 'openApp';
+export type ReminderKind =
+  'dose' | 'followUp' | 'visit' | 'selfCheck' | 'unfinishedEntry' | 'openApp';
 
 export interface Reminder {
   id: string;
@@ -99,7 +103,22 @@ function groupIntoReminders(openTasks: Task[], now: Date): Reminder[] {
       remindersById.set(group.id, group);
     }
   }
-  return [...remindersById.values()].sort((first, second) => first.fireAtMs - second.fireAtMs);
+  return [...remindersById.values()];
+}
+
+/** One series, counted from the newest entry, covers them all. */
+function listUnfinishedEntryReminders(startTimes: string[], now: Date): Reminder[] {
+  if (startTimes.length === 0) {
+    return [];
+  }
+  const startMs = Math.max(...startTimes.map(time => Date.parse(time)));
+  return UNFINISHED_ENTRY_DELAYS_MS.map((delayMs, index, delaysMs) =>
+    createReminder({
+      kind: 'unfinishedEntry',
+      fireAtMs: startMs + delayMs,
+      expiresAtMs: startMs + (delaysMs[index + 1] ?? Infinity),
+    }),
+  ).filter(({ expiresAtMs }) => expiresAtMs > now.getTime());
 }
 
 function countDueDoses(tasks: Task[], time: Date): number {
@@ -148,12 +167,18 @@ function addDoseDetails(reminder: Reminder, input: ReminderInput): Reminder {
   return { ...reminder, stopRule, hasUnacknowledgedChange, actions };
 }
 
-export function planReminders(input: ReminderInput): ReminderPlan {
+export function planReminders(
+  input: ReminderInput,
+  unfinishedEntryTimes: string[] = [],
+): ReminderPlan {
   const nowMs = input.now.getTime();
   const openTasks = omitHeldDuplicateDoses(input.tasks, input.medications).filter(task =>
     isTaskOpen(task, input.now),
   );
-  const reminders = groupIntoReminders(openTasks, input.now);
+  const reminders = [
+    ...groupIntoReminders(openTasks, input.now),
+    ...listUnfinishedEntryReminders(unfinishedEntryTimes, input.now),
+  ].sort((first, second) => first.fireAtMs - second.fireAtMs);
   const current = reminders.filter(reminder => reminder.fireAtMs <= nowMs);
   const future = reminders.filter(reminder => reminder.fireAtMs > nowMs);
   const upcoming = future.slice(0, MAX_PLANNED_TRIGGERS - 1);

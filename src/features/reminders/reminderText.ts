@@ -99,6 +99,9 @@ function getReminderText(reminder: Reminder, context: ReminderTextContext): Noti
   });
   const [firstTask] = tasks;
 
+  if (kind === 'unfinishedEntry') {
+    return { title: t('unfinishedEntry.title'), body: t('unfinishedEntry.body') };
+  }
   if (kind === 'openApp' || !firstTask) {
     return { title: t('openApp.title'), body: t('openApp.body') };
   }

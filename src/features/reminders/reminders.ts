@@ -17,6 +17,7 @@ import {
   getNotificationLabels,
   type NoticeId,
 } from './reminderText';
+import { listUnfinishedEntryTimes } from './unfinishedEntries';
 
 export const SHOWS_DETAILS_KEY = 'reminderDetails';
 export const TEST_REMINDER_DELAY_SECONDS = 10;
@@ -59,6 +60,8 @@ export function createReminders(core: Core, services: Services): Reminders {
     }
     const store = core.records.getStore();
     const input = await queryReminderInput(store, patient, clock.now());
+    const entryTimes =
+      patient.status === 'active' ? await listUnfinishedEntryTimes(core, input.now) : [];
     // A sign-out during the query empties `input`, and handles the notifications itself.
     if (!getPatient()) {
       return;
@@ -74,7 +77,7 @@ export function createReminders(core: Core, services: Services): Reminders {
     };
     const isExact = await canUseExactAlarms();
     const deviceTimeZone = device.getTimeZone();
-    const { current, upcoming } = planReminders(input);
+    const { current, upcoming } = planReminders(input, entryTimes);
     await scheduler.applyPlan(
       current.map(reminder => createReminderNotification(reminder, context)),
       upcoming.map(reminder => ({

@@ -10,13 +10,13 @@ import {
   type SymptomReport,
   type SymptomReportPayload,
 } from '@senda/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../shared/localisation';
 import { useServices } from '../../shared/services';
 import type { AttachmentDraft } from '../attachments/useAttachmentDraft';
 import type { UrgentResult } from '../navigation/params/symptoms';
 import { useEnqueueOperation } from '../sync/hooks';
+import { useDeleteSymptomDraft } from './draftHooks';
 import type { TriageContext } from './triageContext';
 
 export interface SymptomDraft {
@@ -33,15 +33,16 @@ interface SymptomSubmission {
 }
 
 export function useSymptomSubmission(
+  reportId: string,
   triageContext: TriageContext,
   attachments: AttachmentDraft,
 ): SymptomSubmission {
   const { t } = useTranslation('symptoms');
   const { localizeText } = useFormatter();
-  const { clock, createUuid, haptics } = useServices();
+  const { clock, haptics } = useServices();
   const navigation = useNavigation();
   const enqueueOperation = useEnqueueOperation();
-  const [reportId] = useState(createUuid);
+  const deleteDraft = useDeleteSymptomDraft();
 
   function createPayload({ protocol, answers, note }: SymptomDraft): SymptomReportPayload {
     return {
@@ -102,7 +103,9 @@ export function useSymptomSubmission(
       showUrgentResult(report, report.stopRules);
       return;
     }
-    await attachments.enqueue(reportId);
+    await attachments.enqueue();
+    // A draft that cannot be deleted is harmless: it is not listed once its report exists.
+    deleteDraft(reportId).catch(() => undefined);
     if (report.action === 'urgent') {
       showUrgentResult(report);
     } else {

@@ -10,7 +10,7 @@ import { useState } from 'react';
 
 type Protocol = ContentOf<'symptomProtocol'>;
 
-interface WizardState {
+export interface WizardState {
   /** Stays the version that the patient began with, even if a newer one syncs meanwhile. */
   protocol: Protocol | null;
   answers: SymptomAnswer[];
@@ -35,7 +35,7 @@ export type WizardStep =
 
 interface WizardSteps {
   step: WizardStep;
-  answers: SymptomAnswer[];
+  state: WizardState;
   selectProtocol: (protocol: Protocol) => void;
   selectOption: (optionId: string) => void;
   showNextStep: () => void;
@@ -64,12 +64,8 @@ function getWizardStep({ protocol, answers, stepIndex }: WizardState): WizardSte
   };
 }
 
-export function useWizardSteps(initialProtocol: Protocol | null): WizardSteps {
-  const [state, setState] = useState<WizardState>({
-    protocol: initialProtocol,
-    answers: [],
-    stepIndex: 0,
-  });
+export function useWizardSteps(initialState: WizardState): WizardSteps {
+  const [state, setState] = useState(initialState);
   const { answers, stepIndex } = state;
   const step = getWizardStep(state);
 
@@ -90,7 +86,7 @@ export function useWizardSteps(initialProtocol: Protocol | null): WizardSteps {
 
   return {
     step,
-    answers,
+    state,
     selectProtocol,
     selectOption,
     showNextStep: () => setState({ ...state, stepIndex: stepIndex + 1 }),

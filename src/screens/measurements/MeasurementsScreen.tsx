@@ -1,27 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  isFollowUpPending,
-  isStepCurrent,
-  MEASUREMENT_TYPES,
-  type MeasurementType,
-} from '@senda/domain';
+import { MEASUREMENT_TYPES, type MeasurementType } from '@senda/domain';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecentMeasurements } from '../../features/measurements/hooks';
 import { usePatient, useSyncNow } from '../../features/sync/hooks';
-import { useNow } from '../../shared/services';
-import {
-  Banner,
-  Button,
-  IconButton,
-  QueryState,
-  Screen,
-  SkeletonGroup,
-  TabHeader,
-} from '../../shared/ui';
+import { Button, IconButton, QueryState, Screen, SkeletonGroup, TabHeader } from '../../shared/ui';
 import { PairedMonitorShortcuts } from '../../widgets/bluetooth/PairedMonitorShortcuts';
 import { WaitingReadingsBanner } from '../../widgets/bluetooth/WaitingReadingsBanner';
 import {
@@ -30,20 +15,17 @@ import {
   TileGrid,
 } from '../../widgets/measurements/MeasurementTile';
 import { MeasurementTypeSheet } from '../../widgets/measurements/MeasurementTypeSheet';
+import { PendingFollowUpBanner } from '../../widgets/measurements/PendingFollowUpBanner';
 import { AssignedQuestionnaires } from '../../widgets/questionnaires/AssignedQuestionnaires';
 import { EmergencyButton } from '../../widgets/symptoms/EmergencyButton';
 
 export function MeasurementsScreen(): ReactElement {
   const { t } = useTranslation(['measurements', 'bluetooth']);
   const navigation = useNavigation();
-  const now = useNow();
   const syncNow = useSyncNow();
   const { cardiacGroup } = usePatient();
   const query = useRecentMeasurements();
   const [isChoosingType, setIsChoosingType] = useState(false);
-  const unanswered = query.data?.find(
-    measurement => isFollowUpPending(measurement) && isStepCurrent(measurement, now),
-  );
 
   function openEntry(type: MeasurementType): void {
     setIsChoosingType(false);
@@ -69,19 +51,7 @@ export function MeasurementsScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title={t('title')} actions={actions} />} onRefresh={syncNow}>
       <WaitingReadingsBanner />
-      {unanswered && (
-        <Banner
-          tone="warning"
-          icon={CircleQuestionMark}
-          title={t('followUp.pendingTitle')}
-          message={t('followUp.pendingMessage')}
-          action={{
-            label: t('followUp.answer'),
-            onPress: () =>
-              navigation.navigate('MeasurementDetail', { measurementId: unanswered.id }),
-          }}
-        />
-      )}
+      <PendingFollowUpBanner />
       <QueryState query={query} skeleton={skeleton}>
         {measurements => (
           <TileGrid>

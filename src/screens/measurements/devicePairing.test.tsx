@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_CUFF } from '../../../test/bluetooth/fakeBluetooth';
 import { encodeCuffPayload, FAILED_CUFF_PAYLOAD } from '../../../test/bluetooth/payloads';
 import { pressButton } from '../../../test/interactions';
 import { createMeasurementServices } from '../../../test/measurements';
-import { navigateTo, renderApp } from '../../../test/render';
+import { navigateTo, renderApp, renderRestartedApp } from '../../../test/render';
 import { signInPatient } from '../../../test/server';
 
 async function renderPairing() {
@@ -17,13 +17,14 @@ async function renderPairing() {
 }
 
 async function readCuff(payloads: (Uint8Array | string)[]) {
-  const { bluetooth } = await renderPairing();
+  const services = await renderPairing();
+  const { bluetooth } = services;
   bluetooth.setMonitorsInRange([FAKE_CUFF]);
   bluetooth.emitPayloads(FAKE_CUFF.id, payloads);
   bluetooth.emitDisconnection(FAKE_CUFF.id);
   await pressButton('Search for monitors');
   await pressButton(/Arm Cuff 300/);
-  return bluetooth;
+  return services;
 }
 
 describe('device pairing', () => {
@@ -80,6 +81,26 @@ describe('device pairing', () => {
       expect(await screen.findByText(/Your team will not get them until/)).toBeOnTheScreen();
     },
   );
+
+  it('repeats the advice for a dangerous waiting reading after a restart', async () => {
+    const services = await readCuff([
+      encodeCuffPayload({ systolic: 185, diastolic: 95, userId: 1 }),
+    ]);
+    await screen.findByText('Which reading is yours?');
+
+    await renderRestartedApp(services);
+
+    expect(await screen.findByText('If the reading of 185/95 mmHg is yours')).toBeOnTheScreen();
+  });
+
+  it("asks before it discards a dangerous reading as somebody else's", async () => {
+    await readCuff([encodeCuffPayload({ systolic: 185, diastolic: 95, userId: 1 })]);
+    fireEvent.press(await screen.findByRole('radio', { name: 'None is mine' }));
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Is 185/95 mmHg somebody else’s?')).toBeOnTheScreen();
+  });
 
   it('remembers a monitor until the patient forgets it', async () => {
     await readCuff([encodeCuffPayload({ systolic: 120, diastolic: 80 })]);

@@ -4,7 +4,7 @@ import { weeklyCheckIn } from '../../../server/data/questionnaires/weeklyCheckIn
 import { STARTER_SYMPTOM_PROTOCOLS } from '../../../server/data/symptomProtocols';
 import { pressButton } from '../../../test/interactions';
 import { createMeasurementServices } from '../../../test/measurements';
-import { navigateTo, renderApp } from '../../../test/render';
+import { navigateTo, renderApp, renderRestartedApp } from '../../../test/render';
 import { restartApp, signInPatient } from '../../../test/server';
 import type { TestServices } from '../../../test/services';
 
@@ -140,6 +140,16 @@ describe('a draft', () => {
     await pressButton('Continue where I left off');
 
     expect(await screen.findByText('Question 2 of 7')).toBeOnTheScreen();
+  });
+
+  it('is offered on the Schedule when an answer would raise an alert', async () => {
+    const { services } = await startCheckIn();
+    await chooseAnswer('No');
+    await chooseAnswer('Yes, and I can hardly eat or drink');
+
+    await renderRestartedApp(services);
+
+    expect(await screen.findByText('Weekly check-in: not sent')).toBeOnTheScreen();
   });
 
   it('expires after a day', async () => {

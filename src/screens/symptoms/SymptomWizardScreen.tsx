@@ -11,7 +11,13 @@ export function SymptomWizardScreen({ route }: ScreenProps<'SymptomWizard'>): Re
   const { t } = useTranslation('symptoms');
   const { data, error, refetch } = useWizardData();
   if (data) {
-    return <SymptomWizard {...data} initialCategory={route.params?.category} />;
+    return (
+      <SymptomWizard
+        {...data}
+        initialCategory={route.params?.category}
+        storedDraft={route.params?.draft}
+      />
+    );
   }
   return (
     <Screen header={<StackHeader title={t('list.report')} />} footer={<GetHelpButton />}>

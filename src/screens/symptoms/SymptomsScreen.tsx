@@ -5,10 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSymptomDrafts } from '../../features/symptoms/draftHooks';
 import { useActiveStopRules, useSymptomReports } from '../../features/symptoms/hooks';
 import { useSyncNow } from '../../features/sync/hooks';
 import { Button, EmptyState, ListScreen, QueryState, TabHeader } from '../../shared/ui';
 import { ActiveStopRuleBanners } from '../../widgets/symptoms/ActiveStopRuleBanners';
+import { DraftReportBanners } from '../../widgets/symptoms/DraftReportBanners';
 import { EmergencyButton } from '../../widgets/symptoms/EmergencyButton';
 import { ReportCard } from '../../widgets/symptoms/ReportCard';
 
@@ -21,6 +23,13 @@ export function SymptomsScreen(): ReactElement {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const reportsQuery = useSymptomReports(limit);
   const hasStopRules = Boolean(useActiveStopRules().data?.length);
+  const hasDrafts = useSymptomDrafts().length > 0;
+  const banners = (
+    <>
+      <ActiveStopRuleBanners hasCallButton />
+      <DraftReportBanners />
+    </>
+  );
 
   function loadNextPage(): void {
     if (reportsQuery.data?.length === limit) {
@@ -46,7 +55,7 @@ export function SymptomsScreen(): ReactElement {
           onPress={() => navigation.navigate('SymptomReport', { reportId: report.id })}
         />
       )}
-      ListHeaderComponent={hasStopRules ? <ActiveStopRuleBanners hasCallButton /> : null}
+      ListHeaderComponent={hasStopRules || hasDrafts ? banners : null}
       ListHeaderComponentStyle={styles.banners}
       ListEmptyComponent={
         <QueryState query={reportsQuery}>

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findLatestPressureByUser } from '../../features/bluetooth/cuffMeasurements';
 import type { PairedMonitor } from '../../features/bluetooth/pairedMonitors';
+import { useUrgentWaitingReadings } from '../../features/bluetooth/useUrgentWaitingReadings';
 import { usePatient } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
-import { Button, OptionCard } from '../../shared/ui';
+import { Button, ConfirmSheet, OptionCard } from '../../shared/ui';
 import { StepHeading } from '../symptoms/StepHeading';
 import { WaitingReadingAdvice } from './WaitingReadingAdvice';
 
@@ -22,6 +23,15 @@ export function CuffUserQuestion({ monitor, onAnswer }: CuffUserQuestionProps): 
   const patient = usePatient();
   const { language, formatDateTime } = useFormatter();
   const [selection, setSelection] = useState<{ userId: number | null } | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discardedUrgentReading = useUrgentWaitingReadings(monitor)
+    .filter(({ userId }) => userId !== selection?.userId)
+    .at(-1);
+
+  function submitSelection(): Promise<void> | null {
+    setIsConfirming(false);
+    return selection && onAnswer(selection.userId);
+  }
 
   function describeTime({ takenAt, isTimeUncertain }: RecordMeasurementPayload): string {
     return isTimeUncertain ? t('user.unknownTime') : formatDateTime(takenAt);
@@ -50,8 +60,22 @@ export function CuffUserQuestion({ monitor, onAnswer }: CuffUserQuestionProps): 
       <Button
         label={t('common:actions.continue')}
         isDisabled={!selection}
-        onPress={() => selection && onAnswer(selection.userId)}
+        onPress={discardedUrgentReading ? () => setIsConfirming(true) : submitSelection}
       />
+      {discardedUrgentReading && (
+        <ConfirmSheet
+          isOpen={isConfirming}
+          title={t('user.discardTitle', {
+            value: formatMeasurement(discardedUrgentReading.pressure, language),
+          })}
+          message={t('user.discardMessage')}
+          confirmLabel={t('user.discardConfirm')}
+          cancelLabel={t('user.discardCancel')}
+          isDestructive
+          onConfirm={submitSelection}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { classifyMeasurement, formatMeasurement } from '@senda/domain';
+import { formatMeasurement } from '@senda/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listWaitingReadings } from '../../features/bluetooth/cuffMeasurements';
 import type { PairedMonitor } from '../../features/bluetooth/pairedMonitors';
+import { useUrgentWaitingReadings } from '../../features/bluetooth/useUrgentWaitingReadings';
 import { useMeasurementProtocol } from '../../features/measurements/hooks';
-import { usePatient } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
 import { AdviceBanner } from '../measurements/AdviceBanner';
 
@@ -12,17 +11,11 @@ import { AdviceBanner } from '../measurements/AdviceBanner';
 export function WaitingReadingAdvice({ monitor }: { monitor: PairedMonitor }): ReactElement | null {
   const { t } = useTranslation('bluetooth');
   const { language, localizeText } = useFormatter();
-  const readings = listWaitingReadings(monitor, usePatient());
+  const urgentReading = useUrgentWaitingReadings(monitor).at(-1);
   const protocol = useMeasurementProtocol();
   if (!protocol) {
     return null;
   }
-  const urgentReading = readings
-    .filter(
-      ({ pressure }) =>
-        classifyMeasurement(pressure, protocol.thresholds) === 'high_blood_pressure',
-    )
-    .at(-1);
   const { title, advice } = protocol.steps.high_blood_pressure;
   return urgentReading ? (
     <AdviceBanner

@@ -2,11 +2,12 @@ import { MAX_MESSAGE_LENGTH } from '@senda/domain';
 import { sizes, spacing } from '@senda/theme';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAttachmentDraft } from '../../features/attachments/useAttachmentDraft';
 import type { Thread } from '../../features/messages/thread';
+import { useMessageDraft } from '../../features/messages/useMessageDraft';
 import { useServices } from '../../shared/services';
 import {
   createThemedStyles,
@@ -30,18 +31,25 @@ export function MessageComposer({ thread, onSent }: MessageComposerProps): React
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const { haptics } = useServices();
-  const attachments = useAttachmentDraft('message');
-  const [text, setText] = useState('');
+  const { createUuid, haptics } = useServices();
+  const [{ messageId, text }, setDraft] = useMessageDraft(thread.side === 'patient');
+  const attachments = useAttachmentDraft({ parentType: 'message', parentId: messageId });
   const hasContent = text.trim() !== '' || attachments.ids.length > 0;
   const remainingLength = MAX_MESSAGE_LENGTH - text.length;
-  // The patient's thread is a tab, which retains its text when it is left.
-  const discardGuard = useDiscardGuard(hasContent && thread.side === 'team');
+  const hasUnsentMessage = (thread.query.data ?? []).some(
+    ({ status }) => status === 'pending' || status === 'failed',
+  );
+  // A patient's draft and queue are on disk. A professional's last only as long as this screen.
+  const discardGuard = useDiscardGuard((hasContent || hasUnsentMessage) && thread.side === 'team');
 
   async function sendMessage(): Promise<void> {
-    await thread.sendMessage(text.trim(), attachments);
+    await thread.sendMessage(messageId, text.trim(), attachments);
+    const nextMessageId = createUuid();
     // What was typed during an upload belongs to the next message.
-    setText(currentText => (currentText.startsWith(text) ? currentText.slice(text.length) : ''));
+    setDraft(draft => ({
+      messageId: nextMessageId,
+      text: draft.text.startsWith(text) ? draft.text.slice(text.length) : '',
+    }));
     haptics.playEffect('selection');
     onSent();
   }
@@ -69,7 +77,7 @@ export function MessageComposer({ thread, onSent }: MessageComposerProps): React
               : undefined
           }
           value={text}
-          onChangeText={setText}
+          onChangeText={nextText => setDraft(draft => ({ ...draft, text: nextText }))}
           containerStyle={styles.field}
           style={styles.input}
         />
@@ -77,7 +85,7 @@ export function MessageComposer({ thread, onSent }: MessageComposerProps): React
           icon={ArrowUp}
           label={t('composer.send')}
           variant="filled"
-          isDisabled={!hasContent || attachments.isPreparing}
+          isDisabled={!hasContent || attachments.isPreparing || !thread.canSend}
           onPress={sendMessage}
         />
       </View>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { usePatient } from '../../features/sync/hooks';
-import { WaitingReadingsBanner } from '../bluetooth/WaitingReadingsBanner';
 import { ReminderBanners } from '../reminders/ReminderBanners';
 import { OlderPhonePrompt } from '../settings/OlderPhonePrompt';
 import { DoseStopRuleBanners } from './DoseStopRuleBanners';
@@ -8,6 +7,7 @@ import { HoldBanners } from './HoldBanners';
 import { MedicationChangeCards } from './MedicationChangeCards';
 import { PatientStatusBanner } from './PatientStatusBanner';
 import { TimeZonePrompt } from './TimeZonePrompt';
+import { UnfinishedEntryBanners } from './UnfinishedEntryBanners';
 import { WrongClockBanner } from './WrongClockBanner';
 
 /** What the patient must know before reading the day, most urgent first. */
@@ -17,10 +17,10 @@ export function ScheduleNotices(): ReactElement {
     <>
       <DoseStopRuleBanners />
       <MedicationChangeCards />
+      <UnfinishedEntryBanners />
       <HoldBanners />
       <WrongClockBanner />
       <OlderPhonePrompt />
-      <WaitingReadingsBanner />
       <PatientStatusBanner />
       {status === 'active' && (
         <>

@@ -20,7 +20,10 @@ export function ReportAttachmentsCard({ report }: { report: SymptomReport }): Re
   const enqueueOperation = useEnqueueOperation();
   const { attachmentIds } = report;
   const remainingCount = MAX_ATTACHMENTS_PER_RECORD - attachmentIds.length;
-  const draft = useAttachmentDraft('symptomReport', remainingCount);
+  const draft = useAttachmentDraft(
+    { parentType: 'symptomReport', parentId: report.id },
+    remainingCount,
+  );
   const isDirty = draft.items.length > 0;
   const guard = useDiscardGuard(isDirty);
   const isEditable =
@@ -31,7 +34,7 @@ export function ReportAttachmentsCard({ report }: { report: SymptomReport }): Re
 
   async function saveAttachments(): Promise<void> {
     await enqueueOperation('symptom.attach', { reportId: report.id, attachmentIds: draft.ids });
-    await draft.enqueue(report.id);
+    await draft.enqueue();
     showToast({ message: t('report.attachmentsAdded') });
   }
 
@@ -49,7 +52,10 @@ export function ReportAttachmentsCard({ report }: { report: SymptomReport }): Re
           />
         )}
       </Card>
-      <DiscardSheet guard={guard} />
+      <DiscardSheet
+        guard={guard}
+        onDiscard={() => Promise.all(draft.items.map(({ file }) => draft.removeFile(file)))}
+      />
     </>
   );
 }

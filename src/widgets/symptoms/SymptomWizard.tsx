@@ -2,9 +2,12 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { requiresImmediateCall } from '@senda/domain';
 import { useState, type ReactElement } from 'react';
 import { useAttachmentDraft } from '../../features/attachments/useAttachmentDraft';
+import { useDeleteSymptomDraft, useSymptomDraftAutosave } from '../../features/symptoms/draftHooks';
+import { canResumeAnswers, type StoredSymptomDraft } from '../../features/symptoms/drafts';
 import type { WizardData } from '../../features/symptoms/hooks';
 import { useSymptomSubmission } from '../../features/symptoms/useSymptomSubmission';
 import { useWizardSteps, type QuestionStep } from '../../features/symptoms/useWizardSteps';
+import { useServices } from '../../shared/services';
 import { DiscardSheet, useDiscardGuard } from '../../shared/ui';
 import { CategoryPage } from './CategoryPage';
 import { DetailsPage } from './DetailsPage';
@@ -14,20 +17,39 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface SymptomWizardProps extends WizardData {
   initialCategory: string | undefined;
+  storedDraft?: StoredSymptomDraft;
 }
 
 export function SymptomWizard({
   protocols,
   triageContext,
   initialCategory,
+  storedDraft,
 }: SymptomWizardProps): ReactElement {
   const navigation = useNavigation();
+  const { clock, createUuid } = useServices();
   const initialProtocol = protocols.find(protocol => protocol.key === initialCategory) ?? null;
-  const { step, answers, ...steps } = useWizardSteps(initialProtocol);
-  const [note, setNote] = useState('');
-  const attachments = useAttachmentDraft('symptomReport');
-  const { previewReport, submitReport } = useSymptomSubmission(triageContext, attachments);
+  const [openedAt] = useState(() => clock.now());
+  const resumedDraft =
+    storedDraft && canResumeAnswers(storedDraft, initialProtocol, openedAt) ? storedDraft : null;
+  const { step, state, ...steps } = useWizardSteps({
+    protocol: initialProtocol,
+    answers: resumedDraft?.answers ?? [],
+    stepIndex: Math.max(resumedDraft?.stepIndex ?? 0, 0),
+  });
+  const { answers } = state;
+  const [reportId] = useState(() => storedDraft?.reportId ?? createUuid());
+  const [startedAt] = useState(resumedDraft?.startedAt ?? openedAt.toISOString());
+  const [note, setNote] = useState(storedDraft?.note ?? '');
+  const attachments = useAttachmentDraft({ parentType: 'symptomReport', parentId: reportId });
+  const { previewReport, submitReport } = useSymptomSubmission(
+    reportId,
+    triageContext,
+    attachments,
+  );
+  const deleteDraft = useDeleteSymptomDraft();
   const guard = useDiscardGuard(step.name === 'category' && answers.length > 0);
+  useSymptomDraftAutosave(state, { reportId, note, startedAt });
 
   // The header's button, Android's back button and the iOS swipe all go back one step.
   usePreventRemove(step.name !== 'category', ({ data: { action } }) => {
@@ -53,7 +75,7 @@ export function SymptomWizard({
       return (
         <>
           <CategoryPage protocols={protocols} onSelect={steps.selectProtocol} />
-          <DiscardSheet guard={guard} />
+          <DiscardSheet guard={guard} onDiscard={() => deleteDraft(reportId)} />
         </>
       );
     case 'question':

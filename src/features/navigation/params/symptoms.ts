@@ -1,3 +1,5 @@
+import type { StoredSymptomDraft } from '../../symptoms/drafts';
+
 /** A patient record that can raise an alert. */
 export type AlertSource = {
   sourceType: 'symptomReport' | 'measurement' | 'questionnaireResponse';
@@ -16,8 +18,8 @@ export type UrgentResult = AlertSource & {
 export type SymptomsParamList = {
   /** Without parameters it is plain emergency help. */
   Urgent: UrgentResult | undefined;
-  /** `category` skips the list of symptoms. An unknown one is ignored. */
-  SymptomWizard: { category?: string } | undefined;
+  /** `category` skips the list of symptoms. An unknown one is ignored. `draft` is resumed. */
+  SymptomWizard: { category?: string; draft?: StoredSymptomDraft } | undefined;
   SymptomResult: { reportId: string };
   SymptomReport: { reportId: string };
 };

@@ -40,8 +40,20 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   };
 }
 
-export function DiscardSheet({ guard }: { guard: DiscardGuard }): ReactElement {
+interface DiscardSheetProps {
+  guard: DiscardGuard;
+  /** Deletes the stored copy of the input. */
+  onDiscard?: () => Promise<unknown>;
+}
+
+export function DiscardSheet({ guard, onDiscard }: DiscardSheetProps): ReactElement {
   const { t } = useTranslation();
+
+  function discardInput(): unknown {
+    guard.confirmDiscard();
+    return onDiscard?.();
+  }
+
   return (
     <ConfirmSheet
       isOpen={guard.isPromptOpen}
@@ -50,7 +62,7 @@ export function DiscardSheet({ guard }: { guard: DiscardGuard }): ReactElement {
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       isDestructive
-      onConfirm={guard.confirmDiscard}
+      onConfirm={discardInput}
       onClose={guard.cancelDiscard}
     />
   );
