@@ -7,7 +7,8 @@ import { queryClient } from '../src/shared/api/queryClient';
 
 // jsdom has no layout, and lacks these APIs that Mantine calls.
 vi.stubGlobal('matchMedia', (media: string) =>
-  Object.assign(new EventTarget(), { media, matches: false }),
+  // With reduced motion a transition sets no timer, whose update would fall outside act().
+  Object.assign(new EventTarget(), { media, matches: media.includes('prefers-reduced-motion') }),
 );
 vi.stubGlobal(
   'ResizeObserver',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { DeletionBadge } from '../../features/deletion/DeletionBadge';
 import { useProfessional } from '../../shared/session';
-import { EmptyState, PageHeader, TabLinks } from '../../shared/ui';
+import { EmptyState, PageHeader, SectionCard, TabLinks } from '../../shared/ui';
 
 export function CentreLayout(): ReactNode {
   const { t } = useTranslation();
@@ -32,11 +32,13 @@ export function CentreLayout(): ReactNode {
           <Outlet />
         </>
       ) : (
-        <EmptyState
-          icon={Lock}
-          title={t('states.unavailable')}
-          description={t('states.administratorsOnly')}
-        />
+        <SectionCard>
+          <EmptyState
+            icon={Lock}
+            title={t('states.unavailable')}
+            description={t('states.administratorsOnly')}
+          />
+        </SectionCard>
       )}
     </>
   );

@@ -10,3 +10,10 @@
   background: var(--senda-dangerFill);
   color: var(--senda-onFill);
 }
+
+/* Only a professional can miss an alert, and red tells a patient that they are in danger. */
+.patientBanner {
+  composes: banner;
+  background: var(--senda-warningTint);
+  color: var(--senda-warning);
+}

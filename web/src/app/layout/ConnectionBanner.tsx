@@ -2,6 +2,7 @@ import { WifiOff } from 'lucide-react';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsConnected } from '../../shared/api';
+import { useIsPatientViewer } from '../../shared/session';
 import classes from './ConnectionBanner.module.css';
 
 /** The socket reconnects whenever its access token expires, which is not worth a warning. */
@@ -9,6 +10,7 @@ const GRACE_PERIOD_MS = 3000;
 
 function DelayedWarning(): ReactNode {
   const { t } = useTranslation();
+  const isPatientViewer = useIsPatientViewer();
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -18,10 +20,11 @@ function DelayedWarning(): ReactNode {
 
   return (
     isVisible && (
-      <div role="alert" className={classes.banner}>
+      <div role="alert" className={isPatientViewer ? classes.patientBanner : classes.banner}>
         <WifiOff size={20} />
         <span>
-          <strong>{t('connection.lost')}.</strong> {t('connection.lostDetail')}
+          <strong>{t('connection.lost')}.</strong>{' '}
+          {t(isPatientViewer ? 'connection.lostDetailForPatient' : 'connection.lostDetail')}
         </span>
       </div>
     )

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, queryKeys } from '../../shared/api';
 import { useUrlState } from '../../shared/routing';
-import { DataTable, EmptyState, Pager, QueryState } from '../../shared/ui';
+import { DataTable, EmptyState, Pager, QueryState, useIsCompactLayout } from '../../shared/ui';
 import { AlertRow } from './AlertRow';
 import { CloseAlertModal } from './CloseAlertModal';
 import type { Alert } from './queries';
@@ -22,16 +22,18 @@ const VIEW_FILTERS = {
 export function AlertQueue({ view }: { view: keyof typeof VIEW_FILTERS }): ReactNode {
   const { t } = useTranslation('alerts');
   const { page, setPage } = useUrlState();
+  const isCompact = useIsCompactLayout();
   const [closingAlert, setClosingAlert] = useState<Alert | null>(null);
   const query = { ...VIEW_FILTERS[view], limit: PAGE_SIZE, offset: (page - 1) * PAGE_SIZE };
   const alertsQuery = useQuery({
     queryKey: queryKeys.worklist('alerts', query),
     queryFn: ({ signal }) => api.get('/alerts', { query, signal }),
   });
+  const openColumns = isCompact
+    ? [t('columns.assignee')]
+    : [t('columns.due'), t('columns.assignee')];
   const lastColumns =
-    view === 'closed'
-      ? [t('closure.outcome'), t('columns.closedBy')]
-      : [t('columns.due'), t('columns.assignee')];
+    view === 'closed' ? [t('closure.outcome'), t('columns.closedBy')] : openColumns;
 
   return (
     <>
@@ -57,6 +59,7 @@ export function AlertQueue({ view }: { view: keyof typeof VIEW_FILTERS }): React
                 <AlertRow
                   key={alert.id}
                   alert={alert}
+                  isCompact={isCompact}
                   onRequestClosure={() => setClosingAlert(alert)}
                 />
               ))}

@@ -14,22 +14,26 @@ const NO_WRAP = { whiteSpace: 'nowrap' };
 
 interface AlertRowProps {
   alert: Alert;
+  /** Moves the due time from its column to the alert's cell. */
+  isCompact: boolean;
   onRequestClosure: () => void;
 }
 
-function OpenAlertCells({ alert, onRequestClosure }: AlertRowProps): ReactNode {
+function OpenAlertCells({ alert, isCompact, onRequestClosure }: AlertRowProps): ReactNode {
   const { t } = useTranslation('alerts');
   const { formatDayTime } = useFormat();
 
   return (
     <>
-      <Table.Td style={NO_WRAP}>
-        <DueTime dueAt={alert.dueAt} />
-        <Text size="xs" c="dimmed">
-          {formatDayTime(alert.raisedAt)}
-        </Text>
-      </Table.Td>
-      <Table.Td>
+      {!isCompact && (
+        <Table.Td style={NO_WRAP}>
+          <DueTime dueAt={alert.dueAt} />
+          <Text size="xs" c="dimmed">
+            {formatDayTime(alert.raisedAt)}
+          </Text>
+        </Table.Td>
+      )}
+      <Table.Td w={0}>
         <Group gap="xs" wrap="nowrap" justify="space-between">
           <AssigneeControl alert={alert} />
           <Button
@@ -68,9 +72,9 @@ function ClosedAlertCells({ alert }: { alert: Alert }): ReactNode {
   );
 }
 
-export function AlertRow({ alert, onRequestClosure }: AlertRowProps): ReactNode {
+export function AlertRow({ alert, isCompact, onRequestClosure }: AlertRowProps): ReactNode {
   const { t } = useTranslation('alerts');
-  const { localize } = useFormat();
+  const { localize, formatDayTime } = useFormat();
   const { patient } = alert;
   const sourcePath = getAlertSourcePath(alert);
 
@@ -88,6 +92,14 @@ export function AlertRow({ alert, onRequestClosure }: AlertRowProps): ReactNode 
               {alert.detail && ` · ${localize(alert.detail)}`}
             </Text>
             <AlertAnnotations alert={alert} />
+            {isCompact && alert.status === 'open' && (
+              <Group gap="0 8px" align="baseline" mt={2}>
+                <DueTime dueAt={alert.dueAt} />
+                <Text size="xs" c="dimmed">
+                  {formatDayTime(alert.raisedAt)}
+                </Text>
+              </Group>
+            )}
           </Box>
         </Group>
       </Table.Td>
@@ -106,7 +118,7 @@ export function AlertRow({ alert, onRequestClosure }: AlertRowProps): ReactNode 
         </Text>
       </Table.Td>
       {alert.status === 'open' ? (
-        <OpenAlertCells alert={alert} onRequestClosure={onRequestClosure} />
+        <OpenAlertCells alert={alert} isCompact={isCompact} onRequestClosure={onRequestClosure} />
       ) : (
         <ClosedAlertCells alert={alert} />
       )}

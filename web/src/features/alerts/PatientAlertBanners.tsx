@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormat } from '../../shared/format';
-import { Banner, QueryState } from '../../shared/ui';
+import { Banner, QueryState, RetryButton } from '../../shared/ui';
 import { AlertAnnotations } from './AlertAnnotations';
 import { getAlertSourcePath, LEVEL_APPEARANCES } from './alertAppearance';
 import { AssigneeControl } from './AssigneeControl';
@@ -54,7 +54,15 @@ export function PatientAlertBanners({ patientId }: { patientId: string }): React
 
   return (
     <>
-      {!alertsQuery.isPending && (
+      {alertsQuery.isLoadingError && (
+        <Banner
+          tone="warning"
+          actions={<RetryButton query={alertsQuery} bg="var(--senda-surface)" />}
+        >
+          {t('loadFailed')}
+        </Banner>
+      )}
+      {alertsQuery.data && (
         <QueryState query={alertsQuery} isEmpty={({ items }) => items.length === 0} empty={null}>
           {({ items }) => (
             <Stack gap="xs">

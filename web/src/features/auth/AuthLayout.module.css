@@ -90,6 +90,7 @@
   }
 
   .panel {
+    padding-top: max(32px, 9vw);
     border-radius: 28px 28px 0 0;
   }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
-import { QueryState, showSuccessToast } from '../../shared/ui';
+import { FormSkeleton, QueryState, showSuccessToast } from '../../shared/ui';
 import { SectionLayout, useSectionParam } from './SectionLayout';
 import { ApprovalRecord } from './sections/approval';
 import { ConsentTermsForm } from './sections/ConsentTermsForm';
@@ -32,7 +32,7 @@ export function SettingsPage(): ReactNode {
   const SectionComponent = SECTION_COMPONENTS[section];
   return (
     <SectionLayout basePath="/centre/settings" section={section}>
-      <QueryState query={settingsQuery}>
+      <QueryState query={settingsQuery} skeleton={<FormSkeleton />}>
         {settings => (
           <SectionComponent settings={settings} onSaved={() => showSuccessToast(t('saved'))} />
         )}

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, Navigate, useNavigate } from 'react-router';
 import { useCentre } from '../../shared/session';
-import { EmptyState, PageHeader, QueryState, SectionCard } from '../../shared/ui';
+import { EmptyState, FormSkeleton, PageHeader, QueryState, SectionCard } from '../../shared/ui';
 import { SectionLayout, SECTIONS, useSectionParam, type Section } from './SectionLayout';
 import { ApprovalForm } from './sections/approval';
 import { ConsentTermsForm } from './sections/ConsentTermsForm';
@@ -37,7 +37,14 @@ export function SetupPage(): ReactNode {
         title={t('setup.title', { name })}
         description={settingsQuery.data?.contentApprovedAt === null && t('setup.description')}
       />
-      <QueryState query={settingsQuery}>
+      <QueryState
+        query={settingsQuery}
+        skeleton={
+          <SectionCard>
+            <FormSkeleton />
+          </SectionCard>
+        }
+      >
         {settings =>
           settings.contentApprovedAt ? <SetupComplete /> : <SetupSteps settings={settings} />
         }

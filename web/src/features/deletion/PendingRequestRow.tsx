@@ -5,7 +5,7 @@ import { CircleAlert, TriangleAlert } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../shared/api';
-import { useFormat, useNow } from '../../shared/format';
+import { preventLineBreaks, useFormat, useNow } from '../../shared/format';
 import { Banner, PersonSummary, StatusBadge } from '../../shared/ui';
 import { PasswordConfirmModal } from './PasswordConfirmModal';
 
@@ -43,13 +43,13 @@ export function PendingRequestRow({ request }: { request: Schemas['DeletionReque
   const summary = (
     <PersonSummary
       name={patient.name}
-      detail={joinTextParts([patient.recordNumber, patient.phone])}
+      detail={joinTextParts([patient.recordNumber, preventLineBreaks(patient.phone)])}
     />
   );
   return (
     <Table.Tr>
       <Table.Td>{summary}</Table.Td>
-      <Table.Td>{formatDate(request.requestedAt)}</Table.Td>
+      <Table.Td>{preventLineBreaks(formatDate(request.requestedAt))}</Table.Td>
       <Table.Td>
         <Deadline deadlineAt={request.deadlineAt} />
       </Table.Td>

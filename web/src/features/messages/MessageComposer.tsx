@@ -5,11 +5,10 @@ import { useMutation } from '@tanstack/react-query';
 import { ArrowUp } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../shared/api';
+import { useErrorToast } from '../../shared/api';
 import { serverClock } from '../../shared/format';
 import { UnsavedChangesGuard } from '../../shared/forms';
 import { useProfessional } from '../../shared/session';
-import { showErrorToast } from '../../shared/ui';
 import { AttachButton } from '../attachments/AttachButton';
 import { AttachmentTray } from '../attachments/AttachmentTray';
 import { useAttachmentDraft } from '../attachments/useAttachmentDraft';
@@ -29,7 +28,7 @@ export function MessageComposer({
 }: MessageComposerProps): ReactNode {
   const { t } = useTranslation('messages');
   const { userId: senderUserId, name: senderName, role: senderRole } = useProfessional();
-  const getErrorMessage = useErrorMessage();
+  const { showError, hideError } = useErrorToast();
   const outbox = useMessageOutbox();
   const attachments = useAttachmentDraft();
   const [text, setText] = useState('');
@@ -55,7 +54,8 @@ export function MessageComposer({
       attachments.clear();
       onSent();
     },
-    onError: error => showErrorToast(getErrorMessage(error)),
+    onMutate: hideError,
+    onError: showError,
   });
 
   function sendMessage(): void {

@@ -2,8 +2,7 @@ import { fetchOlderMessages, fetchThread, type LoadedThread } from '@senda/api-c
 import { listThreadEntries, type ThreadEntry } from '@senda/domain';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { api, queryKeys, useErrorMessage } from '../../shared/api';
-import { showErrorToast } from '../../shared/ui';
+import { api, queryKeys, useErrorToast } from '../../shared/api';
 import { useMessageOutbox } from './useMessageOutbox';
 
 export interface Thread {
@@ -16,7 +15,7 @@ export interface Thread {
 
 export function useThread(patientId: string): Thread {
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
+  const { showError, hideError } = useErrorToast();
   const outbox = useMessageOutbox();
   const outboxEntries = useSyncExternalStore(outbox.subscribe, outbox.getEntries);
   const queryKey = queryKeys.patient(patientId, 'messages');
@@ -27,7 +26,8 @@ export function useThread(patientId: string): Thread {
   const olderPage = useMutation({
     mutationFn: async (thread: LoadedThread) =>
       queryClient.setQueryData(queryKey, await fetchOlderMessages(api, patientId, thread)),
-    onError: error => showErrorToast(getErrorMessage(error)),
+    onMutate: hideError,
+    onError: showError,
   });
 
   return {

@@ -3,9 +3,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { FileJson, Printer } from 'lucide-react';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api, useErrorMessage } from '../../shared/api';
+import { api, useErrorToast } from '../../shared/api';
 import { useFormat } from '../../shared/format';
-import { QueryState, showErrorToast } from '../../shared/ui';
+import { QueryState } from '../../shared/ui';
 import classes from './ExportModal.module.css';
 import { PeriodControl } from './PeriodControl';
 import { getPeriodDates } from './periods';
@@ -21,7 +21,7 @@ export function ExportModal({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('patientRecord');
   const { patient, today, periodName: initialPeriodName } = usePatientRecord();
   const { language } = useFormat();
-  const getErrorMessage = useErrorMessage();
+  const { showError, hideError } = useErrorToast();
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [periodName, setPeriodName] = useState(initialPeriodName);
   const query = { patientId: patient.id, language };
@@ -37,7 +37,8 @@ export function ExportModal({ onClose }: { onClose: () => void }): ReactNode {
   const bundleDownload = useMutation({
     mutationFn: () => api.download('/export/fhir', { query }),
     onSuccess: blob => saveBlob(blob, `senda-fhir-${today}.json`),
-    onError: error => showErrorToast(getErrorMessage(error)),
+    onMutate: hideError,
+    onError: showError,
   });
 
   return (

@@ -3,10 +3,10 @@ import { LogOut } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
+import { preventLineBreaks } from '../../shared/format';
 import { useCentre, useSignOut } from '../../shared/session';
 import { LanguageSwitch, Logo } from '../../shared/ui';
 
-const NO_BREAK_SPACE = '\u00a0';
 const CONTAINER_PROPS = { size: '76rem', px: { base: 'sm', sm: 'xl' } };
 
 /** The frame of the patient's own record: no navigation beyond the record's tabs. */
@@ -35,7 +35,7 @@ export function PatientLayout(): ReactNode {
           <Text c="dimmed" flex="1 1 16rem">
             {t('footer', {
               centreName: centre.name,
-              phone: centre.urgentPhone.replaceAll(' ', NO_BREAK_SPACE),
+              phone: preventLineBreaks(centre.urgentPhone),
             })}
           </Text>
           <LanguageSwitch />

@@ -37,7 +37,7 @@ export function ReportActions({ report, patientId }: ReportActionsProps): ReactN
         </Button>
       )}
       {report.status !== 'closed' && (
-        <Button loading={alertsQuery.isPending} onClick={openClosureForm}>
+        <Button variant="light" loading={alertsQuery.isPending} onClick={openClosureForm}>
           {t('closure.action')}
         </Button>
       )}

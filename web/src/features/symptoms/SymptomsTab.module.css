@@ -33,4 +33,8 @@
   .layout[data-has-selection='false'] > .report {
     display: none;
   }
+
+  .reportLink[aria-current='true'] {
+    border-color: transparent;
+  }
 }

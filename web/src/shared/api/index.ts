@@ -6,3 +6,4 @@ export { useIsConnected, useRealtime, useSocketEvent } from './realtimeContext';
 export { RealtimeProvider } from './RealtimeProvider';
 export { useApiMutation } from './useApiMutation';
 export { useErrorMessage } from './useErrorMessage';
+export { useErrorToast } from './useErrorToast';

@@ -1,7 +1,8 @@
 import { isApiError } from '@senda/api-client';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { showErrorToast, showSuccessToast } from '../ui/toasts';
+import { showSuccessToast } from '../ui/toasts';
 import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 
 interface ErrorTargetForm {
   getInputNode: (path: string) => HTMLElement | null;
@@ -25,9 +26,11 @@ export function useApiMutation<Data, Variables = void>({
 }: ApiMutationOptions<Data, Variables>): UseMutationResult<Data, Error, Variables> {
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
+  const { showError, hideError } = useErrorToast();
 
   return useMutation({
     mutationFn,
+    onMutate: hideError,
     async onSuccess(data, variables) {
       await queryClient.invalidateQueries();
       if (successMessage) {
@@ -44,7 +47,7 @@ export function useApiMutation<Data, Variables = void>({
         form.setFieldError(field, getErrorMessage(error));
         inputNode.focus();
       } else {
-        showErrorToast(getErrorMessage(error));
+        showError(error);
       }
     },
   });

@@ -29,7 +29,7 @@ export function ContentActions<Kind extends ContentKind>({
   const closeDialog = (): void => setDialog(null);
 
   return (
-    <Group gap="sm">
+    <Group gap="sm" justify="flex-end" ml="auto">
       {isDirty && <Text c="dimmed">{t('content.unsaved')}</Text>}
       {entry.published && !contentDefinitions[kind].isRequired?.(entry.key) && (
         <WithdrawalButton

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { queryKeys } from '../api';
 import { UnsavedChangesGuard, useSchemaValidator } from '../forms';
-import { Banner, ListSkeleton, PageHeader, QueryState, SectionCard } from '../ui';
+import { Banner, FormSkeleton, PageHeader, QueryState, SectionCard } from '../ui';
 import { ContentActions } from './ContentActions';
 import { fetchEntry, type ContentEntry } from './contentApi';
 import classes from './ContentEditor.module.css';
@@ -48,7 +48,8 @@ interface ContentEditorProps<Kind extends ContentKind> {
 export function ContentEditor<Kind extends ContentKind>(
   props: ContentEditorProps<Kind>,
 ): ReactNode {
-  const { kind, contentKey } = props;
+  const { t } = useTranslation();
+  const { kind, contentKey, header } = props;
   const entryQuery = useQuery({
     queryKey: queryKeys.content('entry', kind, contentKey),
     queryFn: () => fetchEntry(kind, contentKey),
@@ -56,15 +57,25 @@ export function ContentEditor<Kind extends ContentKind>(
     gcTime: 0,
   });
   const skeleton = (
-    <SectionCard>
-      <ListSkeleton rowCount={6} />
-    </SectionCard>
+    <div className={classes.columns}>
+      <SectionCard>
+        <FormSkeleton fieldCount={6} />
+      </SectionCard>
+      <SectionCard>
+        <FormSkeleton fieldCount={3} />
+      </SectionCard>
+    </div>
   );
 
   return (
-    <QueryState query={entryQuery} skeleton={skeleton}>
-      {entry => <LoadedEditor key={contentKey} {...props} entry={entry} />}
-    </QueryState>
+    <>
+      {header && !entryQuery.data && (
+        <PageHeader title={t(`content.kinds.${kind}`)} backTo={header.backTo} />
+      )}
+      <QueryState query={entryQuery} skeleton={skeleton}>
+        {entry => <LoadedEditor key={contentKey} {...props} entry={entry} />}
+      </QueryState>
+    </>
   );
 }
 

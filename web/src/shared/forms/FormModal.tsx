@@ -70,7 +70,7 @@ export function FormModal({
         >
           <Stack gap="md">{children}</Stack>
           <Group justify="flex-end" gap="sm" className={classes.actions}>
-            <Button variant="default" onClick={requestClose}>
+            <Button variant="default" disabled={isPending} onClick={requestClose}>
               {t('actions.cancel')}
             </Button>
             <Button

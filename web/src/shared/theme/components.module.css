@@ -155,6 +155,11 @@ input:not(:checked, :disabled) + .switchTrack {
   font-weight: 500;
 }
 
+.toast {
+  border: 1px solid color-mix(in srgb, var(--notification-color) 40%, transparent);
+}
+
 .toastText {
   color: var(--senda-text);
+  font-weight: 500;
 }

@@ -132,7 +132,7 @@ export const mantineTheme = createTheme({
     DrawerHeader: { defaultProps: { role: 'none' } },
     Notification: {
       defaultProps: { radius: radius.tile },
-      classNames: { description: classes.toastText },
+      classNames: { root: classes.toast, description: classes.toastText },
     },
     Paper: { defaultProps: { radius: 'lg' } },
     Pill: { defaultProps: { bg: 'var(--senda-surface)' } },

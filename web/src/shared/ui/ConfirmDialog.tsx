@@ -31,7 +31,7 @@ export function ConfirmDialog({
     <Modal opened={opened} onClose={onClose} title={title} withCloseButton={false} zIndex={250}>
       <Text component="div">{children}</Text>
       <Group justify="flex-end" gap="sm" mt="xl">
-        <Button variant="default" onClick={onClose} data-autofocus>
+        <Button variant="default" disabled={isPending} onClick={onClose} data-autofocus>
           {cancelLabel ?? t('actions.cancel')}
         </Button>
         <Button

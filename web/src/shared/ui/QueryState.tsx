@@ -1,4 +1,4 @@
-import { Box, Button } from '@mantine/core';
+import { Box, Paper } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CloudOff, Lock } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { useErrorMessage } from '../api/useErrorMessage';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { ListSkeleton } from './ListSkeleton';
+import { RetryButton } from './RetryButton';
 
 interface QueryStateProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch: () => unknown };
@@ -33,33 +34,30 @@ export function QueryState<Data>({
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { data, error } = query;
-  const retryButton = (
-    <Button variant="default" loading={query.isFetching} onClick={() => query.refetch()}>
-      {t('actions.retry')}
-    </Button>
-  );
 
   // Cached data must not outlive the viewer's access to it.
   if (isAccessError(error)) {
     return (
-      <EmptyState
-        icon={Lock}
-        title={t('states.unavailable')}
-        description={getErrorMessage(error)}
-      />
+      <Paper>
+        <EmptyState
+          icon={Lock}
+          title={t('states.unavailable')}
+          description={getErrorMessage(error)}
+        />
+      </Paper>
     );
   }
   if (data === undefined) {
     return error ? (
-      <div role="alert">
+      <Paper role="alert">
         <EmptyState
           icon={CloudOff}
           tone="warning"
           title={t('states.loadFailed')}
           description={getErrorMessage(error)}
-          action={retryButton}
+          action={<RetryButton query={query} />}
         />
-      </div>
+      </Paper>
     ) : (
       <div role="status" aria-busy aria-label={t('states.loading')}>
         {skeleton}
@@ -70,7 +68,7 @@ export function QueryState<Data>({
     <>
       {error && (
         <Box mb="sm">
-          <Banner tone="warning" actions={retryButton}>
+          <Banner tone="warning" actions={<RetryButton query={query} bg="var(--senda-surface)" />}>
             {t('states.stale')}
           </Banner>
         </Box>

@@ -1,5 +1,5 @@
 import { ApiError } from '@senda/api-client';
-import { screen } from '@testing-library/react';
+import { screen, waitFor } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
 import { expect, it, vi } from 'vitest';
 import { renderWithProviders } from '../../../../test/render';
@@ -64,6 +64,17 @@ it('stays open and says so when the save fails', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent('The server could not be reached');
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('removes the error of a failed save when the save is retried', async () => {
+  const { patchSpy } = renderModal();
+  patchSpy.mockRejectedValueOnce(new ApiError(0, 'network_error', ''));
+  await userEvent.click(screen.getByRole('button', { name: 'Save' }));
+  const errorToast = await screen.findByRole('alert');
+
+  await userEvent.click(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(errorToast).not.toBeInTheDocument());
 });
 
 it('does not carry a duplicate warning over to another record number', async () => {

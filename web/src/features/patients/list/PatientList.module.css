@@ -27,20 +27,6 @@
   white-space: nowrap;
 }
 
-/* A long name wraps before an alert's title does. */
-.list th:first-child {
-  width: 19.5%;
-}
-
-/* Treatment and Waiting: wide enough for their second line in Spanish. */
-.list th:nth-child(2) {
-  min-width: 9.25rem;
-}
-
-.list th:nth-child(4) {
-  min-width: 5.75rem;
-}
-
 .unbroken {
   white-space: nowrap;
 }
@@ -57,8 +43,15 @@
   font-weight: 600;
 }
 
+/* A long name wraps before an alert's title does. */
+@media (width > 78em) {
+  .list th:first-child {
+    width: 19.5%;
+  }
+}
+
 /* On a 1280 monitor Adherence gives up width to the alerts. */
-@media (max-width: 88em) {
+@media (78em < width <= 88em) {
   .list th:nth-child(5) {
     width: 6rem;
     white-space: normal;
@@ -73,30 +66,5 @@
   .tiles {
     grid-template-columns: repeat(2, minmax(0, 1fr));
     gap: var(--mantine-spacing-sm);
-  }
-}
-
-/* On a tablet the table keeps every column, and drops only what repeats a text. */
-@media (max-width: 78em) {
-  .list :global(:is(.mantine-Avatar-root, .mantine-Progress-root)) {
-    display: none;
-  }
-
-  .list :is(th, td) {
-    padding-inline: 5px;
-  }
-
-  .list th:is(:nth-child(2), :nth-child(4), :nth-child(5)) {
-    width: 5.25rem;
-    min-width: 5.25rem;
-  }
-
-  .unbroken {
-    white-space: normal;
-  }
-
-  .list th:first-child {
-    width: 19%;
-    min-width: 8rem;
   }
 }

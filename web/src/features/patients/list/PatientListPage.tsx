@@ -14,14 +14,16 @@ import {
   QueryState,
   SearchInput,
   SectionCard,
+  useIsCompactLayout,
 } from '../../../shared/ui';
 import { SetupNotice } from '../../centre/SetupNotice';
 import { CoverButton } from '../../staff/CoverButton';
+import { CoverNotices } from '../../staff/CoverNotices';
 import { NewPatientButton } from '../NewPatientButton';
 import { FILTERS, SORTS, type PatientFilter } from './listOptions';
 import { ListToolbar } from './ListToolbar';
 import classes from './PatientList.module.css';
-import { PatientRow } from './PatientRow';
+import { CompactPatientRow, PatientRow } from './PatientRow';
 import { WorkloadTiles } from './WorkloadTiles';
 
 const COLUMNS = [
@@ -33,12 +35,14 @@ const COLUMNS = [
   'unread',
   'lastSync',
 ] as const;
+const COMPACT_COLUMNS = ['patient', 'treatment', 'alerts', 'adherence'] as const;
 /** A sync that changes nothing, and the passing of time, send no event. */
 const REFETCH_INTERVAL_MS = 5 * 60_000;
 
 export function PatientListPage(): ReactNode {
   const { t } = useTranslation('patients');
   const url = useUrlState();
+  const isCompact = useIsCompactLayout();
   const query = {
     ...url.pageRange,
     q: url.getText('q'),
@@ -57,6 +61,7 @@ export function PatientListPage(): ReactNode {
   });
   // An outdated zero would reassure falsely.
   const counts = countsQuery.isError ? undefined : countsQuery.data;
+  const Row = isCompact ? CompactPatientRow : PatientRow;
 
   return (
     <>
@@ -71,6 +76,7 @@ export function PatientListPage(): ReactNode {
         }
       />
       <SetupNotice />
+      <CoverNotices />
       <WorkloadTiles
         counts={counts}
         activeFilter={query.filter}
@@ -92,11 +98,13 @@ export function PatientListPage(): ReactNode {
           {({ items }) => (
             <DataTable
               label={t('title')}
-              columns={COLUMNS.map(column => t(`columns.${column}`))}
+              columns={(isCompact ? COMPACT_COLUMNS : COLUMNS).map(column =>
+                t(`columns.${column}`),
+              )}
               minWidth={680}
             >
               {items.map(patient => (
-                <PatientRow key={patient.id} patient={patient} />
+                <Row key={patient.id} patient={patient} />
               ))}
             </DataTable>
           )}

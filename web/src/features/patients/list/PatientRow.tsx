@@ -1,67 +1,38 @@
-import { Group, Table, Text, VisuallyHidden } from '@mantine/core';
-import type { Schemas } from '@senda/api-client';
-import { calculateAge } from '@senda/domain';
-import { CloudOff, MessageCircle } from 'lucide-react';
+import { Group, Table } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
-import { useFormat, useNow } from '../../../shared/format';
-import { useProfessional } from '../../../shared/session';
-import { AdherenceBar, LinkRow, PersonSummary, StatusBadge } from '../../../shared/ui';
-import { LEVEL_APPEARANCES } from '../../alerts/alertAppearance';
+import { LinkRow } from '../../../shared/ui';
+import {
+  Adherence,
+  LastSync,
+  OpenAlerts,
+  PatientName,
+  UnreadMessages,
+  WaitingTime,
+  type PatientProps,
+} from './patientCells';
 import classes from './PatientList.module.css';
 import { TreatmentCell } from './TreatmentCell';
 
-type PatientListItem = Schemas['PatientListItem'];
-type UrgentAlert = NonNullable<PatientListItem['mostUrgentAlert']>;
-
-export function PatientRow({ patient }: { patient: PatientListItem }): ReactNode {
-  const { t } = useTranslation('patients');
-  const { today, localize } = useFormat();
-  const { mostUrgentAlert: alert, adherence, openAlertCount, unreadMessageCount } = patient;
-  const recordPath = `/patients/${patient.id}`;
-
+export function PatientRow({ patient }: PatientProps): ReactNode {
   return (
-    <LinkRow to={recordPath}>
+    <LinkRow to={`/patients/${patient.id}`}>
       <Table.Td>
-        <PersonSummary
-          name={patient.name}
-          to={recordPath}
-          detail={`${t('age', { count: calculateAge(patient.birthDate, today) })} · ${patient.recordNumber}`}
-        />
+        <PatientName patient={patient} />
       </Table.Td>
-      <Table.Td>
+      <Table.Td miw={148}>
         <TreatmentCell patient={patient} />
       </Table.Td>
       <Table.Td>
-        {alert ? (
-          <Group gap={4} wrap="nowrap">
-            <VisuallyHidden>{t(`alertLevels.${alert.level}`)}</VisuallyHidden>
-            <StatusBadge {...LEVEL_APPEARANCES[alert.level]}>{localize(alert.title)}</StatusBadge>
-            {openAlertCount > 1 && <StatusBadge tone="neutral">+{openAlertCount - 1}</StatusBadge>}
-          </Group>
-        ) : (
-          <Text c="dimmed">{t('noAlerts')}</Text>
-        )}
+        <OpenAlerts patient={patient} />
       </Table.Td>
-      <Table.Td>{alert && <WaitingTime alert={alert} />}</Table.Td>
-      <Table.Td>
-        <AdherenceBar
-          ratio={adherence.percent === null ? null : adherence.percent / 100}
-          width={64}
-        />
+      <Table.Td miw={92}>
+        <WaitingTime patient={patient} />
       </Table.Td>
       <Table.Td>
-        {unreadMessageCount > 0 && (
-          <Link
-            to={`${recordPath}/messages`}
-            aria-label={t('unreadMessages', { count: unreadMessageCount })}
-          >
-            <StatusBadge tone="primary" icon={MessageCircle}>
-              {unreadMessageCount}
-            </StatusBadge>
-          </Link>
-        )}
+        <Adherence patient={patient} />
+      </Table.Td>
+      <Table.Td>
+        <UnreadMessages patient={patient} />
       </Table.Td>
       <Table.Td className={classes.unbroken}>
         <LastSync patient={patient} />
@@ -70,46 +41,28 @@ export function PatientRow({ patient }: { patient: PatientListItem }): ReactNode
   );
 }
 
-function WaitingTime({ alert }: { alert: UrgentAlert }): ReactNode {
-  const { t } = useTranslation('patients');
-  const { formatDuration } = useFormat();
-  const { professionalId } = useProfessional();
-  const nowMs = useNow().getTime();
-  const isOverdue = Date.parse(alert.dueAt) < nowMs;
-  const isPressing = isOverdue || alert.level === 'red';
-  const duration = formatDuration(nowMs - Date.parse(alert.raisedAt));
-  const assigneeName =
-    alert.assignee?.id === professionalId ? t('waiting.you') : alert.assignee?.name;
-
+/** The same values in four columns. */
+export function CompactPatientRow({ patient }: PatientProps): ReactNode {
   return (
-    <>
-      <Text
-        c={isPressing ? 'danger' : undefined}
-        fw={isPressing ? 600 : undefined}
-        className={classes.unbroken}
-      >
-        {isOverdue ? t('waiting.overdue', { duration }) : duration}
-      </Text>
-      <Text size="xs" c={isPressing && !assigneeName ? 'danger' : 'dimmed'}>
-        {assigneeName ?? t('waiting.unassigned')}
-      </Text>
-    </>
-  );
-}
-
-function LastSync({ patient }: { patient: PatientListItem }): ReactNode {
-  const { t } = useTranslation('patients');
-  const { formatRelative } = useFormat();
-  const text = patient.lastSyncAt
-    ? formatRelative(patient.lastSyncAt)
-    : t(patient.isActivated ? 'sync.never' : 'sync.notActivated');
-
-  return patient.isSyncOverdue ? (
-    <Group gap={4} wrap="nowrap" c="warning" fw={600}>
-      <CloudOff size={16} role="img" aria-label={t('filters.syncOverdue')} />
-      {text}
-    </Group>
-  ) : (
-    <Text c="dimmed">{text}</Text>
+    <LinkRow to={`/patients/${patient.id}`}>
+      <Table.Td w="29%">
+        <PatientName patient={patient}>
+          <UnreadMessages patient={patient} />
+        </PatientName>
+      </Table.Td>
+      <Table.Td w="21%">
+        <TreatmentCell patient={patient} />
+      </Table.Td>
+      <Table.Td>
+        <OpenAlerts patient={patient} />
+        <Group gap="0 8px" align="baseline" mt={2} ml={4}>
+          <WaitingTime patient={patient} />
+        </Group>
+      </Table.Td>
+      <Table.Td w="20%" fz="xs">
+        <Adherence patient={patient} />
+        <LastSync patient={patient} hasLabel />
+      </Table.Td>
+    </LinkRow>
   );
 }

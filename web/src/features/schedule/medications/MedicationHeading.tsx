@@ -11,14 +11,12 @@ import {
 import { CircleHelp, CirclePause, EyeOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../shared/format';
+import { preventLineBreaks, useFormat } from '../../../shared/format';
 import { StatusBadge } from '../../../shared/ui';
 import { DrugImage } from '../../drugs/DrugImage';
 import { useDrugCatalogQuery } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { useMedicationChanges } from '../queries';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** The picture, name, status and dose of a current medication. */
 export function MedicationHeading({ medication }: { medication: Medication }): ReactNode {
@@ -39,7 +37,7 @@ export function MedicationHeading({ medication }: { medication: Medication }): R
           <Text component="h3" size="md" fw={600}>
             {formatMedicationName({
               name,
-              strength: medication.strength.replaceAll(' ', NO_BREAK_SPACE),
+              strength: preventLineBreaks(medication.strength),
             })}
           </Text>
           {phase === 'held' && (
