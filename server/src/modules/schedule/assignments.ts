@@ -10,7 +10,6 @@ import {
   ZONE_DATA_VERSION,
   type Assignment,
   type AssignmentInput,
-  type LocalDateRange,
   type LocalizedText,
   type Task,
 } from '@senda/domain';
@@ -54,14 +53,14 @@ async function saveAssignmentTasks(
 export async function reconcileAssignment(
   write: PatientWrite,
   assignment: Assignment,
-  range: LocalDateRange = getReconciliationRange(write.patient.timeZone, write.now),
 ): Promise<void> {
   const { transaction, patient, now } = write;
+  const { fromDate } = getReconciliationRange(patient.timeZone, now);
   const storedTasks = await listTasks(transaction, patient.id, {
-    fromDate: range.fromDate,
+    fromDate,
     assignmentId: assignment.id,
   });
-  const changedTasks = reconcileAssignmentTasks(assignment, storedTasks, patient, now, range);
+  const changedTasks = reconcileAssignmentTasks(assignment, storedTasks, patient, now);
   await saveAssignmentTasks(write, assignment, changedTasks);
 }
 

@@ -7,6 +7,7 @@ import {
   type ScheduleScenario,
 } from '../../../test/schedule';
 import { setUpTestServer } from '../../../test/testServer';
+import { extendTasks } from './jobs';
 
 const server = setUpTestServer();
 let scenario: ScheduleScenario;
@@ -164,6 +165,18 @@ describe('extendTasks', () => {
     await scenario.runJobsAt('01-19 00:07');
 
     expect(await scenario.listTasks()).toHaveLength(2);
+  });
+
+  it('stops writing once the tasks reach the end date', async () => {
+    await scenario.addPrescription({ endDate: '2027-03-14' });
+    await scenario.postAssignment({ endDate: '2027-03-14' }).expect(201);
+    await scenario.runJobsAt('01-13 00:07');
+    const { cursor } = await scenario.patient.pullChanges();
+
+    scenario.setTime('01-14 00:07');
+    await extendTasks(server.services);
+
+    expect((await scenario.patient.pullChanges(cursor)).cursor).toBe(cursor);
   });
 
   it('corrects a due time that came from older zone rules', async () => {

@@ -1,23 +1,18 @@
-import {
-  getExtensionRange,
-  getMissedDoseCutoff,
-  getReconciliationRange,
-  ZONE_DATA_VERSION,
-  type LocalDateRange,
-} from '@senda/domain';
+import { getMissedDoseCutoff } from '@senda/domain';
 import { NIL as NIL_UUID } from 'uuid';
 import { Prisma } from '../../generated/prisma/client';
 import type { Job } from '../../jobs/job';
 import type { Services } from '../../services';
 import { writePatientData, type PatientWrite } from '../sync/patientWrite';
 import { raiseAdherenceAlerts } from './adherenceAlerts';
-import { reconcileAssignment } from './assignments';
 import { cancelDosesBeforeActivation } from './patientSchedule';
-import { toAssignment, toMedication, toTask } from './records';
-import { reconcileMedication } from './storage';
+import { toTask } from './records';
+import { extendPatientTasks } from './taskExtension';
 import { storeWithheldDoses } from './withheldDoses';
 
 const PAGE_SIZE = 500;
+/** The share of the connection pool that one job may use. */
+const POOL_FRACTION = 0.25;
 
 interface WorkItem {
   dueAt: Date;
@@ -46,11 +41,11 @@ async function processPatients(
   workQuery: Prisma.Sql,
   action: (write: PatientWrite) => Promise<void>,
 ): Promise<void> {
+  const workerCount = Math.ceil(services.config.databasePoolSize * POOL_FRACTION);
   let failureCount = 0;
-  let cursor: WorkItem | undefined = { dueAt: new Date(0), patientId: NIL_UUID };
-  while (cursor) {
-    const page = await listWorkItems(services, workQuery, cursor);
-    for (const patientId of new Set(page.map(item => item.patientId))) {
+
+  async function processQueue(patientIds: IterableIterator<string>): Promise<void> {
+    for (const patientId of patientIds) {
       try {
         await writePatientData(services, patientId, action);
       } catch (error) {
@@ -58,6 +53,14 @@ async function processPatients(
         services.logger.error({ err: error, patientId }, `${action.name} failed`);
       }
     }
+  }
+
+  let cursor: WorkItem | undefined = { dueAt: new Date(0), patientId: NIL_UUID };
+  while (cursor) {
+    const page = await listWorkItems(services, workQuery, cursor);
+    // The workers share one iterator, so each patient goes to exactly one of them.
+    const patientIds = new Set(page.map(item => item.patientId)).values();
+    await Promise.all(Array.from({ length: workerCount }, () => processQueue(patientIds)));
     cursor = page.at(PAGE_SIZE - 1);
   }
   if (failureCount > 0) {
@@ -91,27 +94,6 @@ export function markMissedDoses(services: Services): Promise<void> {
     WHERE kind = 'dose' AND status IN ('pending', 'postponed')
       AND due_at < ${missedBefore}::timestamptz`;
   return processPatients(services, workQuery, markPatientDosesMissed);
-}
-
-/** Covers only the new days, unless an update of the zone rules may have moved stored tasks. */
-function getOutdatedRange(
-  { patient, now }: PatientWrite,
-  source: { extendAt: Date | null; zoneDataVersion: string | null },
-): LocalDateRange {
-  return source.extendAt && source.zoneDataVersion === ZONE_DATA_VERSION
-    ? getExtensionRange(patient.timeZone, source.extendAt, now)
-    : getReconciliationRange(patient.timeZone, now);
-}
-
-async function extendPatientTasks(write: PatientWrite): Promise<void> {
-  const { transaction, patient, now } = write;
-  const where = { patientId: patient.id, extendAt: { lte: now } };
-  for (const row of await transaction.medication.findMany({ where })) {
-    await reconcileMedication(write, toMedication(row), now, getOutdatedRange(write, row));
-  }
-  for (const row of await transaction.assignment.findMany({ where })) {
-    await reconcileAssignment(write, toAssignment(row), getOutdatedRange(write, row));
-  }
 }
 
 export function extendTasks(services: Services): Promise<void> {

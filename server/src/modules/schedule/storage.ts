@@ -8,7 +8,6 @@ import {
   reconcileDoseTasks,
   toInstant,
   ZONE_DATA_VERSION,
-  type LocalDateRange,
   type Medication,
   type Task,
 } from '@senda/domain';
@@ -104,12 +103,11 @@ export async function reconcileMedication(
   write: PatientWrite,
   medication: Medication,
   effectiveAt: Date,
-  range: LocalDateRange = getReconciliationRange(write.patient.timeZone, effectiveAt),
 ): Promise<void> {
   const { transaction, patient } = write;
-  const { fromDate } = range;
+  const { fromDate } = getReconciliationRange(patient.timeZone, effectiveAt);
   const storedTasks = await listTasks(transaction, patient.id, { fromDate, refId: medication.id });
-  const changedTasks = reconcileDoseTasks(medication, storedTasks, patient, effectiveAt, range);
+  const changedTasks = reconcileDoseTasks(medication, storedTasks, patient, effectiveAt);
   await saveDoseTasks(write, medication, changedTasks, effectiveAt);
 }
 
