@@ -24,7 +24,7 @@ export const patientDetailsSchema = z
   .meta({ id: 'PatientDetails' });
 export type PatientDetails = z.infer<typeof patientDetailsSchema>;
 
-const patientListFilterSchema = z
+export const patientListFilterSchema = z
   .enum([
     'all',
     'alerts',
