@@ -20,7 +20,7 @@ import {
 import type { NotificationAction } from '../../shared/services/notifications';
 
 /** Phones deliver 50 pending triggers reliably. One is left for the test reminder. */
-export const MAX_PLANNED_TRIGGERS = 49;
+const MAX_PLANNED_TRIGGERS = 49;
 export const NOTIFICATION_POSTPONE_MINUTES: PostponeMinutes = 15;
 
 const FOLLOW_UP_DELAY_MS = 2 * HOUR_MS;

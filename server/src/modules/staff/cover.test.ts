@@ -47,9 +47,11 @@ describe('arranging cover', () => {
   });
 
   it('refuses a colleague from another centre', async () => {
-    const { professional: outsider } = await server.createCareTeam();
+    const { professional: otherCentreProfessional } = await server.createCareTeam();
 
-    expect((await postCover(absentee, outsider)).body.code).toBe('professional_unavailable');
+    expect((await postCover(absentee, otherCentreProfessional)).body.code).toBe(
+      'professional_unavailable',
+    );
   });
 
   it.each(['2027-01-11', '2028-01-13'])('refuses the end date %s', async endDate => {

@@ -226,9 +226,11 @@ describe('a handover', () => {
 
   it('refuses a successor from another centre', async () => {
     const { api, memberPath } = await createStaff();
-    const { successor: outsider } = await createStaff();
+    const { successor: otherCentreProfessional } = await createStaff();
 
-    const response = await api.post(`${memberPath}/handover`).send({ successorId: outsider.id });
+    const response = await api
+      .post(`${memberPath}/handover`)
+      .send({ successorId: otherCentreProfessional.id });
 
     expect(response.body).toMatchObject({ code: 'professional_unavailable', field: 'successorId' });
   });
