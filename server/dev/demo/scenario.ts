@@ -27,7 +27,7 @@ export interface Scenario {
   weightKg: number;
   /** The first dose of one day in this many is forgotten. */
   missedDoseInterval?: number;
-  /** The phone has been silent for this long. */
+  /** Time since the phone's last sync. */
   silentMinutes: number;
   events: [EventTime, DemoAction][];
 }

@@ -55,7 +55,7 @@ export function createOpenApiDocument(routes: Route[]): object {
       paths,
     },
     {
-      // Responses may gain properties. Without this, each shared schema also gets an output twin.
+      // Responses may gain properties. Without this, each shared schema also gets an output variant.
       override: ({ jsonSchema }) => {
         if (jsonSchema.additionalProperties === false) {
           delete jsonSchema.additionalProperties;

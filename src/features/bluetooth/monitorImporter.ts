@@ -47,7 +47,7 @@ export interface MonitorImporter {
   importHeartRate: (heartRate: number | null) => Promise<void>;
   /**
    * Imports the waiting readings of `userId`; null discards them all as somebody else's.
-   * A reading that cannot be saved goes on waiting.
+   * A reading that cannot be saved remains in the waiting list.
    */
   assignPatientUser: (userId: number | null) => Promise<void>;
 }

@@ -2,7 +2,7 @@ import { usePendingOperations, useRecordQuery } from '../sync/hooks';
 
 export type AlertDelivery = 'pending' | 'delivered' | 'none';
 
-/** Tells whether the team knows about a warning. Only the server's receipt counts as delivered. */
+/** Returns the delivery state of a warning. Only the server's receipt counts as delivered. */
 export function useAlertDelivery(medicationId: string): AlertDelivery {
   const isPending = usePendingOperations().some(
     operation =>

@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 
-/** The first element of every key of professional mode. Its data lives only in memory. */
+/** The first element of every key of professional mode. Its data is never persisted. */
 export const TEAM_QUERY_KEY = ['team'];
 
 /** For a list or count that spans patients. */

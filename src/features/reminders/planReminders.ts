@@ -75,7 +75,7 @@ function listSlots(task: Task): Slot[] {
   if (task.kind !== 'dose') {
     return [{ kind: 'selfCheck', fireAtMs: dueAtMs, expiresAtMs: missedAtMs }];
   }
-  // The reminder that the patient asked for takes the place of the follow-up.
+  // The reminder that the patient asked for replaces the follow-up.
   if (task.remindAt !== null) {
     return [{ kind: 'dose', fireAtMs: Date.parse(task.remindAt), expiresAtMs: missedAtMs }];
   }

@@ -9,7 +9,7 @@ import {
   type CharacteristicAddress,
 } from '../services/bluetoothServices';
 
-/** Android gives up a direct connection after about 30 s; iOS would wait indefinitely. */
+/** A direct connection times out after about 30 s on Android, and never on iOS. */
 const CONNECTION_TIMEOUT_MS = 30_000;
 /** Android's default mode listens for a tenth of the time, and a cuff advertises only briefly. */
 const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency };

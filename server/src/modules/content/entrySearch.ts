@@ -26,7 +26,7 @@ function createSearchText({ key, name, aliases }: EntryNames): string {
   );
 }
 
-/** Lists the keys of the items that have `q` in any name, ordered by name. A draft's names win. */
+/** Lists the keys of the items that have `q` in any name, ordered by name. A draft's names take precedence. */
 export async function findEntryKeys(
   database: Database,
   centreId: string,

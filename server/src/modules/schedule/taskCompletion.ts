@@ -35,7 +35,7 @@ async function listCandidateTasks(
   });
 }
 
-/** Costs much less than loading the tasks, and every stored reading pays for it. */
+/** Runs for every stored reading, and is much faster than loading the tasks. */
 async function hasPendingTask(
   { runQuery, patient }: PatientReader,
   completions: TaskCompletion[],

@@ -41,7 +41,7 @@ export async function requireActiveProfessionals(
   }
 }
 
-/** Call it after a change, which it rolls back if a matching patient is left with nobody. */
+/** Call it after a change, which it rolls back if a matching patient has no active professional. */
 export async function requireCareTeams(
   transaction: Database,
   patients: Prisma.PatientWhereInput,

@@ -22,7 +22,7 @@ function getOutbox(userId: string): MessageOutbox {
   return outbox;
 }
 
-/** The signed-in user's outbox, which goes on sending after its thread has been left. */
+/** The signed-in user's outbox, which continues to send after its thread unmounts. */
 export function useMessageOutbox(): MessageOutbox {
   const outbox = getOutbox(useAccount().userId);
   const realtime = useRealtime();

@@ -4,7 +4,7 @@ import { formatDoseDays } from './cycles';
 import { getScheduledDose } from './medications';
 import type { Dose, MedicationInput, Regimen } from './medicationSchemas';
 
-// Dose wording lives here so that the phone, the console, alerts and exports state a dose alike.
+// Dose wording is defined here so that the phone, the console, alerts and exports state a dose alike.
 
 type UnitNames = readonly [singular: string, plural: string];
 

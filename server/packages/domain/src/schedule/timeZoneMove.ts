@@ -67,7 +67,7 @@ export function findShortenedGaps(
 /**
  * Moves future tasks to the same wall-clock time in `timeZone`; ids stay the same. A visit keeps
  * its instant. So does a task whose time has already passed there, unless the next task of its
- * source now comes first: that one takes its place, since both together would double the dose.
+ * source now comes first: that one supersedes it, since both together would double the dose.
  */
 export function moveTasksToTimeZone(
   storedTasks: readonly Task[],
