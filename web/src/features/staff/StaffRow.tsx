@@ -59,7 +59,7 @@ export function StaffRow({ member, onSelectAction }: StaffRowProps): ReactNode {
           </Text>
         </Group>
       </Table.Td>
-      <Table.Td>
+      <Table.Td miw={136}>
         {patientCount > 0 ? (
           <Anchor component={Link} to={`/centre/care-teams?memberId=${member.id}`}>
             {t('patientCount', { count: patientCount })}
