@@ -169,5 +169,5 @@ it("tells the phone to keep a reading when the database's disk is full", async (
     createTemperaturePayload(38.4, fixtures.clock.now()),
   );
 
-  expect(result).toMatchObject({ status: 'failed', code: 'storage_full' });
+  expect(result).toMatchObject({ status: 'failed', code: 'server_storage_full' });
 });

@@ -29,7 +29,11 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   }
   logger.error({ err: error }, 'Request failed');
   return isDiskFullError(error)
-    ? new ApiError(507, 'storage_full', 'The server has no free disk space; nothing was stored')
+    ? new ApiError(
+        507,
+        'server_storage_full',
+        'The server has no free disk space; nothing was stored',
+      )
     : new ApiError(500, 'internal_error', 'The server could not complete the request');
 }
 
