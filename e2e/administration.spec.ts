@@ -168,7 +168,7 @@ test('a discharged patient leaves the list and is still found by search', async 
   await expect(page.getByRole('row', { name: /Carmen Ortega.*Discharged/ })).toBeVisible();
 });
 
-test('new consent terms ask the patient again when the app next opens', async ({
+test('new consent terms reach a patient whose app is open', async ({
   web,
   phone,
   patient,
@@ -183,7 +183,6 @@ test('new consent terms ask the patient again when the app next opens', async ({
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Publish terms' }).click();
   await expect(page.getByText('Version 2 is in force')).toBeVisible();
-  await phone.restartApp();
 
   await expect(phone.page.getByText(terms)).toBeVisible();
 });

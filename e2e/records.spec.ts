@@ -72,7 +72,5 @@ test('a deletion locks every client, and its confirmation erases the phone', asy
   await web.page.getByRole('button', { name: 'Erase permanently' }).click();
 
   await expect(web.page.getByText('No requests are waiting')).toBeVisible();
-  // A locked phone no longer syncs, so it learns of the erasure when it is next opened.
-  await phone.restartApp();
   await expect(phone.page.getByText('Your data has been deleted')).toBeVisible();
 });

@@ -89,7 +89,6 @@ test('settings', async ({ phone, patient, pharmacist }) => {
     },
   });
   await phone.setFlightMode(false);
-  await phone.restartApp();
   await expect(page.getByText('The terms have changed')).toBeVisible();
   await capturePhone(phone, 'auth-consent-renewal');
 

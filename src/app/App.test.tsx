@@ -5,12 +5,9 @@ import { signInPatient, TEST_CENTRE } from '../../test/server';
 import { createTestServices, type TestServices } from '../../test/services';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 
-/** The phone reads its consent status again each time that it comes online. */
-function publishNewTerms({ server, flightMode }: TestServices): void {
-  flightMode.set(true);
+function publishNewTerms({ server }: TestServices): void {
   server.accounts.patient.consentStatus = 'outdated';
   server.updateCentre({ consentVersion: 2, consentTerms: { en: 'Second terms', es: 'Segundas' } });
-  flightMode.set(false);
 }
 
 describe('offline banner', () => {
@@ -41,6 +38,18 @@ describe('new consent terms', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Read them later' }));
 
     expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeSelected();
+  });
+
+  it('wait until a message that is being written has been sent', async () => {
+    const { services, runtime } = await renderPatientApp();
+    fireEvent.press(screen.getByRole('tab', { name: 'Messages' }));
+    fireEvent.changeText(await screen.findByLabelText('Message'), 'My hands hurt');
+    act(() => publishNewTerms(services));
+    await act(() => runtime.session.refreshAccount());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+    expect(await screen.findByText('Second terms')).toBeOnTheScreen();
   });
 
   it('do not close the emergency screen', async () => {

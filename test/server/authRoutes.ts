@@ -90,6 +90,7 @@ export function addAuthRoutes(server: InMemoryServer): void {
       );
     }
     accounts.patient.consentStatus = 'current';
+    server.updatePatient({ consentVersion: body.consentVersion });
     return accounts.patient;
   });
 

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector, useRuntime } from '../runtime/RuntimeContext';
 import type { SessionActions } from './sessionActions';
-import type { Account, SignOutReason } from './sessionSlice';
+import { tabDraftChanged, type Account, type SignOutReason } from './sessionSlice';
 import { selectSessionStage, type SessionStage } from './sessionStage';
 
 export interface Session {
@@ -27,4 +28,13 @@ export function useSession(): Session {
 
 export function useSessionActions(): SessionActions {
   return useRuntime().session;
+}
+
+/** Delays renewed consent terms while `hasDraft` is true, since they would unmount the input. */
+export function useConsentDeferral(hasDraft: boolean): void {
+  const { reduxStore } = useRuntime();
+  useEffect(() => {
+    reduxStore.dispatch(tabDraftChanged(hasDraft));
+    return () => void reduxStore.dispatch(tabDraftChanged(false));
+  }, [reduxStore, hasDraft]);
 }

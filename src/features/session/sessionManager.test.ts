@@ -224,6 +224,18 @@ it('reports a sign-out that the storage interrupts, and completes it on retry', 
 });
 
 describe('renewed consent terms', () => {
+  it('reach an app that stays open and connected', async () => {
+    const { server, runtime } = await setUpPatient();
+    const stopConnection = runtime.connection.start();
+    await runtime.session.refreshAccount();
+
+    server.accounts.patient.consentStatus = 'outdated';
+    server.updateCentre({ consentVersion: 2 });
+
+    await waitFor(() => expect(getStage(runtime)).toBe('consent'));
+    stopConnection();
+  });
+
   it('do not stop the queue', async () => {
     const { server, runtime } = await setUpUnsentFever();
     server.accounts.patient.consentStatus = 'outdated';

@@ -25,6 +25,8 @@ export interface SessionState {
   centre: Centre | null;
   /** True when the patient has put off renewed terms until the next launch. */
   isConsentPostponed: boolean;
+  /** Renewed terms replace the tabs, so they wait while one of those holds unsent input. */
+  hasTabDraft: boolean;
   signOutReason: SignOutReason | null;
   /** True when a forced sign-out left entries in the queue. */
   hasUnsentEntries: boolean;
@@ -35,6 +37,7 @@ const initialState: SessionState = {
   account: null,
   centre: null,
   isConsentPostponed: false,
+  hasTabDraft: false,
   signOutReason: null,
   hasUnsentEntries: false,
 };
@@ -49,6 +52,9 @@ export const sessionSlice = createSlice({
     consentPostponed(state) {
       state.isConsentPostponed = true;
     },
+    tabDraftChanged(state, action: PayloadAction<boolean>) {
+      state.hasTabDraft = action.payload;
+    },
     signedOut(_state, action: PayloadAction<SignOutReason | null>) {
       return { ...initialState, status: 'ready', signOutReason: action.payload };
     },
@@ -61,5 +67,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { profileLoaded, consentPostponed, signedOut, signOutNoticeLoaded, storageFailed } =
-  sessionSlice.actions;
+export const {
+  profileLoaded,
+  consentPostponed,
+  tabDraftChanged,
+  signedOut,
+  signOutNoticeLoaded,
+  storageFailed,
+} = sessionSlice.actions;

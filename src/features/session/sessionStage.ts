@@ -25,7 +25,8 @@ export function selectSessionStage({ session, sync }: RootState): SessionStage {
   if (account.isLocked) {
     return 'locked';
   }
-  const isRenewalDue = account.consentStatus === 'outdated' && !session.isConsentPostponed;
+  const isRenewalDue =
+    account.consentStatus === 'outdated' && !session.isConsentPostponed && !session.hasTabDraft;
   if (account.consentStatus === 'missing' || isRenewalDue) {
     return 'consent';
   }

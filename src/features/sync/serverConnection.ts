@@ -1,7 +1,7 @@
 import type { ApiClient, RealtimeClient, Unsubscribe } from '@senda/api-client';
 import { MINUTE_MS } from '@senda/domain';
 import type { CoreDependencies } from '../runtime/core';
-import type { ReduxStore } from '../runtime/reduxStore';
+import type { ReduxStore, RootState } from '../runtime/reduxStore';
 import { selectSessionStage } from '../session/sessionStage';
 import type { SyncEngine } from './syncEngine';
 import { syncActions } from './syncSlice';
@@ -34,6 +34,27 @@ function addListener(listeners: Set<() => void>, listener: () => void): Unsubscr
   return () => void listeners.delete(listener);
 }
 
+/** A locked phone gets no records, but the erasure ends its socket, which signs it out. */
+function selectNeedsSocket(state: RootState): boolean {
+  const stage = selectSessionStage(state);
+  const { account } = state.session;
+  const isRenewingConsent =
+    stage === 'consent' && account?.kind === 'patient' && account.consentStatus === 'outdated';
+  return ['patient', 'professional', 'locked'].includes(stage) || isRenewingConsent;
+}
+
+/** True when a sync has brought terms that the stored account does not know of. */
+function selectHasNewConsentTerms({ session: { account }, sync }: RootState): boolean {
+  const { centre, patient } = sync.snapshot;
+  return (
+    account?.kind === 'patient' &&
+    account.consentStatus === 'current' &&
+    centre !== null &&
+    patient !== null &&
+    centre.consentVersion !== patient.consentVersion
+  );
+}
+
 export function createServerConnection({
   services,
   api,
@@ -44,6 +65,7 @@ export function createServerConnection({
   const socketListeners = new Set<() => void>();
   const connectListeners = new Set([() => sync.requestSync()]);
   let socket: RealtimeClient | null = null;
+  let hasNewConsentTerms = false;
 
   function openSocket(): RealtimeClient {
     const client = services.network.connectRealtime({ url: services.serverUrl, api });
@@ -65,8 +87,13 @@ export function createServerConnection({
   }
 
   function handleStateChange(): void {
-    const stage = selectSessionStage(reduxStore.getState());
-    setSocketOpen(stage === 'patient' || stage === 'professional');
+    const state = reduxStore.getState();
+    const hadNewConsentTerms = hasNewConsentTerms;
+    hasNewConsentTerms = selectHasNewConsentTerms(state);
+    if (hasNewConsentTerms && !hadNewConsentTerms) {
+      requestProfile();
+    }
+    setSocketOpen(selectNeedsSocket(state));
   }
 
   /** After a failure the stored profile stays in force. */
@@ -83,10 +110,9 @@ export function createServerConnection({
   }
 
   function handleClockTick(): void {
-    // A locked phone has neither sync nor socket to tell it of the erasure.
-    if (selectSessionStage(reduxStore.getState()) === 'locked') {
+    // Repeats a failed request, and tells a locked phone without a socket of the erasure.
+    if (hasNewConsentTerms || selectSessionStage(reduxStore.getState()) === 'locked') {
       requestProfile();
-      return;
     }
     const { lastSyncedAt } = reduxStore.getState().sync.snapshot;
     const elapsedMs = services.clock.now().getTime() - new Date(lastSyncedAt ?? 0).getTime();

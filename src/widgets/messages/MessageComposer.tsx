@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useAttachmentDraft } from '../../features/attachments/useAttachmentDraft';
 import type { Thread } from '../../features/messages/thread';
 import { useMessageDraft } from '../../features/messages/useMessageDraft';
+import { useConsentDeferral } from '../../features/session/hooks';
 import { useServices } from '../../shared/services';
 import {
   createThemedStyles,
@@ -41,6 +42,7 @@ export function MessageComposer({ thread, onSent }: MessageComposerProps): React
   );
   // A patient's draft and queue are on disk. A professional's last only as long as this screen.
   const discardGuard = useDiscardGuard((hasContent || hasUnsentMessage) && thread.side === 'team');
+  useConsentDeferral(hasContent);
 
   async function sendMessage(): Promise<void> {
     await thread.sendMessage(messageId, text.trim(), attachments);

@@ -120,6 +120,16 @@ describe('POST /deletion-requests', () => {
   });
 });
 
+it('ends at the erasure a socket that the patient opened after the lock', async () => {
+  const { patient, administrator } = await createCentre();
+  const requestId = await lockRecord(patient);
+  const disconnection = waitForEvent(await patient.connectSocket(), 'disconnect');
+
+  await confirmDeletion(administrator, requestId);
+
+  expect(await disconnection).toBe('io server disconnect');
+});
+
 describe('GET /deletion-requests', () => {
   it('shows the alerts that were open', async () => {
     const { patient, administrator } = await createCentre();
