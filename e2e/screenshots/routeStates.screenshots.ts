@@ -30,6 +30,8 @@ const SHARED_ROUTES: RouteRow[] = [
   ],
 ];
 
+// Each list ends with its thread: on a failing disk, its toast would stay over the next routes.
+
 function listPatientRoutes(ids: RecordIds): RouteRow[] {
   const { measurementId, questionnaireKey, reportId, responseId } = ids;
   return [
@@ -60,7 +62,6 @@ function listPatientRoutes(ids: RecordIds): RouteRow[] {
     ['CareTeam', ALL_STATES],
     ['DeletionRequest', NO_QUERY],
     ...SHARED_ROUTES,
-    // Last, because the toast of a draft that cannot be saved would stay over the next routes.
     ['Messages', ALL_STATES],
   ];
 }
@@ -77,10 +78,10 @@ function listProfessionalRoutes({ patientId, reportId, alertId }: RecordIds): Ro
     ['NewPatient', NO_QUERY],
     ['Alerts', ALL_STATES],
     ['Alert', ALL_STATES, { patientId, alertId }],
-    ['Threads', ALL_STATES],
-    ['PatientThread', ALL_STATES, { patientId, patientName }],
     ['AccessCodes', ALL_STATES],
     ['IssuedCode', NO_QUERY, { ...issuedCode, patientName }],
+    ['Threads', ALL_STATES],
+    ['PatientThread', ALL_STATES, { patientId, patientName }],
   ];
 }
 

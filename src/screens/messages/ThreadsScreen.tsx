@@ -11,12 +11,12 @@ import {
   EmptyState,
   ListCardItem,
   ListScreen,
-  QueryState,
   SearchField,
   SkeletonRows,
   TabHeader,
 } from '../../shared/ui';
 import { ThreadSummaryRow } from '../../widgets/messages/ThreadSummaryRow';
+import { TeamQueryState } from '../../widgets/professional/TeamQueryState';
 
 export function ThreadsScreen(): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
@@ -55,7 +55,7 @@ export function ThreadsScreen(): ReactElement {
         />
       }
       ListEmptyComponent={
-        <QueryState query={query} skeleton={<SkeletonRows />}>
+        <TeamQueryState query={query} skeleton={<SkeletonRows />}>
           {() => (
             <EmptyState
               icon={search === '' ? MessageCircle : SearchX}
@@ -63,7 +63,7 @@ export function ThreadsScreen(): ReactElement {
               message={t(`threads.${emptyKey}.message`)}
             />
           )}
-        </QueryState>
+        </TeamQueryState>
       }
       onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
       onRefresh={() => query.refetch()}

@@ -22,6 +22,7 @@ import {
   useDiscardGuard,
 } from '../../shared/ui';
 import { BirthDateField } from '../../widgets/auth/BirthDateField';
+import { ConnectionRequiredBanner } from '../../widgets/sync/ConnectionRequiredBanner';
 
 const EMPTY_FORM = {
   name: '',
@@ -71,6 +72,7 @@ export function NewPatientScreen({ navigation }: ScreenProps<'NewPatient'>): Rea
         </>
       }
     >
+      <ConnectionRequiredBanner />
       <Card>
         <FormTextField
           control={control}

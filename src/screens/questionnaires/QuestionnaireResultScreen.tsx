@@ -21,6 +21,7 @@ import {
   SkeletonDetail,
   StackHeader,
   Text,
+  useToast,
 } from '../../shared/ui';
 import { AdviceBanner } from '../../widgets/measurements/AdviceBanner';
 import { RetractButton } from '../../widgets/measurements/RetractButton';
@@ -72,8 +73,14 @@ export function QuestionnaireResultScreen({
   const { t } = useTranslation(['questionnaires', 'common']);
   const { localizeText, formatDateTime } = useFormatter();
   const enqueueOperation = useEnqueueOperation();
+  const { showToast } = useToast();
   const query = useQuestionnaireResult(responseId);
   const response = query.data?.response;
+
+  async function retractResponse(): Promise<void> {
+    await enqueueOperation('questionnaire.retract', { responseId });
+    showToast({ message: t('result.retracted') });
+  }
 
   return (
     <Screen
@@ -101,7 +108,7 @@ export function QuestionnaireResultScreen({
               {!result.response.retractedAt && (
                 <RetractButton
                   hasAlert={result.response.alertLevel !== null}
-                  onRetract={() => enqueueOperation('questionnaire.retract', { responseId })}
+                  onRetract={retractResponse}
                 />
               )}
             </>

@@ -32,7 +32,13 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xl,
+  },
   action: {
     alignSelf: 'center',
     maxWidth: '100%',
