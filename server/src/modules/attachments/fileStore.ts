@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Config } from '../../config';
 
@@ -10,30 +10,47 @@ const TAG_BYTES = 16;
 /** One directory for each owner, so that erasure also removes files that have no row. */
 export type OwnerDirectory = `patients/${string}` | `centres/${string}`;
 
-/** Stores `IV | tag | ciphertext`. The location is authenticated, so files cannot be swapped. */
+/** Returns `IV | tag | ciphertext`. `location` is authenticated, so files cannot be swapped. */
+function encryptContent(config: Config, location: string, content: Buffer): Buffer[] {
+  const iv = randomBytes(IV_BYTES);
+  const cipher = createCipheriv(CIPHER, config.keys.attachment, iv);
+  cipher.setAAD(Buffer.from(location));
+  const ciphertextChunks = [cipher.update(content), cipher.final()];
+  return [iv, cipher.getAuthTag(), ...ciphertextChunks];
+}
+
+async function writeChunks(filePath: string, chunks: Buffer[]): Promise<void> {
+  try {
+    // The only other copy is dropped on success, so the bytes must be on disk by then.
+    await writeFile(filePath, chunks, { mode: 0o600, flush: true });
+  } catch (error) {
+    await rm(filePath, { force: true });
+    throw error;
+  }
+}
+
 export async function writeEncryptedFile(
   config: Config,
   owner: OwnerDirectory,
   fileId: string,
   content: Buffer,
 ): Promise<void> {
-  const iv = randomBytes(IV_BYTES);
-  const cipher = createCipheriv(CIPHER, config.keys.attachment, iv);
-  cipher.setAAD(Buffer.from(`${owner}/${fileId}`));
-  const ciphertextChunks = [cipher.update(content), cipher.final()];
-
   const filePath = path.join(config.attachmentDirectory, owner, fileId);
   await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
-  try {
-    // The uploader drops its durable copy on success, so the bytes must be on disk by then.
-    await writeFile(filePath, [iv, cipher.getAuthTag(), ...ciphertextChunks], {
-      mode: 0o600,
-      flush: true,
-    });
-  } catch (error) {
-    await rm(filePath, { force: true });
-    throw error;
-  }
+  await writeChunks(filePath, encryptContent(config, `${owner}/${fileId}`, content));
+}
+
+/** Atomic: a crash or a full disk leaves the stored file as it was. */
+export async function replaceEncryptedFile(
+  config: Config,
+  owner: OwnerDirectory,
+  fileId: string,
+  content: Buffer,
+): Promise<void> {
+  const filePath = path.join(config.attachmentDirectory, owner, fileId);
+  const temporaryPath = `${filePath}.tmp`;
+  await writeChunks(temporaryPath, encryptContent(config, `${owner}/${fileId}`, content));
+  await rename(temporaryPath, filePath);
 }
 
 export async function readEncryptedFile(

@@ -2,7 +2,7 @@ import { getCodeStatus } from '@senda/domain';
 import { toLocalDate } from '../../database/conversions';
 import type { CodeKind, Prisma } from '../../generated/prisma/client';
 import type { Services } from '../../services';
-import { createInvalidCodeError, hashCode } from './codes';
+import { createInvalidCodeError, listCodeHashes } from './codes';
 import { limitFailures } from './failureLimits';
 
 export interface CodeAttempt {
@@ -39,8 +39,8 @@ export async function verifyCode(
       { name: 'codeByCode', key: attempt.code },
     ],
     async () => {
-      const row = await services.prisma.code.findUnique({
-        where: { codeHash: hashCode(services, attempt.code), kind },
+      const row = await services.prisma.code.findFirst({
+        where: { codeHash: { in: listCodeHashes(services, attempt.code) }, kind },
         include: ownerRelations,
       });
       const isUsable =

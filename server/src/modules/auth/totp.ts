@@ -1,20 +1,14 @@
 import { normalizeCode } from '@senda/domain';
-import { compactDecrypt, CompactEncrypt } from 'jose';
 import { Secret, TOTP } from 'otpauth';
 import type { Actor } from '../../access/actor';
 import type { User } from '../../generated/prisma/client';
 import { ApiError } from '../../http/ApiError';
 import type { Services } from '../../services';
-import { generateCode, hashCode } from './codes';
+import { generateCode, hashCode, listCodeHashes } from './codes';
 import { revokeSessions } from './sessions';
+import { decryptTotpSecret, encryptTotpSecret } from './totpSecrets';
 
 const BACKUP_CODE_COUNT = 10;
-
-function encryptSecret(services: Services, secret: Secret): Promise<string> {
-  return new CompactEncrypt(Buffer.from(secret.base32))
-    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-    .encrypt(services.config.keys.totp);
-}
 
 /** Accepts a code of the current or an adjacent 30-second step, once. */
 async function consumeAuthenticatorCode(
@@ -25,8 +19,8 @@ async function consumeAuthenticatorCode(
   if (!user.encryptedTotpSecret || !/^\d{6}$/.test(code)) {
     return false;
   }
-  const { plaintext } = await compactDecrypt(user.encryptedTotpSecret, services.config.keys.totp);
-  const totp = new TOTP({ secret: Buffer.from(plaintext).toString() });
+  const secret = await decryptTotpSecret(user.encryptedTotpSecret, services.config.keys);
+  const totp = new TOTP({ secret });
   const timestamp = services.clock.now().getTime();
   const stepOffset = totp.validate({ token: code, timestamp, window: 1 });
   if (stepOffset === null) {
@@ -41,7 +35,12 @@ async function consumeAuthenticatorCode(
 }
 
 async function consumeBackupCode(services: Services, user: User, code: string): Promise<boolean> {
-  const codeHash = hashCode(services, code);
+  const codeHash = listCodeHashes(services, code).find(hash =>
+    user.backupCodeHashes.includes(hash),
+  );
+  if (!codeHash) {
+    return false;
+  }
   const rowCount = await services.prisma.$executeRaw`
     UPDATE users SET backup_code_hashes = array_remove(backup_code_hashes, ${codeHash})
     WHERE id = ${user.id}::uuid AND ${codeHash} = ANY (backup_code_hashes)`;
@@ -80,7 +79,7 @@ export async function startTotpEnrolment(
   const secret = new Secret();
   await services.prisma.user.update({
     where: { id: user.id },
-    data: { encryptedTotpSecret: await encryptSecret(services, secret) },
+    data: { encryptedTotpSecret: await encryptTotpSecret(secret.base32, services.config.keys) },
   });
   return {
     secret: secret.base32,
