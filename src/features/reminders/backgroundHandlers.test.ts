@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { createMessage } from '../../../server/packages/domain/src/messages/test/factories';
+import { recordTemperature } from '../../../test/patientDevice';
 import { setUpReminders } from '../../../test/reminders';
+import { signInPatient } from '../../../test/server';
 
 async function setUpClosedApp(doseTime = '09:00') {
   const phone = await setUpReminders([doseTime]);
@@ -146,14 +149,63 @@ describe('background sync', () => {
 
     expect(phone.listTitles()).not.toContain('New message from your team');
   });
+});
 
-  it('says that reminders have stopped after a forced sign-out', async () => {
-    const phone = await setUpClosedApp();
+describe('a closed app whose session was revoked', () => {
+  async function setUpRevokedPhone() {
+    const phone = await setUpReminders(['09:00']);
+    phone.getServices().flightMode.set(true);
+    await recordTemperature(phone.getRuntime());
+    await phone.closeApp();
+    phone.getServices().flightMode.set(false);
     phone.server.revokeSessions();
+    return phone;
+  }
+
+  it('has cancelled its reminders when the background task ends', async () => {
+    const phone = await setUpRevokedPhone();
+    const { database } = phone.getRuntime();
+    const { runTransaction } = database;
+    // A native transaction, unlike the fake's, ends in a later turn of the event loop.
+    jest
+      .spyOn(database, 'runTransaction')
+      .mockImplementation(action => setImmediate().then(() => runTransaction(action)));
 
     await phone.getServices().backgroundScheduler.runTask();
 
     expect(phone.listTriggers()).toEqual([]);
-    expect(phone.listTitles()).toEqual(['Your reminders have stopped']);
+  });
+
+  it('cancels its reminders also when the records cannot be deleted', async () => {
+    const phone = await setUpRevokedPhone();
+    jest
+      .spyOn(phone.getRuntime().database, 'runTransaction')
+      .mockRejectedValue(new Error('Failed'));
+
+    await phone.getServices().backgroundScheduler.runTask();
+
+    expect(phone.listTriggers()).toEqual([]);
+  });
+
+  it('replaces a delivered reminder with a notice', async () => {
+    const phone = await setUpRevokedPhone();
+    phone.advanceTo('09:00');
+
+    await phone.emitEvent('delivered');
+
+    expect(phone.listDisplayed()).toMatchObject([{ title: 'Your reminders have stopped' }]);
+  });
+
+  it('keeps its queue, with a dose taken from a reminder, for the next sign-in', async () => {
+    const phone = await setUpRevokedPhone();
+    phone.advanceTo('09:00');
+    await phone.emitEvent('taken');
+
+    await signInPatient(phone.getServices());
+
+    expect(phone.server.appliedOperations).toMatchObject([
+      { type: 'measurement.record' },
+      { type: 'dose.confirm' },
+    ]);
   });
 });

@@ -35,6 +35,8 @@ async function syncAndAnnounce(runtime: Runtime): Promise<void> {
   // The system may end the task at any time, so the step that needs no network comes first.
   await runtime.reminders.reconcile();
   await runtime.sync.syncNow();
+  // Waits for a sign-out that the sync started, or the task could end with reminders still set.
+  await runtime.session.restore();
   await runtime.reminders.reconcile();
   if (runtime.getUserId() !== null) {
     const store = runtime.records.getStore();

@@ -239,10 +239,14 @@ export class SessionManager {
   private async clearUserData(userId: string, keepsUnsent: boolean): Promise<void> {
     const { lifecycle, records, storedValues, sync } = this.dependencies;
     sync.stop();
-    await records.clear(userId, keepsUnsent);
-    if (!keepsUnsent) {
-      await storedValues.deleteUserValues(userId);
+    try {
+      await records.clear(userId, keepsUnsent);
+      if (!keepsUnsent) {
+        await storedValues.deleteUserValues(userId);
+      }
+    } finally {
+      // A database failure must not leave reminders that no sync will ever update.
+      await lifecycle.clearData({ userId, keepsUnsent });
     }
-    await lifecycle.clearData({ userId, keepsUnsent });
   }
 }

@@ -15,8 +15,10 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>): ReactElement 
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const { signOutReason, hasUnsentEntries } = useSession();
+  // Only a patient's forced sign-out retains the centre.
   const hasCentre = useOptionalCentre() !== null;
   const isSessionExpired = signOutReason === 'expired';
+  const patientMessageKey = hasUnsentEntries ? 'unsentMessage' : 'patientMessage';
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       <StartHero />
@@ -27,7 +29,7 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>): ReactElement 
             icon={Info}
             title={t(`start.${signOutReason}.title`)}
             message={t(
-              hasUnsentEntries ? 'start.expired.unsentMessage' : `start.${signOutReason}.message`,
+              hasCentre ? `start.expired.${patientMessageKey}` : `start.${signOutReason}.message`,
             )}
           >
             {hasCentre && <CallTeamButton variant="surface" />}
