@@ -11,7 +11,7 @@ function isFinalRefusal(error: unknown): boolean {
 }
 
 /**
- * Sends a professional's messages in order, and holds them in memory while there is no connection.
+ * Sends the console's messages in order, and holds them in memory while there is no connection.
  * A patient's messages are in the sync queue instead.
  */
 export class MessageOutbox {
@@ -42,7 +42,7 @@ export class MessageOutbox {
     void this.sendNext();
   }
 
-  setEntries(entries: ThreadEntry[]): void {
+  private setEntries(entries: ThreadEntry[]): void {
     this.entries = entries;
     this.listeners.forEach(listener => listener());
     void this.sendNext();

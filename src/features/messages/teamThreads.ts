@@ -78,7 +78,7 @@ export function useThreadSummaries(search: string): UseInfiniteQueryResult<Threa
  */
 export function useTeamThread(patientId: string): Thread {
   const api = useApi();
-  const { clock, createUuid } = useServices();
+  const { clock } = useServices();
   const { account } = useSession();
   const socket = useConnectedSocket();
   const queryClient = useQueryClient();

@@ -1,5 +1,5 @@
 import { ActionIcon, Group } from '@mantine/core';
-import { ArrowDown, ArrowUp, Trash2 } from 'lucide-react';
+import { ArrowDown, ArrowUp, Lock, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,7 +46,7 @@ export function ItemControls({
         disabled={!isRemovable}
         onClick={onRemove}
       >
-        <Trash2 size={18} />
+        {isRemovable ? <Trash2 size={18} /> : <Lock size={18} />}
       </ActionIcon>
     </Group>
   );
