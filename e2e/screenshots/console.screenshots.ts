@@ -11,8 +11,9 @@ import {
 } from '../support/console';
 import { expect, START_TIME, test } from '../support/fixtures';
 import { captureWeb } from '../support/screenshots';
+import { captureSaveStates, getControl, PHONE_VIEWPORT } from '../support/webStates';
 
-const PHONE_VIEWPORT = { width: 360, height: 740 };
+const SMALL_WINDOW_VIEWPORT = { width: 1100, height: 800 };
 const CYCLE = { type: 'onOff', daysOn: 14, daysOff: 7 };
 
 async function createTreatedPatient(
@@ -130,9 +131,12 @@ test('patient list', async ({ web, centre, pharmacist, setClock }) => {
   await web.signIn(pharmacist);
   await expect(page.getByRole('row', { name: /Carmen Ortega/ })).toBeVisible();
   await captureWeb(web, 'console-patients');
-  await page.context().setOffline(true);
-  await expect(page.getByText('No connection to the server')).toBeVisible();
-  await captureWeb(web, 'console-disconnected');
+  await page.setViewportSize(SMALL_WINDOW_VIEWPORT);
+  await captureWeb(web, 'console-patients-small-window', SMALL_WINDOW_VIEWPORT);
+  await web.openPath('/alerts');
+  await getControl(page, 'Assign to a colleague').last().click();
+  await expect(page.getByRole('menuitem', { name: pharmacist.name })).toBeVisible();
+  await captureWeb(web, 'alerts-small-window', SMALL_WINDOW_VIEWPORT);
 });
 
 test('patient administration', async ({ web, centre, pharmacist }) => {
@@ -202,6 +206,8 @@ test('centre administration', async ({ web, centre, pharmacist, patient }) => {
   await page.getByRole('button', { name: 'Marta Vidal Demo Hospital' }).click();
   await page.getByRole('menuitem', { name: 'Lock now' }).click();
   await captureWeb(web, 'console-locked');
+  await page.getByLabel('Password').fill(pharmacist.password);
+  await captureSaveStates(web, 'unlock', getControl(page, 'Unlock'));
 });
 
 test('first run steps', async ({ web, server, setClock }) => {
@@ -227,6 +233,7 @@ test('first run steps', async ({ web, server, setClock }) => {
   await page.getByLabel('Approved by').fill('Oncology committee');
   await page.getByLabel('Our centre has reviewed').check();
   await captureWeb(web, 'console-setup-approval');
+  await captureSaveStates(web, 'approval', getControl(page, 'Approve and finish'));
   await page.getByRole('button', { name: 'Approve and finish' }).click();
   await expect(page.getByLabel('Authenticator code')).toBeVisible();
   await captureWeb(web, 'console-authenticator');

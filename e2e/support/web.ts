@@ -36,7 +36,12 @@ export async function createWeb(
 export type Web = Awaited<ReturnType<typeof createWeb>>;
 
 export async function listAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  // Injecting axe takes longer than running it, so a document gets its source only once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? '/* loaded */' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
   );

@@ -25,7 +25,7 @@ export function AppAccessCard({ patient }: { patient: Schemas['PatientDetails'] 
 
   return (
     <SectionCard title={t('appAccess.title')} description={t(`appAccess.descriptions.${kind}`)}>
-      <QueryState query={codesQuery} skeleton={<Skeleton height={40} radius="xl" />}>
+      <QueryState query={codesQuery} isCompact skeleton={<Skeleton height={40} radius="xl" />}>
         {({ items: [latestCode] }) => (
           <Stack>
             {latestCode && (

@@ -82,6 +82,7 @@ export function ReadingsTable({ measurements }: { measurements: Measurement[] })
         <Text c="dimmed">{t('noReadings')}</Text>
       ) : (
         <DataTable
+          isStackedOnPhone
           label={t('table.title')}
           columns={[
             t('table.takenAt'),

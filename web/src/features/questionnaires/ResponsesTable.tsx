@@ -18,6 +18,7 @@ export function ResponsesTable({ responses }: { responses: QuestionnaireResponse
   return (
     <SectionCard title={t('table.title')}>
       <DataTable
+        isStackedOnPhone
         label={t('table.title')}
         columns={[
           t('table.completedAt'),

@@ -30,6 +30,7 @@ export function TreatmentSummaryCard(): ReactNode {
     <SectionCard title={t('sections.summary')}>
       <QueryState
         query={query}
+        isCompact
         isEmpty={() => medications.length === 0}
         empty={<NoPrescriptions />}
       >

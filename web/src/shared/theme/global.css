@@ -2,6 +2,7 @@ body {
   background: var(--senda-background);
   font-size: var(--mantine-font-size-sm);
   overflow-wrap: break-word;
+  text-wrap-style: pretty;
 }
 
 h1 {

@@ -10,6 +10,8 @@ interface DataTableProps {
   hasActions?: boolean;
   /** Below this width the table scrolls sideways. */
   minWidth?: number;
+  /** On a phone, shows each row as labelled values and does not scroll. For up to 5 columns. */
+  isStackedOnPhone?: boolean;
   /** The `Table.Tr` rows. */
   children: ReactNode;
 }
@@ -19,14 +21,22 @@ export function DataTable({
   columns,
   hasActions = false,
   minWidth = 640,
+  isStackedOnPhone = false,
   children,
 }: DataTableProps): ReactNode {
   const { t } = useTranslation();
+  const columnLabels = Object.fromEntries(
+    columns.map((column, index) => [`--column-label-${index + 1}`, JSON.stringify(column)]),
+  );
 
   return (
     // Focusable, so that the keyboard can scroll it.
     <div className={classes.scrollArea} role="group" aria-label={label} tabIndex={0}>
-      <Table miw={minWidth} aria-label={label}>
+      <Table
+        aria-label={label}
+        className={isStackedOnPhone ? classes.stackedTable : classes.table}
+        style={{ ...columnLabels, '--min-width': `${minWidth}px` }}
+      >
         <Table.Thead>
           <Table.Tr>
             {columns.map(column => (

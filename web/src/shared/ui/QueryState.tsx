@@ -1,4 +1,4 @@
-import { Box, Paper } from '@mantine/core';
+import { Box, Group, Paper, Text } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CloudOff, Lock } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -12,6 +12,8 @@ import { RetryButton } from './RetryButton';
 
 interface QueryStateProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch: () => unknown };
+  /** For a secondary card: a shorter skeleton, and an error without a picture. */
+  isCompact?: boolean;
   skeleton?: ReactNode;
   /** Shown in place of the children when `isEmpty` holds, which by default means an empty array. */
   empty?: ReactNode;
@@ -26,7 +28,8 @@ function isEmptyArray(data: unknown): boolean {
 /** Renders a query's loading, error, empty and loaded states. */
 export function QueryState<Data>({
   query,
-  skeleton = <ListSkeleton />,
+  isCompact = false,
+  skeleton = <ListSkeleton rowCount={isCompact ? 2 : 4} />,
   empty,
   isEmpty = isEmptyArray,
   children,
@@ -45,6 +48,14 @@ export function QueryState<Data>({
           description={getErrorMessage(error)}
         />
       </Paper>
+    );
+  }
+  if (data === undefined && error && isCompact) {
+    return (
+      <Group role="alert" gap="xs" justify="space-between">
+        <Text c="dimmed">{t('states.loadFailed')}</Text>
+        <RetryButton query={query} />
+      </Group>
     );
   }
   if (data === undefined) {

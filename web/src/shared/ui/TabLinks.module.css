@@ -39,3 +39,10 @@
     padding: 0 10px;
   }
 }
+
+@media (max-width: 40em) {
+  .tab {
+    flex-basis: 33%;
+    padding: 0;
+  }
+}

@@ -15,7 +15,11 @@ export function LatestActivityCard(): ReactNode {
 
   return (
     <SectionCard title={t('timeline.latest')}>
-      <QueryState query={query} empty={<EmptyState icon={History} title={t('timeline.empty')} />}>
+      <QueryState
+        query={query}
+        isCompact
+        empty={<EmptyState icon={History} title={t('timeline.empty')} />}
+      >
         {entries => (
           <ul className={classes.list}>
             {entries.map(entry => (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, queryKeys } from '../../../shared/api';
 import { useIsPatientViewer, usePatientId } from '../../../shared/session';
-import { ListSkeleton, QueryState, SectionCard } from '../../../shared/ui';
+import { QueryState, SectionCard } from '../../../shared/ui';
 import { AppAccessCard } from '../../accessCodes/AppAccessCard';
 import { CareTeamEditor } from '../CareTeamEditor';
 import { CareTeamMembers } from '../CareTeamMembers';
@@ -35,7 +35,7 @@ export function CareTeamTab(): ReactNode {
           </Stack>
           <Stack>
             <SectionCard title={t('careTeam.title')} description={t('careTeam.description')}>
-              <QueryState query={careTeamQuery} skeleton={<ListSkeleton rowCount={2} />}>
+              <QueryState query={careTeamQuery} isCompact>
                 {({ items }) =>
                   isReadOnly ? (
                     <CareTeamMembers members={items} />

@@ -34,7 +34,7 @@ export function AppointmentsCard(): ReactNode {
         )
       }
     >
-      <QueryState query={query} empty={<Text c="dimmed">{t('appointments.empty')}</Text>}>
+      <QueryState query={query} isCompact empty={<Text c="dimmed">{t('appointments.empty')}</Text>}>
         {tasks => (
           <DividedList>
             {tasks.map(task => (

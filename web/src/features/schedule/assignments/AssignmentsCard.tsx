@@ -110,6 +110,7 @@ export function AssignmentsCard(): ReactNode {
     >
       <QueryState
         query={query}
+        isCompact
         isEmpty={() => assignments.length === 0}
         empty={<Text c="dimmed">{t('assignments.empty')}</Text>}
       >

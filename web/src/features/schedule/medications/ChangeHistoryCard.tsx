@@ -74,7 +74,7 @@ export function ChangeHistoryCard(): ReactNode {
   }
   return (
     <SectionCard title={t('sections.changes')}>
-      <QueryState query={query}>
+      <QueryState query={query} isCompact>
         {changes => (
           <>
             <DividedList>

@@ -69,7 +69,7 @@ function DoseRow({ task }: { task: Task }): ReactNode {
         <StatusBadge tone={STATUS_TONES[status]}>{t(`doses.statuses.${status}`)}</StatusBadge>
       </Table.Td>
       <Table.Td>{doneAt ? formatDayTime(doneAt) : '–'}</Table.Td>
-      <Table.Td c="dimmed" w="28%">
+      <Table.Td c="dimmed" w={{ sm: '28%' }}>
         {remarks.filter(Boolean).join(' · ')}
       </Table.Td>
     </Table.Tr>
@@ -98,12 +98,13 @@ export function DoseLogCard(): ReactNode {
     <SectionCard title={t('sections.doses')}>
       <QueryState
         query={query}
+        isCompact
         isEmpty={() => doses.length === 0}
         empty={<EmptyState icon={ClipboardList} title={t('doses.empty')} />}
       >
         {() => (
           <>
-            <DataTable label={t('sections.doses')} columns={columns}>
+            <DataTable isStackedOnPhone label={t('sections.doses')} columns={columns}>
               {doses.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map(task => (
                 <DoseRow key={task.id} task={task} />
               ))}

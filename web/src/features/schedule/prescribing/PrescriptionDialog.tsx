@@ -3,7 +3,7 @@ import { getReconciliationRange, type Medication } from '@senda/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../shared/format';
-import { QueryState } from '../../../shared/ui';
+import { FormSkeleton, QueryState } from '../../../shared/ui';
 import { useDrugCatalogQuery } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
 import { useTasks } from '../queries';
@@ -42,7 +42,10 @@ export function PrescriptionDialog({
           patientName: patient.name,
         })}
       >
-        <QueryState<unknown> query={catalogQuery.data ? tasksQuery : catalogQuery}>
+        <QueryState<unknown>
+          query={catalogQuery.data ? tasksQuery : catalogQuery}
+          skeleton={<FormSkeleton fieldCount={7} />}
+        >
           {() => null}
         </QueryState>
       </Modal>
