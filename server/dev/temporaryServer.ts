@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { RequestListener } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { Express } from 'express';
 import { pino, type Logger } from 'pino';
 import { parseConfig } from '../src/config';
 import { migrateDatabase } from '../src/database/migrations';
@@ -15,7 +15,7 @@ import { DEVELOPMENT_ENVIRONMENT } from './environment';
 export interface TemporaryServerOptions {
   environment?: NodeJS.ProcessEnv;
   logger?: Logger;
-  createListener?: (services: Services, clock: AdjustableClock) => RequestListener;
+  createListener?: (services: Services, clock: AdjustableClock) => Express;
 }
 
 export interface TemporaryServer {

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
+import { createMessageClasses } from './http/messageClasses';
 import { socketEvents } from './modules';
 import { acceptSockets } from './realtime/connections';
 import type { Services } from './services';
@@ -18,13 +20,14 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-export async function startServer(
-  services: Services,
-  app: RequestListener,
-): Promise<RunningServer> {
+export async function startServer(services: Services, app: Express): Promise<RunningServer> {
   const { config, realtime } = services;
   const httpServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    {
+      ...createMessageClasses(app),
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
     app,
   );
   httpServer.listen(config.port, config.isHttpsRequired ? undefined : '127.0.0.1');

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { createActorLoader, type ActorLoader } from './access/actor';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import { createPool, createPrismaClient } from './database/client';
@@ -17,6 +18,7 @@ export interface ServiceOptions {
 export interface Services extends ServiceOptions {
   pool: Pool;
   prisma: PrismaClient;
+  actorLoader: ActorLoader;
   realtime: Realtime;
 }
 
@@ -27,6 +29,7 @@ export function createServices(options: ServiceOptions): Services {
     ...options,
     pool,
     prisma: createPrismaClient(pool),
+    actorLoader: createActorLoader(pool),
     realtime: createRealtime(config, logger),
   };
 }

@@ -42,9 +42,11 @@ async function writeThroughFault(url, injectFault) {
   );
   const acknowledgedIds = [];
   let isWriting = true;
-  const writers = patients.map(async patient => {
+  const writers = patients.map(async (patient, index) => {
+    // A fever is stored in a transaction, and a routine reading in one statement.
+    const celsius = index % 2 === 0 ? 36.6 : 38.4;
     while (isWriting) {
-      const payload = createTemperaturePayload(36.6, new Date());
+      const payload = createTemperaturePayload(celsius, new Date());
       const response = await pushReading(url, patient, payload).catch(() => null);
       if (response?.body.results?.[0].status === 'applied') {
         acknowledgedIds.push(payload.id);
@@ -137,24 +139,30 @@ describe('the production entry point', { timeout: 180_000 }, () => {
     expect(await exitStatus).toBe(0);
   });
 
-  it("delivers a fever's alert to a console on another instance", async () => {
-    const [phoneInstance, consoleInstance, { patient, professional }] = await Promise.all([
-      startInstance(),
-      startInstance(),
-      fixtures.createCareTeam(),
-    ]);
-    const socket = io(consoleInstance.url, {
-      auth: { token: professional.accessToken },
-      transports: ['websocket'],
-    });
-    onTestFinished(() => socket.close());
-    await waitForEvent(socket, 'connect');
-    const alertEvent = waitForEvent(socket, 'alert:new');
+  it.each([
+    ['alert:new', 38.4, { level: 'red' }],
+    ['patient:changed', 36.6, {}],
+  ])(
+    'delivers %s for %d °C to a console on another instance',
+    async (eventName, celsius, expectedFields) => {
+      const [phoneInstance, consoleInstance, { patient, professional }] = await Promise.all([
+        startInstance(),
+        startInstance(),
+        fixtures.createCareTeam(),
+      ]);
+      const socket = io(consoleInstance.url, {
+        auth: { token: professional.accessToken },
+        transports: ['websocket'],
+      });
+      onTestFinished(() => socket.close());
+      await waitForEvent(socket, 'connect');
+      const event = waitForEvent(socket, eventName);
 
-    await pushReading(phoneInstance.url, patient, createTemperaturePayload(38.4, new Date()));
+      await pushReading(phoneInstance.url, patient, createTemperaturePayload(celsius, new Date()));
 
-    expect(await alertEvent).toMatchObject({ patientId: patient.id, level: 'red' });
-  });
+      expect(await event).toMatchObject({ patientId: patient.id, ...expectedFields });
+    },
+  );
 });
 
 it("tells the phone to keep a reading when the database's disk is full", async () => {

@@ -1,4 +1,6 @@
 import type { ProfessionalRole } from '@senda/domain';
+import DataLoader from 'dataloader';
+import type { Pool } from 'pg';
 import { ApiError } from '../http/ApiError';
 import type { Services } from '../services';
 
@@ -37,8 +39,10 @@ export interface ProfessionalActor extends BaseActor {
 
 export type Actor = PatientActor | ProfessionalActor;
 
-const ACTOR_QUERY = `
-  SELECT coalesce(
+export type ActorLoader = DataLoader<string, Actor | null>;
+
+const ACTOR_OF_SESSION = `
+  coalesce(
     (SELECT json_build_object(
         'kind', 'patient', 'userId', s.user_id, 'name', p.name,
         'sessionId', s.id, 'locksAt', s.locks_at,
@@ -57,24 +61,35 @@ const ACTOR_QUERY = `
         'needsTotpEnrolment', c.is_totp_required AND u.totp_enabled_at IS NULL)
       FROM professionals p JOIN centres c ON c.id = p.centre_id JOIN users u ON u.id = p.user_id
       WHERE p.user_id = s.user_id AND p.deactivated_at IS NULL)
-  ) AS actor
-  FROM sessions s WHERE s.id = $1`;
+  )`;
+
+/** The ids are JSON because PostgreSQL would plan an array parameter again for each length. */
+const ACTORS_QUERY = `
+  SELECT (SELECT ${ACTOR_OF_SESSION} FROM sessions s WHERE s.id = requested.id::uuid) AS actor
+  FROM json_array_elements_text($1) WITH ORDINALITY AS requested (id, position)
+  ORDER BY requested.position`;
+
+/** Loads, in one query, the users of all the requests that arrived in one event loop iteration. */
+export function createActorLoader(pool: Pool): ActorLoader {
+  async function loadActors(sessionIds: readonly string[]): Promise<(Actor | null)[]> {
+    const { rows } = await pool.query<{ actor: Actor | null }>({
+      name: 'loadActors',
+      text: ACTORS_QUERY,
+      values: [JSON.stringify(sessionIds)],
+    });
+    return rows.map(row => row.actor);
+  }
+  return new DataLoader(loadActors, { cache: false, batchScheduleFn: setImmediate });
+}
 
 /**
- * Loads the user of a session. It runs on every request, so that a sign-out, a deactivation or a
- * lock takes effect at once instead of when the access token expires. That frequency is
- * also why it uses the driver directly.
+ * Loads the user of a session. It reads the database on every request, so that a sign-out, a
+ * deactivation or a lock takes effect at once instead of when the access token expires.
  */
 export async function loadActor(services: Services, sessionId: string): Promise<Actor> {
-  const {
-    rows: [row],
-  } = await services.pool.query<{ actor: Actor | null }>({
-    name: 'loadActor',
-    text: ACTOR_QUERY,
-    values: [sessionId],
-  });
-  if (!row?.actor) {
+  const actor = await services.actorLoader.load(sessionId);
+  if (!actor) {
     throw new ApiError(401, 'unauthenticated', 'The session has ended');
   }
-  return row.actor;
+  return actor;
 }

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { Server, type BroadcastOperator } from 'socket.io';
 import type { Config } from '../config';
 import { createPool } from '../database/client';
+import { createChangeBatcher, type PatientChange } from './changeBatches';
 
 const ADAPTER_POOL_SIZE = 4;
 const MAX_EVENT_BYTES = 64 * 1024;
@@ -12,18 +13,17 @@ const MAX_EVENT_BYTES = 64 * 1024;
 /** Event payloads are `unknown` until an event's schema has parsed them. */
 type UnparsedClientEvents = Record<string, (...parameters: unknown[]) => void>;
 
+interface InstanceEvents {
+  'patients:changed': (changes: PatientChange[]) => void;
+}
+
 export interface SocketData {
   userId: string;
   sessionId: string;
   centreId: string;
 }
 
-export type SocketServer = Server<
-  UnparsedClientEvents,
-  ServerEvents,
-  Record<never, never>,
-  SocketData
->;
+export type SocketServer = Server<UnparsedClientEvents, ServerEvents, InstanceEvents, SocketData>;
 type Recipients = Pick<BroadcastOperator<ServerEvents, SocketData>, 'emit'>;
 
 /** Reaches the sockets of every server instance. A socket's rooms are its `SocketData` ids. */
@@ -31,6 +31,8 @@ export interface Realtime {
   io: SocketServer;
   toUsers: (userIds: string[]) => Recipients;
   toCentre: (centreId: string) => Recipients;
+  /** Emits `patient:changed` for a frequent write; other instances get it after a short delay. */
+  emitRoutineChange: (change: PatientChange) => void;
   disconnectSessions: (sessionIds: string[]) => void;
   close: () => Promise<void>;
 }
@@ -67,13 +69,16 @@ export function createRealtime(config: Config, logger: Logger): Realtime {
   // Socket.IO treats an empty room list as "every socket", so the list always has an unused room.
   const selectRooms = (rooms: string[]): ReturnType<SocketServer['to']> =>
     io.to(['unused', ...rooms]);
+  const changeBatcher = createChangeBatcher(io);
 
   return {
     io,
     toUsers: selectRooms,
     toCentre: centreId => selectRooms([centreId]),
+    emitRoutineChange: changeBatcher.add,
     disconnectSessions: sessionIds => selectRooms(sessionIds).disconnectSockets(true),
     close: async () => {
+      changeBatcher.flush();
       await io.sockets.adapter.close();
       await pool.end();
     },

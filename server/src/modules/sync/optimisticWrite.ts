@@ -3,7 +3,7 @@ import { runDriverQuery } from '../../database/driverQuery';
 import { Prisma } from '../../generated/prisma/client';
 import type { Services } from '../../services';
 import type { PatientReader, PatientStatement } from './patientStatements';
-import { emitPatientChange, RECIPIENT_COLUMNS, type PatientRecipients } from './patientWrite';
+import { getRecipientUserIds, RECIPIENT_COLUMNS, type PatientRecipients } from './patientWrite';
 
 /** Reads without a lock. `commitIfUnchanged` detects a write that has made the reads outdated. */
 export function createUnlockedReader(services: Services, actor: PatientActor): PatientReader {
@@ -46,6 +46,9 @@ export async function commitIfUnchanged(
   if (!patient) {
     return false;
   }
-  emitPatientChange(services, patient);
+  services.realtime.emitRoutineChange({
+    patientId: patient.id,
+    userIds: getRecipientUserIds(patient),
+  });
   return true;
 }

@@ -48,10 +48,6 @@ export function getRecipientUserIds(patient: PatientRecipients): string[] {
   return patient.userId ? [...patient.careTeamUserIds, patient.userId] : patient.careTeamUserIds;
 }
 
-export function emitPatientChange({ realtime }: Services, patient: PatientRecipients): void {
-  realtime.toUsers(getRecipientUserIds(patient)).emit('patient:changed', { patientId: patient.id });
-}
-
 async function incrementVersion(
   transaction: Database,
   patientId: string,
@@ -90,7 +86,11 @@ export async function writePatientData<Result>(
       now: services.clock.now(),
       afterCommit,
     });
-    afterCommit(() => emitPatientChange(services, patient));
+    afterCommit(() =>
+      services.realtime
+        .toUsers(getRecipientUserIds(patient))
+        .emit('patient:changed', { patientId }),
+    );
     return actionResult;
   });
 
