@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@senda/domain';
+import { DAY_MS, MINUTE_MS } from '@senda/domain';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { setUpTestServer, waitForEvent } from '../../../test/testServer';
 
