@@ -99,8 +99,13 @@ test('a month on capecitabine: toxicity, admission, a lower dose, travel and a n
     await expect.poll(() => listReminderTitles(phone)).toContain('Before your next dose');
   });
 
+  await test.step('the morning dose that she leaves, as told, is not a missed one', async () => {
+    await setClock('2027-01-23T13:00:00+01:00');
+    await phone.openTab('Schedule');
+    await expect(getTaskRow(phone, '09:00', 'Capecitabine')).toContainText('Withheld on advice');
+  });
+
   await test.step('on Saturday she is told to call about diarrhoea, and the nurse is alerted', async () => {
-    await setClock('2027-01-23T10:00:00+01:00');
     await nurseWeb.signIn(nurse, '/alerts');
     await expect(nurseWeb.page.getByRole('row', { name: 'Sore hands or feet' })).toBeVisible();
     await openSymptomWizard(phone, 'Diarrhoea');
@@ -117,7 +122,7 @@ test('a month on capecitabine: toxicity, admission, a lower dose, travel and a n
     await closeAlert(nurseWeb, 'Admitted', 'Hold until');
     await phone.openTab('Schedule');
     await expect(getVisibleText(phone, 'Your schedule is paused')).toBeVisible();
-    await expect(getTaskRow(phone, '09:00', 'Capecitabine')).toContainText('On hold: do not take');
+    await expect(getTaskRow(phone, '21:00', 'Capecitabine')).toContainText('On hold: do not take');
     await expect.poll(() => listReminderTitles(phone)).toEqual([]);
     await phone.pressButton('I understand');
   });
@@ -139,6 +144,7 @@ test('a month on capecitabine: toxicity, admission, a lower dose, travel and a n
     await page.getByRole('dialog').getByRole('button', { name: 'Resume follow-up' }).click();
     await expect(phone.page.getByText('Your schedule is paused')).toHaveCount(0);
     await expect(phone.page.getByText(STOP_RULE_TITLE)).toHaveCount(0);
+    await expect(getVisibleText(phone, 'It will not start again by itself')).toBeVisible();
   });
 
   await test.step('she resumes on a lower dose, shown beside the one that she knew', async () => {

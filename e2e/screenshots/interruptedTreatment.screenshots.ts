@@ -10,7 +10,13 @@ import {
 } from '../support/schedule';
 import { capturePhone, captureWeb } from '../support/screenshots';
 
-test('a stop rule, then a hold', async ({ phone, web, patient, pharmacist, setClock }) => {
+test('a stop rule, a hold and a resumption', async ({
+  phone,
+  web,
+  patient,
+  pharmacist,
+  setClock,
+}) => {
   const recordPath = `/patients/${patient.id}`;
   const report = createSymptomPayload('painfulHands');
   await addPrescription(pharmacist, patient);
@@ -29,7 +35,7 @@ test('a stop rule, then a hold', async ({ phone, web, patient, pharmacist, setCl
   await getTaskRow(phone, '21:00', 'Capecitabine').scrollIntoViewIfNeeded();
   await capturePhone(phone, 'schedule-withheld');
   await withheldRow.click();
-  await expect(phone.page.getByText(/do not make it up/)).toBeVisible();
+  await expect(phone.page.getByText(/do not take it now/)).toBeVisible();
   await capturePhone(phone, 'dose-withheld');
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
@@ -47,6 +53,18 @@ test('a stop rule, then a hold', async ({ phone, web, patient, pharmacist, setCl
   await setClock('2027-01-28T10:00:00+01:00');
   await expect(phone.page.getByText('Nothing planned for today')).toBeVisible();
   await capturePhone(phone, 'schedule-held-rest-day');
+
+  await web.signIn(pharmacist, recordPath);
+  await web.page.getByRole('link', { name: 'Resume', exact: true }).click();
+  await web.page.getByLabel('Reason').fill('Your hands have healed.');
+  await expect(web.page.getByText('First dose: Tue 2 Feb, 09:00')).toBeVisible();
+  await captureWeb(web, 'treatment-resume-rest-day');
+  await web.page.getByRole('button', { name: 'Resume treatment' }).click();
+  await expect(phone.page.getByText('Your next dose is on 2 February')).toBeVisible();
+  await capturePhone(phone, 'schedule-resumed-rest-day');
+  await phone.pressButton('I understand');
+  await expect(phone.page.getByText('Your next dose is on')).toBeHidden();
+  await capturePhone(phone, 'schedule-empty-rest-day');
 });
 
 test('a drug added by mistake', async ({ phone, web, patient, pharmacist }) => {
@@ -76,6 +94,10 @@ test('a drug added by mistake', async ({ phone, web, patient, pharmacist }) => {
   const retractLink = web.page.getByRole('link', { name: 'Mark as a mistake' });
   await expect(retractLink).toBeVisible();
   await captureWeb(web, 'treatment-red-interaction');
+  await web.page.getByRole('button', { name: 'Close with outcome' }).click();
+  await expect(web.page.getByText(/does not end the warning/)).toBeVisible();
+  await captureWeb(web, 'alert-closure-red-interaction');
+  await web.page.getByRole('button', { name: 'Cancel' }).click();
   await retractLink.click();
   await web.page.getByLabel('Reason').fill('You chose the wrong name in the list.');
   await expect(web.page.getByText(/recorded 1 dose of it/)).toBeVisible();

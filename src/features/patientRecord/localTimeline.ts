@@ -71,6 +71,7 @@ export async function queryTimeline(
       { ...records, task: tasks },
       {
         now,
+        timeZone,
         medicationNames,
         categories: category ? [category] : undefined,
       },

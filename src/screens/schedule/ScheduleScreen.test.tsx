@@ -82,6 +82,23 @@ describe('a rest day', () => {
     expect(await screen.findByText('Next dose on 2 February')).toBeOnTheScreen();
   });
 
+  it('names the next dose when a hold ends on it', async () => {
+    const held = setTreatmentStatus(
+      startTreatment({ regimen: { type: 'onOff', daysOn: 14, daysOff: 7 } }),
+      'held',
+      changedAt,
+    );
+    const resumed = setTreatmentStatus(held, 'active', parseMadridTime('01-26 08:00'));
+
+    await renderSchedule({
+      time: '01-26 09:00',
+      medication: held.medication,
+      records: createChangeRecords('resumed', held, resumed),
+    });
+
+    expect(await screen.findByText(/^Your next dose is on 2 February at 09:00/)).toBeOnTheScreen();
+  });
+
   it('says that an acknowledged hold does not end by itself', async () => {
     const treatment = startTreatment({ regimen: { type: 'onOff', daysOn: 14, daysOff: 7 } });
     const { medication, tasks } = setTreatmentStatus(treatment, 'held', changedAt);
@@ -111,6 +128,15 @@ describe('a change by the team', () => {
 
     expect(await findButton(/^09:00, Capecitabine.*On hold: do not take/)).toBeOnTheScreen();
     expect(await screen.findByText('You have no doses coming up.')).toBeOnTheScreen();
+  });
+
+  it('words a held dose of an earlier day in the past tense', async () => {
+    const { tasks } = setTreatmentStatus(treatment, 'held', changedAt);
+    await renderSchedule({ time: '01-13 08:00', records: { task: tasks } });
+
+    await pressButton('Previous day');
+
+    expect(await findButton(/^09:00, Capecitabine.*Was on hold/)).toBeOnTheScreen();
   });
 
   it('shows the new dose until the patient acknowledges it', async () => {

@@ -58,7 +58,7 @@ describe('a dose that is not taken under a stop rule', () => {
 
     await pressButton(/^09:00, Capecitabine/);
 
-    expect(await screen.findByText('Withheld on advice: do not make it up')).toBeOnTheScreen();
+    expect(await screen.findByText('Withheld on advice: do not take it now')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Taken' })).toBeNull();
   });
 

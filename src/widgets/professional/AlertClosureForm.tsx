@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { alertOutcomeSchema, MAX_ALERT_NOTE_LENGTH, stopRuleDecisionSchema } from '@senda/domain';
+import {
+  alertOutcomeSchema,
+  isUnretractedRedInteractionAlert,
+  MAX_ALERT_NOTE_LENGTH,
+  stopRuleDecisionSchema,
+} from '@senda/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
@@ -50,6 +55,9 @@ export function AlertClosureForm({ alert }: { alert: Alert }): ReactElement {
   return (
     <>
       <SectionHeader title={t('closure.title')} />
+      {isUnretractedRedInteractionAlert(alert) && (
+        <Banner tone="warning" icon={Hand} message={t('closure.interactionRemains')} />
+      )}
       <Card>
         <Controller
           control={control}

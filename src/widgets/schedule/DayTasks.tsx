@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMedications } from '../../features/schedule/hooks';
 import { capitalizeText, useFormatter } from '../../shared/localisation';
 import {
+  Button,
   CardGroup,
   EmptyState,
   IconButton,
@@ -35,6 +36,27 @@ function isTaskListed(task: Task): boolean {
   return task.status !== 'cancelled' || task.cancelReason === 'held' || isCancelledByTeam;
 }
 
+/** During a treatment it has no picture, which would push the rest-day note off the screen. */
+function EmptyDay({
+  isToday,
+  onAddAppointment,
+}: Pick<DayTasksProps, 'onAddAppointment'> & { isToday: boolean }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const hasNoMedications = useMedications().data?.length === 0;
+  const title = t(isToday ? 'day.emptyToday' : 'day.empty');
+  const action = { label: t('day.addVisit'), icon: Plus, onPress: onAddAppointment };
+  return hasNoMedications ? (
+    <EmptyState icon={CalendarDays} title={title} message={t('day.emptyMessage')} action={action} />
+  ) : (
+    <View style={styles.emptyDay}>
+      <Text variant="bodyStrong" align="center" isHeading>
+        {title}
+      </Text>
+      <Button {...action} variant="tinted" size="compact" />
+    </View>
+  );
+}
+
 export function DayTasks({
   localDate,
   tasksQuery,
@@ -43,7 +65,6 @@ export function DayTasks({
 }: DayTasksProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { today, formatDate, formatRelativeDay } = useFormatter();
-  const hasNoMedications = useMedications().data?.length === 0;
   const tasks =
     tasksQuery.data?.filter(task => task.localDate === localDate && isTaskListed(task)) ?? [];
   const progress = countDayProgress(tasks);
@@ -87,12 +108,7 @@ export function DayTasks({
           tasks.length > 0 ? (
             tasks.map(task => <TaskRow key={task.id} task={task} />)
           ) : (
-            <EmptyState
-              icon={CalendarDays}
-              title={t(localDate === today ? 'day.emptyToday' : 'day.empty')}
-              message={hasNoMedications ? t('day.emptyMessage') : undefined}
-              action={{ label: t('day.addVisit'), icon: Plus, onPress: onAddAppointment }}
-            />
+            <EmptyDay isToday={localDate === today} onAddAppointment={onAddAppointment} />
           )
         }
       </QueryState>
@@ -109,4 +125,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.md,
   },
   titles: { flex: 1 },
+  emptyDay: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
 });

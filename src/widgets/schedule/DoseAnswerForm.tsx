@@ -21,6 +21,7 @@ import { useEnqueueOperation, usePatient } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
 import { useNow } from '../../shared/services';
 import { Banner, Button, ButtonRow, Text } from '../../shared/ui';
+import { CallTeamButton } from '../symptoms/CallTeamButton';
 import { StopRuleBanner } from '../symptoms/StopRuleBanner';
 import { IntakeAdvice } from './IntakeAdvice';
 import { IntakeTimeFields } from './IntakeTimeFields';
@@ -56,7 +57,9 @@ function EarlyIntakeBanner({ warning }: { warning: EarlyIntakeWarning }): ReactE
   }
   const message = t('early.tooCloseMessage', { when: formatInstant(warning.otherTakenAt) });
   return (
-    <Banner tone="danger" icon={TriangleAlert} title={t('early.tooCloseTitle')} message={message} />
+    <Banner tone="danger" icon={TriangleAlert} title={t('early.tooCloseTitle')} message={message}>
+      <CallTeamButton variant="surface" />
+    </Banner>
   );
 }
 

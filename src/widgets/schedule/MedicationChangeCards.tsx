@@ -20,10 +20,11 @@ import {
   summarizeChanges,
   type ChangeSummary,
 } from '../../features/schedule/changeSummaries';
-import { useUnacknowledgedChanges } from '../../features/schedule/hooks';
+import { useNextTask, useUnacknowledgedChanges } from '../../features/schedule/hooks';
 import { useEnqueueOperation } from '../../features/sync/hooks';
 import { useFormatter } from '../../shared/localisation';
 import { Button, Card, createThemedStyles, Icon, Text, type IconComponent } from '../../shared/ui';
+import { useInstantPhrase } from './useInstantPhrase';
 
 const CHANGE_ICONS: Record<MedicationChange['type'], IconComponent> = {
   held: CirclePause,
@@ -81,6 +82,20 @@ function DosingComparison({
   );
 }
 
+/** A hold can end on a rest day, where "starts again" alone would invite a dose today. */
+function NextDoseText({ medicationId }: { medicationId: string }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const formatInstant = useInstantPhrase();
+  const nextDose = useNextTask('dose', medicationId);
+  return (
+    <Text variant="bodyMedium">
+      {nextDose
+        ? t('change.nextDose', { when: formatInstant(nextDose.dueAt) })
+        : t('change.noNextDose')}
+    </Text>
+  );
+}
+
 function MedicationChangeCard({ type, before, after, changes }: ChangeSummary): ReactElement {
   const { t } = useTranslation('schedule');
   const { language, formatDateTime } = useFormatter();
@@ -103,7 +118,12 @@ function MedicationChangeCard({ type, before, after, changes }: ChangeSummary): 
           {t(`change.titles.${titleKey}`, { name })}
         </Text>
       </View>
-      {type !== 'changed' && <Text variant="bodyMedium">{t(`change.instructions.${type}`)}</Text>}
+      {type === 'resumed' && after.regimen.type !== 'asNeeded' && (
+        <NextDoseText medicationId={after.id} />
+      )}
+      {type !== 'changed' && type !== 'resumed' && (
+        <Text variant="bodyMedium">{t(`change.instructions.${type}`)}</Text>
+      )}
       {after.status === 'active' && <DosingComparison before={before} after={after} />}
       {changes.map(change => (
         <View key={change.id} style={styles.reason}>

@@ -45,9 +45,13 @@ export function useTaskStatusLabel(task: Task, hasStopRule = false): TaskStatusL
     case 'withheld':
       return { text: t('status.withheld'), color: 'accent' };
     case 'cancelled':
-      return task.cancelReason === 'held'
-        ? { text: t('status.held'), color: 'warning' }
-        : { text: t('status.cancelled'), color: 'textMuted' };
+      if (task.cancelReason !== 'held') {
+        return { text: t('status.cancelled'), color: 'textMuted' };
+      }
+      // "Do not take" on an earlier day would read as a hold that has not ended.
+      return getLocalDate(task.dueAt, local.timeZone) < local.today
+        ? { text: t('status.wasHeld'), color: 'textMuted' }
+        : { text: t('status.held'), color: 'warning' };
     case 'pending':
     case 'postponed':
       if (hasStopRule) {

@@ -11,6 +11,7 @@ import {
 import type { Database } from '../../database/client';
 import { toMeasurement } from '../measurements/records';
 import { toMessage } from '../messages/records';
+import { getPatient } from '../patients/patientRecord';
 import { toQuestionnaireResponse } from '../questionnaires/records';
 import { listMedications } from '../schedule/queries';
 import { toMedicationChange, toTask } from '../schedule/records';
@@ -117,7 +118,8 @@ export async function getTimelinePage(
 ): Promise<TimelinePage> {
   const { category, before, limit, now } = request;
   const categories = category ? [category] : TIMELINE_CATEGORIES;
-  const [medications, ...recordSets] = await Promise.all([
+  const [{ timeZone }, medications, ...recordSets] = await Promise.all([
+    getPatient(database, request.patientId),
     listMedications(database, request.patientId),
     ...categories.map(name => loadCategory(database, request, name)),
   ]);
@@ -130,7 +132,7 @@ export async function getTimelinePage(
     { medication: medications },
   );
   const medicationNames = getMedicationNamesById(catalog, medications);
-  const entries = buildTimeline(records, { now, categories, medicationNames }).filter(
+  const entries = buildTimeline(records, { now, timeZone, categories, medicationNames }).filter(
     entry => before === undefined || getTimelineCursor(entry) < before,
   );
   const items = entries.slice(0, limit);

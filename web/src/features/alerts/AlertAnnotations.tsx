@@ -2,12 +2,15 @@ import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../shared/format';
+import { getRetractionKind } from './alertAppearance';
 import type { Alert } from './queries';
 
-/** Says that an alert groups repeats, or that the patient retracted what raised it. */
-export function AlertAnnotations({ alert: { occurrences } }: { alert: Alert }): ReactNode {
+/** Says that an alert groups repeats, or that what raised it was retracted. */
+export function AlertAnnotations({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation('alerts');
   const { formatRelative } = useFormat();
+  const { occurrences } = alert;
+  const retractionKind = getRetractionKind(alert);
   const latestRepeat = occurrences.slice(1).at(-1);
   const retractedCount = occurrences.filter(occurrence => occurrence.retractedAt).length;
 
@@ -21,8 +24,8 @@ export function AlertAnnotations({ alert: { occurrences } }: { alert: Alert }): 
       {retractedCount > 0 && (
         <Text size="xs" fw={600}>
           {retractedCount === occurrences.length
-            ? t('retracted')
-            : t('partlyRetracted', { count: retractedCount })}
+            ? t(`retraction.${retractionKind}.all`)
+            : t(`retraction.${retractionKind}.some`, { count: retractedCount })}
         </Text>
       )}
     </>

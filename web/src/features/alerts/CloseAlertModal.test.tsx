@@ -59,6 +59,12 @@ describe('CloseAlertModal', () => {
     expect(api.post).not.toHaveBeenCalled();
   });
 
+  it('says that closing a red interaction does not end the patient’s warning', async () => {
+    await fillClosureForm({ ...ALERT, level: 'red', cause: 'medication:interaction:brivudine' });
+
+    expect(screen.getByText(/does not end the warning/)).toBeInTheDocument();
+  });
+
   it('submits only after an occurrence that joined meanwhile is acknowledged', async () => {
     await fillClosureForm({ ...ALERT, occurrences: [...ALERT.occurrences, ...ALERT.occurrences] });
     expect(screen.getByRole('button', { name: 'Close alert' })).toBeDisabled();

@@ -3,6 +3,7 @@ import { useForm } from '@mantine/form';
 import {
   alertClosureSchema,
   alertOutcomeSchema,
+  isUnretractedRedInteractionAlert,
   MAX_ALERT_NOTE_LENGTH,
   type AlertClosure,
 } from '@senda/domain';
@@ -13,7 +14,7 @@ import { useFormat } from '../../shared/format';
 import { FormModal, useSchemaValidator } from '../../shared/forms';
 import { Banner } from '../../shared/ui';
 import { StopRuleDecisionInput, TeamNoteInput } from '../symptoms/ReportClosureFields';
-import { LEVEL_APPEARANCES } from './alertAppearance';
+import { getRetractionKind, LEVEL_APPEARANCES } from './alertAppearance';
 import { useOpenPatientAlerts, type Alert } from './queries';
 
 const closureWithDecisionSchema = alertClosureSchema.required({ stopRuleDecision: true });
@@ -72,10 +73,13 @@ export function CloseAlertModal({ initialAlert, onClose }: CloseAlertModalProps)
         {occurrences.map((occurrence, index) => (
           <Text key={index}>
             {localize(occurrence.title)} · {formatDayTime(occurrence.raisedAt)}
-            {occurrence.retractedAt && ` · ${t('retracted')}`}
+            {occurrence.retractedAt && ` · ${t(`retraction.${getRetractionKind(alert)}.all`)}`}
           </Text>
         ))}
       </Banner>
+      {isUnretractedRedInteractionAlert(alert) && (
+        <Banner tone="warning">{t('closure.interactionRemains')}</Banner>
+      )}
       {hasUnreadOccurrence && (
         <Banner
           tone="primary"

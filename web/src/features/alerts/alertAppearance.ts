@@ -18,3 +18,8 @@ export function getAlertSourcePath({ patient, sourceType, sourceId }: Alert): st
   };
   return `/patients/${patient.id}/${tabPaths[sourceType]}`;
 }
+
+/** A dose or drug can also be corrected by the team or by a late sync, not only by the patient. */
+export function getRetractionKind({ sourceType }: Alert): 'corrected' | 'byPatient' {
+  return sourceType === 'adherence' || sourceType === 'medication' ? 'corrected' : 'byPatient';
+}

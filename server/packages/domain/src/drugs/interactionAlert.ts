@@ -1,8 +1,10 @@
 import type { AlertRequest } from '../alerts/schemas';
 import { createLocalizedText, type LocalizedText } from '../common';
-import type { InteractionCheck, NamedMedication } from './interactions';
+import type { Interaction, InteractionCheck, NamedMedication } from './interactions';
 
 export type InteractionAlert = Required<Pick<AlertRequest, 'level' | 'cause' | 'title' | 'detail'>>;
+
+const INTERACTION_CAUSE_PREFIX = 'medication:interaction:';
 
 const NOT_CHECKED_DETAIL = {
   en: 'The drug table has no entry for this name. Review its interactions.',
@@ -13,8 +15,15 @@ function joinNames(medications: NamedMedication[]): LocalizedText {
   return createLocalizedText(language => medications.map(({ name }) => name[language]).join(', '));
 }
 
+/** The explanation of a red interaction addresses the patient, so the team reads it as a quote. */
+function describeInteraction({ level, explanation }: Interaction): LocalizedText {
+  return level === 'red'
+    ? { en: `The patient is told: “${explanation.en}”`, es: `El paciente lee: «${explanation.es}»` }
+    : explanation;
+}
+
 function listFindings(check: InteractionCheck): LocalizedText[] {
-  const findings = check.interactions.map(({ explanation }) => explanation);
+  const findings = check.interactions.map(describeInteraction);
   if (check.duplicates.length > 0) {
     const names = joinNames(check.duplicates);
     findings.push({
@@ -31,7 +40,7 @@ function summarizeCheck(check: InteractionCheck): { cause: string; summary: Loca
   if (check.interactions.length > 0) {
     const names = joinNames(check.interactions);
     return {
-      cause: `medication:interaction:${causeSuffix}`,
+      cause: `${INTERACTION_CAUSE_PREFIX}${causeSuffix}`,
       summary: { en: `interaction with ${names.en}`, es: `interacción con ${names.es}` },
     };
   }
@@ -63,4 +72,15 @@ export function getInteractionAlert(check: InteractionCheck): InteractionAlert |
     },
     detail: createLocalizedText(language => findings.map(finding => finding[language]).join(' ')),
   };
+}
+
+/** Closing such an alert does not end the patient's warning, as closing a symptom's alert does. */
+export function isUnretractedRedInteractionAlert(
+  alert: Pick<AlertRequest, 'level' | 'cause'> & { occurrences: { retractedAt: string | null }[] },
+): boolean {
+  return (
+    alert.level === 'red' &&
+    alert.cause.startsWith(INTERACTION_CAUSE_PREFIX) &&
+    alert.occurrences.some(({ retractedAt }) => retractedAt === null)
+  );
 }

@@ -13,6 +13,8 @@ import {
 
 export interface TimelineOptions {
   now: Date;
+  /** The zone in which `occurredAt` is shown. A dose may have been scheduled in another. */
+  timeZone: string;
   /** All categories when omitted. */
   categories?: readonly TimelineCategory[];
   /** By medication id. An absent medication keeps the name that was typed. */
@@ -27,13 +29,13 @@ export function getTimelineCursor(entry: TimelineEntry): string {
 /** Returns what has happened in `records`, newest first. */
 export function buildTimeline(
   records: RecordsByType,
-  { now, categories, medicationNames }: TimelineOptions,
+  { now, timeZone, categories, medicationNames }: TimelineOptions,
 ): TimelineEntry[] {
   const getName = (medicationId: string | null, typedName: string): LocalizedText =>
     medicationNames?.get(medicationId ?? '') ?? createLocalizedText(() => typedName);
   const entries = [
     ...(records.task ?? []).flatMap(task =>
-      createTaskEntries(task, getName(task.refId, task.title), now),
+      createTaskEntries(task, getName(task.refId, task.title), now, timeZone),
     ),
     ...(records.medication ?? []).flatMap(medication =>
       createMedicationEntries(medication, getName(medication.id, medication.name)),

@@ -6,6 +6,7 @@ import { SUMMARY_TEXTS, type SummaryTexts } from './texts';
 export interface SummaryContext extends ExportData {
   period: RecordPeriod;
   texts: SummaryTexts;
+  timeZone: string;
   today: string;
   formatDate: (localDate: string) => string;
   formatShortDate: (localDate: string) => string;
@@ -33,6 +34,7 @@ export function createSummaryContext(data: ExportData, period: RecordPeriod): Su
     responses: omitRetracted(data.responses),
     period,
     texts: SUMMARY_TEXTS[data.language],
+    timeZone,
     today: getLocalDate(data.now, timeZone),
     formatDate,
     formatShortDate: localDate => shortDateFormat.format(new Date(localDate)),

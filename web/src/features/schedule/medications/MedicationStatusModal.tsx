@@ -4,6 +4,8 @@ import {
   changeReasonSchema,
   formatDoseTimes,
   formatMedicationName,
+  getReconciliationRange,
+  planDoseTasks,
   type Medication,
 } from '@senda/domain';
 import type { ReactNode } from 'react';
@@ -11,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { z } from 'zod';
 import { api, useApiMutation } from '../../../shared/api';
-import { useFormat } from '../../../shared/format';
+import { useFormat, useNow } from '../../../shared/format';
 import { FormModal, useSchemaValidator } from '../../../shared/forms';
 import { useDrugName } from '../../drugs/useDrugCatalog';
 import { usePatientRecord } from '../../patientRecord/usePatientRecord';
@@ -25,6 +27,24 @@ interface MedicationStatusModalProps {
   action: StatusAction;
   medication: Medication;
   onClose: () => void;
+}
+
+/** The cycle kept counting during the hold, so the first dose may be days away. */
+function FirstDoseText({ medication }: { medication: Medication }): ReactNode {
+  const { t } = useTranslation('schedule');
+  const { timeZone } = usePatientRecord().patient;
+  const { formatDayTime } = useFormat(timeZone);
+  const now = useNow();
+  const firstDose = planDoseTasks(medication, getReconciliationRange(timeZone, now), timeZone).find(
+    dose => dose.dueAt > now.toISOString(),
+  );
+  return (
+    firstDose && (
+      <Text fw={600}>
+        {t('statusChange.resume.firstDose', { time: formatDayTime(firstDose.dueAt) })}
+      </Text>
+    )
+  );
 }
 
 export function MedicationStatusModal({
@@ -65,6 +85,7 @@ export function MedicationStatusModal({
       </Text>
       {action === 'resume' && (
         <>
+          <FirstDoseText medication={medication} />
           <Button
             component={Link}
             to={getTreatmentActionUrl(patient.id, 'changeAndResume', medication.id)}
