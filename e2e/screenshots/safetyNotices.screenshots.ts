@@ -12,7 +12,9 @@ test('entries that have not reached the team', async ({ phone, centre }) => {
   await pressButton(phone, 'Search for monitors');
   await pressButton(phone, /Arm Cuff 300/);
   await phone.runCommand('sendCuffReadings', [{ systolic: 185, diastolic: 95, userId: 1 }]);
-  await expect(phone.page.getByText('If the reading of 185/95 mmHg is yours')).toBeVisible();
+  await expect(
+    phone.page.getByRole('alert').getByText('If the reading of 185/95 mmHg is yours'),
+  ).toBeVisible();
   await capturePhone(phone, 'bluetooth-user-question-urgent');
   await phone.page.getByRole('radio', { name: 'None is mine' }).click();
   await pressButton(phone, 'Continue');

@@ -2,12 +2,12 @@ import { getIsoWeekday, getMonthStart } from '@senda/domain';
 import { spacing } from '@senda/theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMonthRows } from '../../features/schedule/calendarLayout';
 import { capitalizeText, useFormatter } from '../../shared/localisation';
-import { Card, IconButton, Text, useIsNarrowScreen } from '../../shared/ui';
+import { Card, Divider, IconButton, Text, useIsNarrowScreen } from '../../shared/ui';
 import { CalendarRow } from './CalendarRow';
 import { DayCell, MAX_CELL_FONT_SCALE, type CalendarProps } from './DayCell';
 import { DayStatusMark } from './DayStatusMark';
@@ -72,16 +72,18 @@ export function MonthGrid(props: CalendarProps): ReactElement {
       {!isNarrow && <WeekdayHeader dates={firstRow} />}
       <SwipeArea onSwipe={selectMonth}>
         {rows.map(dates => (
-          <CalendarRow
-            key={dates[0]}
-            dates={dates}
-            columnCount={firstRow.length}
-            renderDate={localDate =>
-              getMonthStart(localDate) === monthStart && (
-                <DayCell {...props} localDate={localDate} hasWeekday={isNarrow} />
-              )
-            }
-          />
+          <Fragment key={dates[0]}>
+            {isNarrow && <Divider />}
+            <CalendarRow
+              dates={dates}
+              columnCount={firstRow.length}
+              renderDate={localDate =>
+                getMonthStart(localDate) === monthStart && (
+                  <DayCell {...props} localDate={localDate} hasWeekday={isNarrow} />
+                )
+              }
+            />
+          </Fragment>
         ))}
       </SwipeArea>
       <View aria-hidden style={styles.legend}>
