@@ -86,6 +86,8 @@ test('settings', async ({ phone, patient, pharmacist }) => {
     },
   });
   await phone.setFlightMode(false);
+  // New terms wait below Settings, which the restart closes.
+  await phone.restartApp();
   await expect(page.getByText('The terms have changed')).toBeVisible();
   await capturePhone(phone, 'auth-consent-renewal');
 
