@@ -134,7 +134,7 @@ test('patient list', async ({ web, centre, pharmacist, setClock }) => {
   await page.setViewportSize(SMALL_WINDOW_VIEWPORT);
   await captureWeb(web, 'console-patients-small-window', SMALL_WINDOW_VIEWPORT);
   await web.openPath('/alerts');
-  await getControl(page, 'Assign to a colleague').last().click();
+  await getControl(page, 'Assign to a colleague').first().click();
   await expect(page.getByRole('menuitem', { name: pharmacist.name })).toBeVisible();
   await captureWeb(web, 'alerts-small-window', SMALL_WINDOW_VIEWPORT);
 });

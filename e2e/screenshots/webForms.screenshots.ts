@@ -25,6 +25,7 @@ async function fillForm(page: Page, { clicks, texts = {}, options = {}, choice }
   await waitForContent(page);
   await clickControls(page, clicks);
   const form = page.getByRole(clicks ? 'dialog' : 'main');
+  await expect(form).toBeVisible();
   for (const [label, text] of Object.entries(texts)) {
     await form.getByLabel(label).first().fill(text);
   }

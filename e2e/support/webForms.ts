@@ -49,6 +49,11 @@ export const WEB_FORMS: Record<string, Record<string, WebForm>> = {
     hold: { clicks: ['Hold'], texts: REASON, submit: 'Hold treatment', toast: 'on hold' },
     resume: { clicks: ['Resume'], texts: REASON, submit: 'Resume treatment', toast: 'resumed' },
     stop: { clicks: ['Stop'], texts: REASON, submit: 'Stop treatment', toast: 'stopped' },
+    'drug-retraction': {
+      clicks: ['Mark as a mistake'],
+      texts: { Reason: 'You never took it.' },
+      toast: 'Marked as',
+    },
     visit: {
       clicks: ['Actions for Blood test', 'Edit'],
       texts: { Place: 'Day hospital, floor 2' },
@@ -95,7 +100,7 @@ export const WEB_FORMS: Record<string, Record<string, WebForm>> = {
     'alert-closure': {
       clicks: ['Close with outcome'],
       choice: 'Advice given',
-      texts: { 'Note for the team': 'Called. It was 84 after a rest.' },
+      texts: { 'Note for the team': 'Called. She will stop taking it.' },
       submit: 'Close alert',
       toast: 'Alert closed',
     },

@@ -1,4 +1,4 @@
-import { Button, Center } from '@mantine/core';
+import { Button, Center, VisuallyHidden } from '@mantine/core';
 import { CloudOff } from 'lucide-react';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +32,7 @@ export function SessionGate(): ReactNode {
   if (status === 'unreachable') {
     return (
       <Center component="main" mih="100dvh">
+        <VisuallyHidden component="h1">{t('states.unavailable')}</VisuallyHidden>
         <EmptyState
           icon={CloudOff}
           tone="warning"

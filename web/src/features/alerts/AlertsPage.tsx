@@ -38,7 +38,7 @@ export function AlertsPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('title')} actions={<AlarmControls />} />
-      <SimpleGrid cols={{ base: 2, lg: 4 }}>
+      <SimpleGrid cols={{ base: 2, md: 4 }}>
         {COUNTERS.map(({ name, ...appearance }) => (
           <Paper key={name} p="md">
             <Group gap="sm" wrap="nowrap">

@@ -21,12 +21,7 @@ export function OverdueAlertsNotice(): ReactNode {
       icon={AlarmClock}
       title={t('overdue.notice', { count })}
       actions={
-        <Button
-          component={Link}
-          to="/alerts?view=overdue"
-          variant="default"
-          bg="var(--senda-surface)"
-        >
+        <Button component={Link} to="/alerts?view=overdue" variant="default">
           {t('overdue.open')}
         </Button>
       }

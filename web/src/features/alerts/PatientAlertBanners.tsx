@@ -33,11 +33,7 @@ export function PatientAlertBanners({ patientId }: { patientId: string }): React
         }
         actions={
           <>
-            <Button
-              variant="default"
-              bg="var(--senda-surface)"
-              onClick={() => setClosingAlert(alert)}
-            >
+            <Button variant="default" onClick={() => setClosingAlert(alert)}>
               {t('closure.action')}
             </Button>
             <AssigneeControl alert={alert} />
@@ -55,10 +51,7 @@ export function PatientAlertBanners({ patientId }: { patientId: string }): React
   return (
     <>
       {alertsQuery.isLoadingError && (
-        <Banner
-          tone="warning"
-          actions={<RetryButton query={alertsQuery} bg="var(--senda-surface)" />}
-        >
+        <Banner tone="warning" actions={<RetryButton query={alertsQuery} />}>
           {t('loadFailed')}
         </Banner>
       )}

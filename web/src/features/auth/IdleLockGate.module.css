@@ -1,4 +1,4 @@
-/* Dialogs and menus are portals outside the hidden page, and may show patient data. */
+/* Dialogs and option lists are portals outside the hidden page, and may show patient data. */
 body:has(.lockScreen) > [data-portal] {
   display: none;
 }

@@ -84,6 +84,7 @@ export function MessageComposer({
         />
         <ActionIcon
           variant="filled"
+          color="primary"
           size={44}
           aria-label={t('composer.send')}
           disabled={!hasContent}

@@ -7,7 +7,8 @@
   position: sticky;
   bottom: 0;
   z-index: 5;
-  margin: 12px calc(-1 * var(--mb-padding)) calc(-1 * var(--mb-padding));
+  margin: 20px calc(-1 * var(--mb-padding)) calc(-1 * var(--mb-padding));
   padding: 14px var(--mb-padding) 20px;
+  border-top: 1px solid var(--senda-border);
   background: var(--senda-surface);
 }

@@ -75,6 +75,10 @@ input:not(:checked, :disabled) + .switchTrack {
   --input-bd: color-mix(in srgb, var(--senda-border) 70%, var(--senda-outline));
 }
 
+.input {
+  text-overflow: ellipsis;
+}
+
 .input:not([data-variant='unstyled']):is(:focus, :focus-within) {
   box-shadow: 0 0 0 1px var(--input-bd);
 }

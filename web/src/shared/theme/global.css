@@ -5,6 +5,11 @@ body {
   text-wrap-style: pretty;
 }
 
+/* Earlier lines must not reflow during typing. */
+textarea {
+  text-wrap-style: stable;
+}
+
 h1 {
   letter-spacing: -0.02em;
 }

@@ -116,6 +116,8 @@ export const mantineTheme = createTheme({
         radius: radius.tile,
         position: 'bottom-end',
         withInitialFocusPlaceholder: false,
+        // At the end of <body> an open menu would be outside every landmark.
+        portalProps: { target: '#content' },
       },
       classNames: { item: classes.menuItem },
     },

@@ -9,6 +9,9 @@ const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = {
   success: CircleCheck,
 };
 
+/** A default button's own fill is too close to the tints. */
+const ACTION_COLORS = { '--mantine-color-default': 'var(--senda-surface)' };
+
 interface BannerProps {
   tone: Tone;
   title?: ReactNode;
@@ -23,7 +26,7 @@ export function Banner({ tone, title, icon, actions, children }: BannerProps): R
   return (
     <Paper role={tone === 'danger' ? 'alert' : 'status'} bg={getToneTint(tone)} px="lg" py="sm">
       <Group gap="sm" justify="space-between">
-        <Group gap="sm" wrap="nowrap" flex="1 1 16rem" miw={0}>
+        <Group gap="sm" wrap="nowrap" flex="1 1 24rem" miw={0}>
           <Icon size={22} color={getToneColor(tone)} />
           <Box miw={0}>
             {title && (
@@ -34,7 +37,11 @@ export function Banner({ tone, title, icon, actions, children }: BannerProps): R
             {children && <Text component="div">{children}</Text>}
           </Box>
         </Group>
-        {actions && <Group gap="sm">{actions}</Group>}
+        {actions && (
+          <Group gap="sm" ml="auto" style={ACTION_COLORS}>
+            {actions}
+          </Group>
+        )}
       </Group>
     </Paper>
   );

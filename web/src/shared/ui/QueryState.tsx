@@ -79,7 +79,7 @@ export function QueryState<Data>({
     <>
       {error && (
         <Box mb="sm">
-          <Banner tone="warning" actions={<RetryButton query={query} bg="var(--senda-surface)" />}>
+          <Banner tone="warning" actions={<RetryButton query={query} />}>
             {t('states.stale')}
           </Banner>
         </Box>

@@ -1,15 +1,15 @@
-import { Button, type ButtonProps } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { RotateCw } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-interface RetryButtonProps extends ButtonProps {
+interface RetryButtonProps {
   query: { isFetching: boolean; refetch: () => unknown };
 }
 
 /** Refetches `query` and every other failed query on the page, since one outage fails them all. */
-export function RetryButton({ query, ...buttonProps }: RetryButtonProps): ReactNode {
+export function RetryButton({ query }: RetryButtonProps): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
 
@@ -27,7 +27,6 @@ export function RetryButton({ query, ...buttonProps }: RetryButtonProps): ReactN
       leftSection={<RotateCw size={16} />}
       loading={query.isFetching}
       onClick={refetchFailedQueries}
-      {...buttonProps}
     >
       {t('actions.retry')}
     </Button>

@@ -21,7 +21,7 @@ export function PausedFollowUpBanner({
         tone="warning"
         icon={CirclePause}
         actions={
-          <Button variant="default" bg="var(--senda-surface)" onClick={() => setIsModalOpen(true)}>
+          <Button variant="default" onClick={() => setIsModalOpen(true)}>
             {t('status.actions.active')}
           </Button>
         }

@@ -69,7 +69,7 @@ function DoseRow({ task }: { task: Task }): ReactNode {
         <StatusBadge tone={STATUS_TONES[status]}>{t(`doses.statuses.${status}`)}</StatusBadge>
       </Table.Td>
       <Table.Td>{doneAt ? formatDayTime(doneAt) : '–'}</Table.Td>
-      <Table.Td c="dimmed" w={{ sm: '28%' }}>
+      <Table.Td c="dimmed" w={{ lg: '28%' }}>
         {remarks.filter(Boolean).join(' · ')}
       </Table.Td>
     </Table.Tr>
