@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createSymptomPayload } from '../../server/test/symptoms';
+import type { User } from '../support/centre';
 import { expect, test } from '../support/fixtures';
 import {
   addPrescription,
@@ -9,6 +10,20 @@ import {
   getTaskRow,
 } from '../support/schedule';
 import { capturePhone, captureWeb } from '../support/screenshots';
+
+async function addOwnBrivudine(patient: User) {
+  await patient.api.pushOperation('medication.add', {
+    medicationId: randomUUID(),
+    medication: {
+      ...CAPECITABINE,
+      drugId: 'brivudine',
+      name: 'Brivudine',
+      strength: '125 mg',
+      regimen: { type: 'daily' },
+      doseTimes: [{ time: '08:00', quantity: 1 }],
+    },
+  });
+}
 
 test('a stop rule, a hold and a resumption', async ({
   phone,
@@ -69,17 +84,7 @@ test('a stop rule, a hold and a resumption', async ({
 
 test('a drug added by mistake', async ({ phone, web, patient, pharmacist }) => {
   await addPrescription(pharmacist, patient);
-  await patient.api.pushOperation('medication.add', {
-    medicationId: randomUUID(),
-    medication: {
-      ...CAPECITABINE,
-      drugId: 'brivudine',
-      name: 'Brivudine',
-      strength: '125 mg',
-      regimen: { type: 'daily' },
-      doseTimes: [{ time: '08:00', quantity: 1 }],
-    },
-  });
+  await addOwnBrivudine(patient);
   await phone.signIn(patient);
   await expect(phone.page.getByText(/ and \w+: call first/)).toBeVisible();
   await capturePhone(phone, 'schedule-red-interaction');
@@ -108,6 +113,16 @@ test('a drug added by mistake', async ({ phone, web, patient, pharmacist }) => {
 
   await expect(phone.page.getByText('Brivudine was added by mistake').last()).toBeVisible();
   await capturePhone(phone, 'drug-detail-retracted');
+});
+
+test('a red interaction on a professional’s phone', async ({ phone, patient, pharmacist }) => {
+  await addPrescription(pharmacist, patient);
+  await addOwnBrivudine(patient);
+  await phone.signIn(pharmacist);
+  await phone.openTab('Alerts');
+  await phone.pressButton(/Added Brivudine/);
+  await phone.page.getByText(/does not end the warning/).scrollIntoViewIfNeeded();
+  await capturePhone(phone, 'professional-red-interaction');
 });
 
 test('a wrong clock', async ({ phone, patient, pharmacist }) => {
