@@ -18,7 +18,7 @@ config.resolver.blockList = [
 // The preview loads CanvasKit and SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 // Babel's module transform, as in React Native's own defaults and in Jest. Expo's adds a getter for
-// every export, about 0.3 MB of bytecode.
+// every export, about 0.25 MB of bytecode.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
