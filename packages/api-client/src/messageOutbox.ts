@@ -11,7 +11,7 @@ function isFinalRefusal(error: unknown): boolean {
 }
 
 /**
- * Sends the console's messages in order, and holds them in memory while there is no connection.
+ * Sends a professional's messages in order, and holds them in memory while there is no connection.
  * A patient's messages are in the sync queue instead.
  */
 export class MessageOutbox {
@@ -42,7 +42,7 @@ export class MessageOutbox {
     void this.sendNext();
   }
 
-  private setEntries(entries: ThreadEntry[]): void {
+  setEntries(entries: ThreadEntry[]): void {
     this.entries = entries;
     this.listeners.forEach(listener => listener());
     void this.sendNext();

@@ -74,7 +74,6 @@ export function usePatientThread(): Thread {
     query: { data: entries, error, refetch },
     hasOlder: (messages?.[0]?.sequence ?? 0) > 1,
     loadOlder: () => setLimit((messages?.length ?? 0) + MESSAGE_PAGE_SIZE),
-    canSend: true,
     sendMessage: async (messageId, body, attachments) => {
       await enqueueOperation('message.send', { messageId, body, attachmentIds: attachments.ids });
       await attachments.enqueue();

@@ -6,12 +6,7 @@ import {
   type LoadedThread,
   type Schemas,
 } from '@senda/api-client';
-import {
-  createPendingMessage,
-  listThreadEntries,
-  type Message,
-  type ThreadEntry,
-} from '@senda/domain';
+import { createPendingMessage, listThreadEntries } from '@senda/domain';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -21,8 +16,9 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
 import { useServices } from '../../shared/services';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { useSession } from '../session/hooks';
 import { useApi } from '../sync/hooks';
 import { useConnectedSocket, useSocketEvent } from '../sync/socketHooks';
@@ -72,17 +68,13 @@ export function useThreadSummaries(search: string): UseInfiniteQueryResult<Threa
   });
 }
 
-/**
- * A professional's view of one patient's thread, read from the server. A reply is sent at once or
- * fails visibly, because one that waited in memory would be lost unnoticed if the app were killed.
- */
+/** A professional's view of one patient's thread, read from the server. */
 export function useTeamThread(patientId: string): Thread {
-  const api = useApi();
+  const { api, teamOutbox } = useRuntime();
   const { clock } = useServices();
   const { account } = useSession();
   const socket = useConnectedSocket();
   const queryClient = useQueryClient();
-  const [ownEntries, setOwnEntries] = useState<ThreadEntry[]>([]);
 
   const queryKey = ['messages', 'thread', patientId];
   useRefetchOnMessageEvents(queryKey, patientId);
@@ -97,35 +89,21 @@ export function useTeamThread(patientId: string): Thread {
       queryClient.setQueryData(queryKey, await fetchOlderMessages(api, patientId, loadedThread)),
   });
 
+  const outboxEntries = useSyncExternalStore(teamOutbox.subscribe, teamOutbox.getEntries);
   const entries = useMemo(
-    () => thread && listThreadEntries(thread.messages, ownEntries),
-    [thread, ownEntries],
+    () =>
+      thread &&
+      listThreadEntries(
+        thread.messages,
+        outboxEntries.filter(entry => entry.message.patientId === patientId),
+      ),
+    [thread, outboxEntries, patientId],
   );
   const markRead = useCallback(
     async (messageIds: string[]) =>
       socket?.markMessagesRead({ patientId, messageIds, readAt: clock.now().toISOString() }),
     [socket, patientId, clock],
   );
-
-  function discardMessage({ id }: Message): void {
-    setOwnEntries(currentEntries => currentEntries.filter(({ message }) => message.id !== id));
-  }
-
-  function replaceEntry(entry: ThreadEntry): void {
-    discardMessage(entry.message);
-    setOwnEntries(currentEntries => [...currentEntries, entry]);
-  }
-
-  async function deliverMessage(message: Message): Promise<void> {
-    const { id: messageId, body, attachmentIds, sentAt } = message;
-    replaceEntry({ message, status: 'pending' });
-    const sentMessage = await socket
-      ?.sendMessage({ messageId, patientId, body, attachmentIds, sentAt })
-      .catch(() => null);
-    replaceEntry(
-      sentMessage ? { message: sentMessage, status: 'sent' } : { message, status: 'failed' },
-    );
-  }
 
   return {
     side: 'team',
@@ -136,7 +114,6 @@ export function useTeamThread(patientId: string): Thread {
         olderPage.mutate(thread);
       }
     },
-    canSend: socket !== null,
     sendMessage: async (messageId, body, attachments) => {
       if (account?.kind !== 'professional') {
         throw new Error('useTeamThread requires a signed-in professional');
@@ -154,10 +131,10 @@ export function useTeamThread(patientId: string): Thread {
         senderName: account.name,
         senderRole: account.role,
       };
-      void deliverMessage(createPendingMessage(event, sender));
+      teamOutbox.addMessage(createPendingMessage(event, sender));
     },
-    retryMessage: deliverMessage,
-    discardMessage,
+    retryMessage: message => teamOutbox.addMessage(message),
+    discardMessage: message => teamOutbox.discardMessage(message.id),
     markRead: socket && markRead,
   };
 }

@@ -7,8 +7,6 @@ export interface Thread {
   query: { data: ThreadEntry[] | undefined; error: unknown; refetch: () => unknown };
   hasOlder: boolean;
   loadOlder: () => void;
-  /** False for a professional without a connection: professional mode has no queue on disk. */
-  canSend: boolean;
   sendMessage: (messageId: string, body: string, attachments: AttachmentDraft) => Promise<void>;
   retryMessage: (message: Message) => Promise<void> | void;
   discardMessage: (message: Message) => Promise<void> | void;

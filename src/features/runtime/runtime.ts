@@ -1,6 +1,8 @@
+import type { MessageOutbox } from '@senda/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../../shared/services';
 import { createUploadQueue, type UploadQueue } from '../attachments/uploadQueue';
+import { createTeamOutbox } from '../messages/teamOutbox';
 import { createReminders, type Reminders } from '../reminders/reminders';
 import { listUnsentDraftTimes } from '../reminders/unfinishedEntries';
 import { createCore, type Core } from './core';
@@ -10,6 +12,7 @@ import { createQueryClient } from './queryClient';
 export interface Runtime extends Core {
   queryClient: QueryClient;
   reminders: Reminders;
+  teamOutbox: MessageOutbox;
   uploads: UploadQueue;
 }
 
@@ -24,6 +27,7 @@ function createRuntime(services: Services): Runtime {
     ...core,
     queryClient: createQueryClient(core),
     reminders: createReminders(core, services),
+    teamOutbox: createTeamOutbox(core),
     uploads: createUploadQueue(core, services.fileStorage),
   };
 }

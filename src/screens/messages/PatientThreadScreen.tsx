@@ -5,7 +5,7 @@ import { useTeamThread } from '../../features/messages/teamThreads';
 import type { ScreenProps } from '../../features/navigation';
 import { IconButton, StackHeader } from '../../shared/ui';
 import { ThreadLayout } from '../../widgets/messages/ThreadLayout';
-import { OfflineReplyBanner } from '../../widgets/messages/OfflineReplyBanner';
+import { UnsentReplyBanner } from '../../widgets/messages/UnsentReplyBanner';
 
 /** A professional's conversation with one patient. */
 export function PatientThreadScreen({
@@ -26,7 +26,7 @@ export function PatientThreadScreen({
     <ThreadLayout
       thread={thread}
       header={<StackHeader title={patientName} actions={recordButton} />}
-      notice={!thread.canSend && <OfflineReplyBanner />}
+      notice={<UnsentReplyBanner entries={thread.query.data ?? []} />}
     />
   );
 }

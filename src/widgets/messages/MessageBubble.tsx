@@ -57,8 +57,6 @@ export function MessageBubble({ row, viewerSide }: MessageBubbleProps): ReactEle
   const isOutgoing = appearance !== 'incoming';
   const isFromOtherUser = appearance === 'incoming' || appearance === 'colleague';
   const hasAttachments = message.attachmentIds.length > 0;
-  // Only a patient has a queue, so only a patient is told that a message will be sent.
-  const statusKey = status === 'pending' && viewerSide === 'team' ? 'sending' : status;
 
   return (
     <View
@@ -88,7 +86,7 @@ export function MessageBubble({ row, viewerSide }: MessageBubbleProps): ReactEle
       <View style={styles.footer}>
         <Text variant="caption" color={colors.footer} style={styles.footerText}>
           {formatTime(message.sentAt)}
-          {isOutgoing && ` · ${t(`status.${statusKey}`)}`}
+          {isOutgoing && ` · ${t(`status.${status}`)}`}
         </Text>
         {isOutgoing && <Icon icon={STATUS_ICONS[status]} color={colors.footer} size={15} />}
       </View>

@@ -37,11 +37,8 @@ export function MessageComposer({ thread, onSent }: MessageComposerProps): React
   const attachments = useAttachmentDraft({ parentType: 'message', parentId: messageId });
   const hasContent = text.trim() !== '' || attachments.ids.length > 0;
   const remainingLength = MAX_MESSAGE_LENGTH - text.length;
-  const hasUnsentMessage = (thread.query.data ?? []).some(
-    ({ status }) => status === 'pending' || status === 'failed',
-  );
-  // A patient's draft and queue are on disk. A professional's last only as long as this screen.
-  const discardGuard = useDiscardGuard((hasContent || hasUnsentMessage) && thread.side === 'team');
+  // A patient's draft is on disk. A professional's lasts only as long as this screen.
+  const discardGuard = useDiscardGuard(hasContent && thread.side === 'team');
   useConsentDeferral(hasContent);
 
   async function sendMessage(): Promise<void> {
@@ -87,7 +84,7 @@ export function MessageComposer({ thread, onSent }: MessageComposerProps): React
           icon={ArrowUp}
           label={t('composer.send')}
           variant="filled"
-          isDisabled={!hasContent || attachments.isPreparing || !thread.canSend}
+          isDisabled={!hasContent || attachments.isPreparing}
           onPress={sendMessage}
         />
       </View>
