@@ -26,6 +26,8 @@ function checkBundle(platform: string): void {
       ...['--platform', platform, '--dev', 'false', '--entry-file', 'index.js'],
       ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
       ...['--assets-dest', outputDirectory],
+      // Gradle and Xcode do not minify the input of hermesc.
+      ...['--minify', 'false'],
     ],
     {
       stdio: 'inherit',
