@@ -1,3 +1,6 @@
+/** The `to_char` pattern that matches `Date.toISOString` in a UTC session. */
+export const INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
 /** Converts a nullable `timestamptz` column to a record's instant. */
 export function toNullableInstant(date: Date | null): string | null {
   return date?.toISOString() ?? null;

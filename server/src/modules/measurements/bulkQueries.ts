@@ -1,10 +1,8 @@
 import type { Measurement, MeasurementType } from '@senda/domain';
 import type { Pool } from 'pg';
+import { INSTANT_FORMAT } from '../../database/conversions';
 import { Prisma } from '../../generated/prisma/client';
 import type { PatientStatement } from '../sync/patientStatements';
-
-/** The `to_char` pattern that matches `Date.toISOString` in a UTC session. */
-const INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 export interface MeasurementFilter {
   type?: MeasurementType;
@@ -39,27 +37,30 @@ export function createMeasurementInsert(
 }
 
 /**
- * Lists newest first. PostgreSQL formats the instants and the driver's rows are returned as they
- * are, because for 1,000 rows Prisma's conversions and `Date` objects cost more than the query.
+ * Lists newest first. PostgreSQL formats the page as one JSON value, because converting 1,000 rows
+ * and their `Date` objects costs more than the query.
  */
 export async function listMeasurements(
   pool: Pool,
   patientId: string,
   { type, from = '-infinity', to = 'infinity', limit, offset }: MeasurementFilter,
 ): Promise<Measurement[]> {
-  const { rows } = await pool.query<Measurement>(
-    `SELECT id, type, value1, value2, unit, source, finding,
-      to_char(taken_at, $7) AS "takenAt",
-      to_char(received_at, $7) AS "receivedAt",
-      to_char(retracted_at, $7) AS "retractedAt",
-      is_time_uncertain AS "isTimeUncertain",
-      is_pulse_irregular AS "isPulseIrregular",
-      is_unwell AS "isUnwell"
-    FROM measurements
-    WHERE patient_id = $1 AND ($2::text IS NULL OR type = $2) AND taken_at >= $3 AND taken_at < $4
-    ORDER BY taken_at DESC, id DESC
-    LIMIT $5 OFFSET $6`,
+  const { rows } = await pool.query<{ measurements: Measurement[] | null }>(
+    `WITH page AS (
+      SELECT id, type, value1, value2, unit, source, finding,
+        to_char(taken_at, $7) AS "takenAt",
+        to_char(received_at, $7) AS "receivedAt",
+        to_char(retracted_at, $7) AS "retractedAt",
+        is_time_uncertain AS "isTimeUncertain",
+        is_pulse_irregular AS "isPulseIrregular",
+        is_unwell AS "isUnwell"
+      FROM measurements
+      WHERE patient_id = $1 AND ($2::text IS NULL OR type = $2) AND taken_at >= $3 AND taken_at < $4
+      ORDER BY taken_at DESC, id DESC
+      LIMIT $5 OFFSET $6
+    )
+    SELECT json_agg(page) AS measurements FROM page`,
     [patientId, type, from, to, limit, offset, INSTANT_FORMAT],
   );
-  return rows;
+  return rows[0]?.measurements ?? [];
 }

@@ -1,12 +1,12 @@
 import {
-  addDays,
   completeMatchingTask,
-  getCompletionDates,
   getCompletionRange,
   reopenCompletedTask,
-  type Task,
+  sortTasks,
+  type CompletableTask,
   type TaskCompletion,
 } from '@senda/domain';
+import { INSTANT_FORMAT } from '../../database/conversions';
 import { Prisma } from '../../generated/prisma/client';
 import {
   executeStatements,
@@ -15,40 +15,43 @@ import {
   type PatientStatement,
 } from '../sync/patientStatements';
 import type { PatientWrite } from '../sync/patientWrite';
-import { listTasks } from './queries';
-import { planTaskSave, saveTasks } from './storage';
+import { loadTasks } from './queries';
+import { saveTasks } from './storage';
 
+/** Selects few columns, as one JSON value, because every stored reading pays for this query. */
 async function listCandidateTasks(
-  { database, patient }: PatientReader,
+  { runQuery, patient }: PatientReader,
   completions: TaskCompletion[],
-): Promise<Task[]> {
+): Promise<CompletableTask[]> {
   const times = completions.map(completion => completion.completedAt).sort();
   const [firstTime, lastTime] = [times.at(0), times.at(-1)];
   if (!firstTime || !lastTime) {
     return [];
   }
+  const { from } = getCompletionRange(firstTime);
+  const { to } = getCompletionRange(lastTime);
+  const refIds = [...new Set(completions.map(completion => completion.refId))];
   // A local date is at most one day from the UTC date of the same instant.
-  return listTasks(database, patient.id, {
-    fromDate: addDays(getCompletionRange(firstTime).from.slice(0, 10), -1),
-    toDate: addDays(getCompletionRange(lastTime).to.slice(0, 10), 1),
-    kind: [...new Set(completions.map(completion => completion.kind))],
-  });
+  const [row] = await runQuery<{ tasks: CompletableTask[] | null }>(Prisma.sql`
+    SELECT json_agg(json_build_object(
+      'id', id, 'kind', kind, 'refId', ref_id, 'status', status, 'localDate', local_date,
+      'dueAt', to_char(due_at, ${INSTANT_FORMAT}), 'doneAt', to_char(done_at, ${INSTANT_FORMAT})
+    ) ORDER BY due_at, id) AS tasks
+    FROM tasks
+    WHERE patient_id = ${patient.id}::uuid AND ref_id = ANY (${refIds}::text[])
+      AND local_date BETWEEN ${from}::timestamptz::date - 1 AND ${to}::timestamptz::date + 1`);
+  return row?.tasks ?? [];
 }
 
-/** Runs for every stored reading, and is much faster than loading the tasks. */
-async function hasPendingTask(
-  { runQuery, patient }: PatientReader,
-  completions: TaskCompletion[],
-): Promise<boolean> {
-  const { fromDate, toDate } = getCompletionDates(completions, patient.timeZone);
-  const refIds = [...new Set(completions.map(completion => completion.refId))];
-  const rows = await runQuery(Prisma.sql`
-    SELECT id FROM tasks
-    WHERE patient_id = ${patient.id}::uuid AND ref_id = ANY (${refIds}::text[])
-      AND local_date BETWEEN ${fromDate}::date AND ${toDate}::date
-      AND status NOT IN ('done', 'cancelled')
-    LIMIT 1`);
-  return rows.length > 0;
+function createCompletionUpdate(doneTasks: CompletableTask[], receivedAt: Date): PatientStatement {
+  return Prisma.sql`
+    UPDATE tasks SET
+      version = patient.version, status = 'done', done_at = done.done_at,
+      received_at = ${receivedAt.toISOString()}::timestamptz
+    FROM patient, unnest(
+      ${doneTasks.map(task => task.id)}::uuid[],
+      ${doneTasks.map(task => task.doneAt)}::timestamptz[]) AS done (id, done_at)
+    WHERE tasks.patient_id = patient.id AND tasks.id = done.id`;
 }
 
 /** Plans to mark the assigned tasks that new measurements or questionnaire responses fulfil. */
@@ -56,19 +59,16 @@ export async function planTaskCompletions(
   reader: PatientReader,
   completions: TaskCompletion[],
 ): Promise<PatientStatement[]> {
-  if (completions.length === 0 || !(await hasPendingTask(reader, completions))) {
-    return [];
-  }
   let tasks = await listCandidateTasks(reader, completions);
-  const doneTasks: Task[] = [];
+  const doneTasks: CompletableTask[] = [];
   for (const completion of completions) {
     const doneTask = completeMatchingTask(tasks, completion, reader.patient.timeZone);
     if (doneTask) {
       tasks = tasks.map(task => (task.id === doneTask.id ? doneTask : task));
-      doneTasks.push({ ...doneTask, receivedAt: reader.now.toISOString() });
+      doneTasks.push(doneTask);
     }
   }
-  return planTaskSave(doneTasks);
+  return doneTasks.length === 0 ? [] : [createCompletionUpdate(doneTasks, reader.now)];
 }
 
 export async function completeTasks(
@@ -84,7 +84,17 @@ export async function reopenTask(
   completion: TaskCompletion,
   remainingCompletions: TaskCompletion[],
 ): Promise<void> {
-  const tasks = await listCandidateTasks(toPatientReader(write), [completion]);
-  const task = reopenCompletedTask(tasks, completion, remainingCompletions, write.patient.timeZone);
+  const candidates = await listCandidateTasks(toPatientReader(write), [completion]);
+  const tasks = await loadTasks(
+    write.transaction,
+    candidates.map(({ id }) => id),
+    write.patient.id,
+  );
+  const task = reopenCompletedTask(
+    sortTasks(tasks),
+    completion,
+    remainingCompletions,
+    write.patient.timeZone,
+  );
   await saveTasks(write, task ? [task] : []);
 }
