@@ -16,7 +16,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useServices } from '../../shared/services';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useSession } from '../session/hooks';
