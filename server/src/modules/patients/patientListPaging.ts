@@ -108,9 +108,10 @@ export async function findPatientIds(
   });
   const condition = Prisma.join(
     [
+      // The urgency query evaluates these in order, and the search is the cheapest.
+      ...listSearchTerms(query.q).map(term => sql`p.search_text LIKE ${`%${term}%`}`),
       createAccessCondition(actor),
       createFilterCondition(query, now, timeZone),
-      ...listSearchTerms(query.q).map(term => sql`p.search_text LIKE ${`%${term}%`}`),
     ],
     ' AND ',
   );
