@@ -8,6 +8,7 @@ import { createPool } from '../database/client';
 import { createChangeBatcher, type PatientChange } from './changeBatches';
 
 const ADAPTER_POOL_SIZE = 4;
+const ADAPTER_CLOSE_INTERVAL_MS = 100;
 const MAX_EVENT_BYTES = 64 * 1024;
 
 /** Event payloads are `unknown` until an event's schema has parsed them. */
@@ -47,12 +48,28 @@ function releaseEndedClients(pool: Pool): void {
   );
 }
 
+/**
+ * The adapter's `close` overlooks a LISTEN client that is still connecting. That client would block
+ * `pool.end`, or start reconnecting when it fails, so `close` is repeated until the pool has ended.
+ */
+async function closeAdapter({ sockets: { adapter } }: SocketServer, pool: Pool): Promise<void> {
+  await adapter.close();
+  const timer = setInterval(() => void adapter.close(), ADAPTER_CLOSE_INTERVAL_MS);
+  await pool.end();
+  clearInterval(timer);
+  await adapter.close();
+}
+
 export function createRealtime(config: Config, logger: Logger): Realtime {
   const pool = createPool(config.databaseUrl, ADAPTER_POOL_SIZE, logger);
   releaseEndedClients(pool);
   const io: SocketServer = new Server({
     adapter: createAdapter(pool, {
-      errorHandler: error => logger.warn({ err: error }, 'Socket event fan-out failed'),
+      errorHandler: error => {
+        if (!pool.ending) {
+          logger.warn({ err: error }, 'Socket event fan-out failed');
+        }
+      },
     }),
     // Long polling would need sticky sessions in front of several instances.
     transports: ['websocket'],
@@ -79,8 +96,7 @@ export function createRealtime(config: Config, logger: Logger): Realtime {
     disconnectSessions: sessionIds => selectRooms(sessionIds).disconnectSockets(true),
     close: async () => {
       changeBatcher.flush();
-      await io.sockets.adapter.close();
-      await pool.end();
+      await closeAdapter(io, pool);
     },
   };
 }
