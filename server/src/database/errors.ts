@@ -11,8 +11,17 @@ const sqlStateSchema = z.union([
   z.object({ code: z.string() }).transform(error => error.code),
 ]);
 
+/** Prisma's report of a refused connection, which has no SQLSTATE. */
+const unreachableErrorSchema = z.object({
+  meta: z.object({
+    driverAdapterError: z.object({ cause: z.object({ kind: z.literal('DatabaseNotReachable') }) }),
+  }),
+});
+
 const UNIQUE_VIOLATION = '23505';
 const DISK_FULL = '53100';
+/** A refused connection, a shutdown, a crash, and a start or recovery in progress. */
+const UNAVAILABLE_CODES = ['ECONNREFUSED', '57P01', '57P02', '57P03'];
 
 export function isUniqueViolation(error: unknown): boolean {
   return sqlStateSchema.safeParse(error).data === UNIQUE_VIOLATION;
@@ -22,4 +31,9 @@ export function isUniqueViolation(error: unknown): boolean {
 export function isDiskFullError(error: unknown): boolean {
   const code = sqlStateSchema.safeParse(error).data;
   return code === DISK_FULL || code === 'ENOSPC';
+}
+
+export function isDatabaseUnavailableError(error: unknown): boolean {
+  const code = sqlStateSchema.safeParse(error).data ?? '';
+  return UNAVAILABLE_CODES.includes(code) || unreachableErrorSchema.safeParse(error).success;
 }

@@ -44,3 +44,7 @@ export function parseInput<Output>(
   const field = issue?.path.join('.') || inputName;
   throw new ApiError(400, 'validation_failed', `${field}: ${issue?.message}`, field);
 }
+
+export function createDatabaseUnavailableError(): ApiError {
+  return new ApiError(503, 'database_unavailable', 'The database is not reachable');
+}

@@ -1,8 +1,8 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { isDiskFullError } from '../database/errors';
-import { ApiError } from './ApiError';
+import { isDatabaseUnavailableError, isDiskFullError } from '../database/errors';
+import { ApiError, createDatabaseUnavailableError } from './ApiError';
 
 /** Express and its body parser mark the client's faults with a 4xx `status`. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
@@ -28,13 +28,14 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
     );
   }
   logger.error({ err: error }, 'Request failed');
-  return isDiskFullError(error)
-    ? new ApiError(
-        507,
-        'server_storage_full',
-        'The server has no free disk space; nothing was stored',
-      )
-    : new ApiError(500, 'internal_error', 'The server could not complete the request');
+  if (isDiskFullError(error)) {
+    const message = 'The server has no free disk space; nothing was stored';
+    return new ApiError(507, 'server_storage_full', message);
+  }
+  if (isDatabaseUnavailableError(error)) {
+    return createDatabaseUnavailableError();
+  }
+  return new ApiError(500, 'internal_error', 'The server could not complete the request');
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {

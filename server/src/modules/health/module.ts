@@ -1,4 +1,4 @@
-import { ApiError } from '../../http/ApiError';
+import { createDatabaseUnavailableError } from '../../http/ApiError';
 import { defineRoute } from '../../http/route';
 import type { ServerModule } from '../serverModule';
 
@@ -19,7 +19,7 @@ const checkReadiness = defineRoute({
   access: 'public',
   handle: async ({ services }) => {
     await services.pool.query('SELECT 1').catch(() => {
-      throw new ApiError(503, 'database_unavailable', 'The database is not reachable');
+      throw createDatabaseUnavailableError();
     });
   },
 });
