@@ -2,7 +2,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { Prisma, PrismaClient } from '../generated/prisma/client';
-import { getStatementName } from './statementNames';
+import { getPrismaStatementName } from './statementNames';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const TRANSACTION_TIMEOUT_MS = 30_000;
@@ -27,7 +27,7 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): P
 
 export function createPrismaClient(pool: Pool): PrismaClient {
   return new PrismaClient({
-    adapter: new PrismaPg(pool, { statementNameGenerator: getStatementName }),
+    adapter: new PrismaPg(pool, { statementNameGenerator: getPrismaStatementName }),
     errorFormat: 'minimal',
     transactionOptions: { maxWait: CONNECTION_TIMEOUT_MS, timeout: TRANSACTION_TIMEOUT_MS },
   });

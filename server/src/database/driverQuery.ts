@@ -7,7 +7,6 @@ export async function runDriverQuery<Row extends QueryResultRow>(
   pool: Pool,
   { text, values }: Prisma.Sql,
 ): Promise<Row[]> {
-  const name = getStatementName({ sql: text, args: values });
-  const { rows } = await pool.query<Row>({ name, text, values });
+  const { rows } = await pool.query<Row>({ name: getStatementName(text), text, values });
   return rows;
 }

@@ -26,6 +26,10 @@ function createAccessCondition(actor: ProfessionalActor): Prisma.Sql {
       WHERE patient_id = p.id AND professional_id = ${actor.professionalId}::uuid)`;
 }
 
+function listSearchConditions(text: string): Prisma.Sql[] {
+  return listSearchTerms(text).map(term => sql`p.search_text LIKE ${`%${term}%`}`);
+}
+
 function createFilterCondition(
   { filter, q }: PatientListQuery,
   now: Date,
@@ -62,8 +66,14 @@ function createFilterCondition(
  * Selects the patients who have an open alert, by their most urgent one. Subqueries make PostgreSQL
  * read the alerts in index order; with joins it underestimates the rows and starts from the patients.
  */
-function createUrgencyQuery(condition: Prisma.Sql): Prisma.Sql {
-  return sql`SELECT a.patient_id FROM alerts a
+function createUrgencyQuery(condition: Prisma.Sql, searchText: string): Prisma.Sql {
+  const searchConditions = listSearchConditions(searchText);
+  // This join repeats part of `condition`, so that a rare term can start from the trigram index.
+  const searchJoin =
+    searchConditions.length === 0
+      ? Prisma.empty
+      : sql`JOIN patients p ON p.id = a.patient_id AND ${Prisma.join(searchConditions, ' AND ')}`;
+  return sql`SELECT a.patient_id FROM alerts a ${searchJoin}
     WHERE a.status = 'open' AND (SELECT ${condition} FROM patients p WHERE p.id = a.patient_id)
       AND a.id IN (
         SELECT id FROM alerts WHERE patient_id = a.patient_id AND status = 'open'
@@ -73,7 +83,7 @@ function createUrgencyQuery(condition: Prisma.Sql): Prisma.Sql {
 
 /** Returns the ordered queries whose results, one after the other, make up the list. */
 function createSegmentQueries(
-  { filter, sort }: PatientListQuery,
+  { filter, sort, q }: PatientListQuery,
   condition: Prisma.Sql,
 ): Prisma.Sql[] {
   const patients = sql`SELECT p.id FROM patients p WHERE ${condition}`;
@@ -84,9 +94,9 @@ function createSegmentQueries(
       return [sql`${patients} ORDER BY p.last_sync_at, p.id`];
     case 'urgency':
       return ALERT_FILTERS.includes(filter)
-        ? [createUrgencyQuery(condition)]
+        ? [createUrgencyQuery(condition, q)]
         : [
-            createUrgencyQuery(condition),
+            createUrgencyQuery(condition, q),
             sql`${patients} AND NOT ${HAS_OPEN_ALERT} ORDER BY p.search_text, p.id`,
           ];
   }
@@ -109,7 +119,7 @@ export async function findPatientIds(
   const condition = Prisma.join(
     [
       // The urgency query evaluates these in order, and the search is the cheapest.
-      ...listSearchTerms(query.q).map(term => sql`p.search_text LIKE ${`%${term}%`}`),
+      ...listSearchConditions(query.q),
       createAccessCondition(actor),
       createFilterCondition(query, now, timeZone),
     ],
