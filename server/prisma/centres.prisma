@@ -106,7 +106,7 @@ model Patient {
   consentAt           DateTime?     @map("consent_at") @db.Timestamptz(3)
   consentVersion      Int?          @map("consent_version")
   deletionRequestedAt DateTime?     @map("deletion_requested_at") @db.Timestamptz(3)
-  /// The sync counter. Only `writePatientData` increments it.
+  /// The sync counter. Only `writePatientData` and `commitIfUnchanged` increment it.
   version             Int           @default(1)
   lastSyncAt          DateTime?     @map("last_sync_at") @db.Timestamptz(3)
   createdAt           DateTime      @map("created_at") @db.Timestamptz(3)

@@ -10,6 +10,8 @@ import { createTemperaturePayload } from './payloads';
 import { setUpTestServer, waitForEvent } from './testServer';
 
 const WRITER_COUNT = 8;
+/** In °C. One reading commits in one statement, and two fevers in a transaction. */
+const READING_BATCHES = [[36.6], [38.4], [38.4, 38.6]];
 const POLL_OPTIONS = { timeout: 45_000 };
 
 const fixtures = setUpTestServer({ logger: pino({ level: 'silent' }) });
@@ -27,11 +29,13 @@ async function startInstance(port = 0) {
   return instance;
 }
 
-function pushReading(url, patient, payload) {
+function pushReadings(url, patient, payloads) {
   return supertest(url)
     .post('/sync')
     .auth(patient.accessToken, { type: 'bearer' })
-    .send({ operations: [fixtures.createOperation('measurement.record', payload)] });
+    .send({
+      operations: payloads.map(payload => fixtures.createOperation('measurement.record', payload)),
+    });
 }
 
 /** Runs `injectFault` while several phones write, and returns the ids acknowledged before, during and after it. */
@@ -43,14 +47,16 @@ async function writeThroughFault(url, injectFault) {
   const acknowledgedIds = [];
   let isWriting = true;
   const writers = patients.map(async (patient, index) => {
-    // A fever is stored in a transaction, and a routine reading in one statement.
-    const celsius = index % 2 === 0 ? 36.6 : 38.4;
+    const batch = READING_BATCHES[index % READING_BATCHES.length];
     while (isWriting) {
-      const payload = createTemperaturePayload(celsius, new Date());
-      const response = await pushReading(url, patient, payload).catch(() => null);
-      if (response?.body.results?.[0].status === 'applied') {
-        acknowledgedIds.push(payload.id);
-      }
+      const payloads = batch.map(celsius => createTemperaturePayload(celsius, new Date()));
+      const response = await pushReadings(url, patient, payloads).catch(() => null);
+      const results = response?.body.results ?? [];
+      acknowledgedIds.push(
+        ...payloads
+          .filter((_, position) => results[position]?.status === 'applied')
+          .map(({ id }) => id),
+      );
     }
   });
   const waitForMoreWrites = () =>
@@ -119,11 +125,9 @@ describe('the production entry point', { timeout: 180_000 }, () => {
           "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
         )
       ).rowCount;
-    const response = pushReading(
-      instance.url,
-      patient,
+    const response = pushReadings(instance.url, patient, [
       createTemperaturePayload(38.4, new Date()),
-    ).then();
+    ]).then();
     await expect.poll(countBlockedQueries, POLL_OPTIONS).toBe(1);
 
     const exitStatus = instance.stop('SIGTERM');
@@ -158,7 +162,9 @@ describe('the production entry point', { timeout: 180_000 }, () => {
       await waitForEvent(socket, 'connect');
       const event = waitForEvent(socket, eventName);
 
-      await pushReading(phoneInstance.url, patient, createTemperaturePayload(celsius, new Date()));
+      await pushReadings(phoneInstance.url, patient, [
+        createTemperaturePayload(celsius, new Date()),
+      ]);
 
       expect(await event).toMatchObject({ patientId: patient.id, ...expectedFields });
     },

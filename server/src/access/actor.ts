@@ -1,4 +1,4 @@
-import type { ProfessionalRole } from '@senda/domain';
+import type { PatientStatus, ProfessionalRole } from '@senda/domain';
 import DataLoader from 'dataloader';
 import type { Pool } from 'pg';
 import { ApiError } from '../http/ApiError';
@@ -19,6 +19,7 @@ export interface PatientActor extends BaseActor {
   kind: 'patient';
   patientId: string;
   timeZone: string;
+  status: PatientStatus;
   cardiacGroup: boolean;
   /** Stays true while a renewed consent is pending, so that care is not interrupted. */
   hasConsented: boolean;
@@ -48,7 +49,7 @@ const ACTOR_OF_SESSION = `
         'sessionId', s.id, 'locksAt', s.locks_at,
         'centreId', c.id, 'contentVersion', c.content_version, 'syncEpoch', c.sync_epoch,
         'patientId', p.id, 'version', p.version, 'lastSyncAt', p.last_sync_at,
-        'timeZone', p.time_zone, 'cardiacGroup', p.cardiac_group,
+        'timeZone', p.time_zone, 'status', p.status, 'cardiacGroup', p.cardiac_group,
         'hasConsented', p.consent_at IS NOT NULL,
         'isLocked', p.deletion_requested_at IS NOT NULL)
       FROM patients p JOIN centres c ON c.id = p.centre_id

@@ -3,7 +3,7 @@ import { starterMeasurementProtocol } from '../../../data/measurementProtocol';
 import type { ServerModule } from '../serverModule';
 import { handleEach } from '../sync/operationHandler';
 import { storeFollowUpAnswer, storeMeasurementRetraction } from './operations';
-import { planRoutineMeasurements, recordMeasurements } from './recording';
+import { planMeasurements, recordMeasurements } from './recording';
 import { loadMeasurements } from './records';
 import { measurementRoutes } from './routes';
 
@@ -14,7 +14,7 @@ export const measurementsModule: ServerModule = {
     'measurement.answerFollowUp': handleEach(storeFollowUpAnswer),
     'measurement.retract': handleEach(storeMeasurementRetraction),
   },
-  operationPlanners: { 'measurement.record': planRoutineMeasurements },
+  operationPlanners: { 'measurement.record': planMeasurements },
   recordSources: { measurement: { table: 'measurements', load: loadMeasurements } },
   starterContent: [
     {

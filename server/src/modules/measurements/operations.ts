@@ -10,7 +10,7 @@ import {
   type OperationOf,
 } from '@senda/domain';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
-import { raiseAlert, retractAlertSource } from '../alerts/raiseAlert';
+import { raiseAlerts, retractAlertSource } from '../alerts/raiseAlert';
 import { reopenTask } from '../schedule/taskCompletion';
 import { toPatientReader } from '../sync/patientStatements';
 import type { PatientWrite } from '../sync/patientWrite';
@@ -25,18 +25,18 @@ async function loadMeasurement(write: PatientWrite, id: string): Promise<Measure
   return measurement;
 }
 
-async function raiseAlerts(
+async function raiseMeasurementAlerts(
   write: PatientWrite,
   measurements: Measurement[],
   protocol: MeasurementProtocol,
   weights: Measurement[] = [],
 ): Promise<void> {
-  for (const measurement of measurements) {
-    const alert = createMeasurementAlert(measurement, protocol, weights);
-    if (alert) {
-      await raiseAlert(write, alert);
-    }
-  }
+  await raiseAlerts(
+    write,
+    measurements.flatMap(
+      measurement => createMeasurementAlert(measurement, protocol, weights) ?? [],
+    ),
+  );
 }
 
 export async function storeFollowUpAnswer(
@@ -51,7 +51,11 @@ export async function storeFollowUpAnswer(
   }
   const answeredMeasurement = answerFollowUp(measurement, payload.isUnwell);
   await updateMeasurements(write, [answeredMeasurement]);
-  await raiseAlerts(write, [answeredMeasurement], await loadProtocol(toPatientReader(write)));
+  await raiseMeasurementAlerts(
+    write,
+    [answeredMeasurement],
+    await loadProtocol(toPatientReader(write)),
+  );
 }
 
 async function reopenMeasurementTask(write: PatientWrite, measurement: Measurement): Promise<void> {
@@ -97,5 +101,5 @@ export async function storeMeasurementRetraction(
     await retractAlertSource(write, weight.id);
   }
   // The mistaken weight may have hidden a smaller change in the opposite direction.
-  await raiseAlerts(write, revisedWeights, protocol, storedWeights);
+  await raiseMeasurementAlerts(write, revisedWeights, protocol, storedWeights);
 }

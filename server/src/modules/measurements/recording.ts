@@ -12,7 +12,8 @@ import {
   type RecordMeasurementPayload,
 } from '@senda/domain';
 import { ApiError } from '../../http/ApiError';
-import { raiseAlert } from '../alerts/raiseAlert';
+import { planWithAlerts } from '../alerts/alertPlan';
+import { raiseAlerts } from '../alerts/raiseAlert';
 import { requireMonitorAccess } from '../patients/cardiacGroup';
 import { planTaskCompletions } from '../schedule/taskCompletion';
 import {
@@ -20,6 +21,7 @@ import {
   toPatientReader,
   type PatientReader,
   type PatientStatement,
+  type WritePlan,
 } from '../sync/patientStatements';
 import type { PatientWrite } from '../sync/patientWrite';
 import { createMeasurementInsert } from './bulkQueries';
@@ -88,13 +90,13 @@ async function planRecording(
   };
 }
 
-/** Plans measurements that neither raise an alert nor change the finding of a stored weight. */
-export async function planRoutineMeasurements(
+/** Returns null when the measurements change the finding of a stored weight. */
+export async function planMeasurements(
   reader: PatientReader,
   operations: OperationOf<'measurement.record'>[],
-): Promise<PatientStatement[] | null> {
+): Promise<WritePlan | null> {
   const { statements, revisedWeights, alerts } = await planRecording(reader, operations);
-  return alerts.length === 0 && revisedWeights.length === 0 ? statements : null;
+  return revisedWeights.length === 0 ? planWithAlerts(reader, statements, alerts) : null;
 }
 
 /** A monitor reading that is imported again has the same id, in a new operation. */
@@ -117,7 +119,5 @@ export async function recordMeasurements(
   const plan = await planRecording(toPatientReader(write), newOperations);
   await executeStatements(write, plan.statements);
   await updateMeasurements(write, plan.revisedWeights);
-  for (const alert of plan.alerts) {
-    await raiseAlert(write, alert);
-  }
+  await raiseAlerts(write, plan.alerts);
 }

@@ -1,9 +1,14 @@
 import type { MessageSender } from '@senda/domain';
-import { handleEach, type OperationHandlers } from '../sync/operationHandler';
-import type { LockedPatient } from '../sync/patientWrite';
-import { markMessagesRead, sendMessage } from './service';
+import {
+  handleEach,
+  planSingle,
+  type OperationHandlers,
+  type OperationPlanners,
+} from '../sync/operationHandler';
+import type { PatientReader } from '../sync/patientStatements';
+import { markMessagesRead, planMessage, sendMessage } from './service';
 
-function getPatientSender({ id, userId, name }: LockedPatient): MessageSender {
+function getPatientSender({ id, userId, name }: PatientReader['patient']): MessageSender {
   if (userId === null) {
     throw new Error(`Patient ${id} pushed an operation without having an account`);
   }
@@ -16,5 +21,13 @@ export const messageOperationHandlers: OperationHandlers = {
   ),
   'message.read': handleEach((write, { payload, occurredAt }) =>
     markMessagesRead(write, 'patient', { ...payload, readAt: occurredAt }),
+  ),
+};
+
+export const messageOperationPlanners: OperationPlanners = {
+  'message.send': planSingle(({ patient, now }, { payload, occurredAt }) =>
+    Promise.resolve(
+      planMessage(getPatientSender(patient), { ...payload, sentAt: occurredAt }, now),
+    ),
   ),
 };

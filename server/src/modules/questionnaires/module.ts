@@ -1,16 +1,18 @@
 import { starterQuestionnaires } from '../../../data/questionnaires';
 import type { ServerModule } from '../serverModule';
-import { handleEach } from '../sync/operationHandler';
-import { retractQuestionnaireResponse, submitQuestionnaire } from './operations';
+import { handleEach, planSingle } from '../sync/operationHandler';
+import { retractQuestionnaireResponse } from './retraction';
 import { loadQuestionnaireResponses } from './records';
 import { questionnaireRoutes } from './routes';
+import { planSubmission, storeSubmission } from './submission';
 
 export const questionnairesModule: ServerModule = {
   routes: questionnaireRoutes,
   operationHandlers: {
-    'questionnaire.submit': handleEach(submitQuestionnaire),
+    'questionnaire.submit': handleEach(storeSubmission),
     'questionnaire.retract': handleEach(retractQuestionnaireResponse),
   },
+  operationPlanners: { 'questionnaire.submit': planSingle(planSubmission) },
   recordSources: {
     questionnaireResponse: { table: 'questionnaire_responses', load: loadQuestionnaireResponses },
   },

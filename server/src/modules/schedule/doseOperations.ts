@@ -1,14 +1,11 @@
 import {
   addDays,
   canUndoDoseAnswer,
-  confirmDose,
   countIntakesWithNewIntake,
   createAsNeededTask,
   createDailyMaximumAlert,
   createDoseConflictAlert,
   findAsNeededConflict,
-  findDoseConflict,
-  getConfirmedTaskId,
   isTaskOpen,
   postponeDose,
   resolveClientTime,
@@ -24,7 +21,7 @@ import type { PatientWrite } from '../sync/patientWrite';
 import { raiseAdherenceAlerts } from './adherenceAlerts';
 import { raiseRetractedIntakeAlert } from './medicationRetraction';
 import { getOperationTime } from './operationTime';
-import { findTask, listTasks, loadMedications, loadTasks, requireMedication } from './queries';
+import { findTask, listTasks, requireMedication } from './queries';
 import { saveTasks } from './storage';
 import { storeWithheldDoses } from './withheldDoses';
 
@@ -37,46 +34,6 @@ async function requireDoseTask(
     throw createNotFoundError('payload.taskId');
   }
   return { ...task, refId: task.refId };
-}
-
-/** Stores every confirmation, and alerts the team when the prescription no longer asked for it. */
-export async function storeDoseConfirmations(
-  write: PatientWrite,
-  operations: OperationOf<'dose.confirm'>[],
-): Promise<void> {
-  const { transaction, patient } = write;
-  const medicationIds = [...new Set(operations.map(({ payload }) => payload.medicationId))];
-  const taskIds = operations.map(({ payload }) => getConfirmedTaskId(payload));
-  const medications = await loadMedications(transaction, medicationIds, patient.id);
-  const storedTasks = await loadTasks(transaction, taskIds, patient.id);
-  const tasksById = new Map(storedTasks.map(task => [task.id, task]));
-
-  for (const operation of operations) {
-    const { payload } = operation;
-    const medication = medications.find(({ id }) => id === payload.medicationId);
-    if (!medication) {
-      throw createNotFoundError('payload.medicationId');
-    }
-    const storedTask = tasksById.get(getConfirmedTaskId(payload)) ?? null;
-    const { time: takenAt, isTimeUncertain } = resolveClientTime(payload.takenAt, write.now);
-    const context = { medication, patient, now: getOperationTime(write, operation) };
-    const task = confirmDose(storedTask, { ...payload, takenAt }, context);
-    const receipt = { receivedAt: write.now.toISOString(), isTimeUncertain };
-    tasksById.set(task.id, storedTask?.status === 'done' ? task : { ...task, ...receipt });
-
-    if (storedTask?.status === 'missed') {
-      await retractAlertSource(write, task.id);
-    }
-    if (medication.retractedAt) {
-      await raiseRetractedIntakeAlert(write, medication, task);
-    }
-    const conflict = findDoseConflict(storedTask, task, context);
-    if (conflict && medication.origin === 'prescribed') {
-      const drugName = await loadDrugName(write, medication);
-      await raiseAlert(write, createDoseConflictAlert(task, drugName, conflict, patient.timeZone));
-    }
-  }
-  await saveTasks(write, [...tasksById.values()]);
 }
 
 export async function storeDoseSkip(

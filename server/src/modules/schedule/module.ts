@@ -1,9 +1,9 @@
 import type { ServerModule } from '../serverModule';
 import { handleEach } from '../sync/operationHandler';
 import { cancelOwnAppointment, saveOwnAppointment, storeAttendance } from './appointments';
+import { planDoseConfirmations, storeDoseConfirmations } from './doseConfirmations';
 import {
   storeAsNeededIntake,
-  storeDoseConfirmations,
   storeDosePostponement,
   storeDoseSkip,
   storeDoseUndo,
@@ -37,6 +37,7 @@ export const scheduleModule: ServerModule = {
     'appointment.setAttended': handleEach(storeAttendance),
     'patient.setTimeZone': handleEach(storeTimeZone),
   },
+  operationPlanners: { 'dose.confirm': planDoseConfirmations },
   recordSources: {
     medication: { table: 'medications', load: loadMedications },
     medicationChange: { table: 'medication_changes', load: loadMedicationChanges },

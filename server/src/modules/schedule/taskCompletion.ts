@@ -9,7 +9,6 @@ import {
 import { INSTANT_FORMAT } from '../../database/conversions';
 import { Prisma } from '../../generated/prisma/client';
 import {
-  executeStatements,
   toPatientReader,
   type PatientReader,
   type PatientStatement,
@@ -69,13 +68,6 @@ export async function planTaskCompletions(
     }
   }
   return doneTasks.length === 0 ? [] : [createCompletionUpdate(doneTasks, reader.now)];
-}
-
-export async function completeTasks(
-  write: PatientWrite,
-  completions: TaskCompletion[],
-): Promise<void> {
-  await executeStatements(write, await planTaskCompletions(toPatientReader(write), completions));
 }
 
 /** Reopens the task that a retracted entry had completed, unless another entry completes it. */

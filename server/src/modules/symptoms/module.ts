@@ -1,12 +1,15 @@
 import { STARTER_SYMPTOM_PROTOCOLS } from '../../../data/symptomProtocols';
 import type { ServerModule } from '../serverModule';
+import { planSingle } from '../sync/operationHandler';
 import { symptomOperationHandlers } from './operations';
 import { listSymptomReports } from './queries';
+import { planReport } from './reporting';
 import { symptomRoutes } from './routes';
 
 export const symptomsModule: ServerModule = {
   routes: symptomRoutes,
   operationHandlers: symptomOperationHandlers,
+  operationPlanners: { 'symptom.report': planSingle(planReport) },
   recordSources: {
     symptomReport: {
       table: 'symptom_reports',

@@ -1,5 +1,5 @@
 import type { OperationOf, OperationType } from '@senda/domain';
-import type { PatientReader, PatientStatement } from './patientStatements';
+import type { PatientReader, WritePlan } from './patientStatements';
 import type { PatientWrite } from './patientWrite';
 
 /**
@@ -14,13 +14,14 @@ export type OperationHandler<Type extends OperationType> = (
 export type OperationHandlers = { [Type in OperationType]?: OperationHandler<Type> };
 
 /**
- * Returns the statements that have the same effect as the type's handler, without writing.
- * Returns null when `operations` need the handler's transaction, as they do to raise an alert.
+ * Returns a plan that has the same effect as the type's handler, without writing.
+ * Returns null when `operations` need the handler's transaction, because a step reads what
+ * an earlier one wrote.
  */
 export type OperationPlanner<Type extends OperationType> = (
   reader: PatientReader,
   operations: OperationOf<Type>[],
-) => Promise<PatientStatement[] | null>;
+) => Promise<WritePlan | null>;
 
 export type OperationPlanners = { [Type in OperationType]?: OperationPlanner<Type> };
 
@@ -33,4 +34,12 @@ export function handleEach<Type extends OperationType>(
       await applyOperation(write, operation);
     }
   };
+}
+
+/** Builds a planner from a function that plans one operation. A longer run gets no plan. */
+export function planSingle<Type extends OperationType>(
+  planOperation: (reader: PatientReader, operation: OperationOf<Type>) => Promise<WritePlan | null>,
+): OperationPlanner<Type> {
+  return async (reader, [operation, ...laterOperations]) =>
+    operation && laterOperations.length === 0 ? planOperation(reader, operation) : null;
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../packages/domain/src/measurements/test/factories';
 import { setUpTestServer, START_TIME, waitForEvent } from '../../../test/testServer';
 import { loadActor } from '../../access/actor';
-import { planRoutineMeasurements } from '../measurements/recording';
+import { planMeasurements } from '../measurements/recording';
 import { commitIfUnchanged, createUnlockedReader } from './optimisticWrite';
 
 const server = setUpTestServer();
@@ -82,7 +82,7 @@ it('stores nothing of a plan that another write has made outdated', async () => 
   const { services, prisma } = server;
   const actor = await loadActor(services, patient.sessionId);
   const reading = createReading();
-  const plan = await planRoutineMeasurements(createUnlockedReader(services, actor), [reading]);
+  const plan = await planMeasurements(createUnlockedReader(services, actor), [reading]);
   await assignTemperature();
 
   const isCommitted = await commitIfUnchanged(services, actor, [reading.id], plan);

@@ -2,22 +2,21 @@ import type { PatientActor } from '../../access/actor';
 import { runDriverQuery } from '../../database/driverQuery';
 import { Prisma } from '../../generated/prisma/client';
 import type { Services } from '../../services';
-import type { PatientReader, PatientStatement } from './patientStatements';
+import type { PatientReader, WritePlan } from './patientStatements';
 import { getRecipientUserIds, RECIPIENT_COLUMNS, type PatientRecipients } from './patientWrite';
 
 /** Reads without a lock. `commitIfUnchanged` detects a write that has made the reads outdated. */
 export function createUnlockedReader(services: Services, actor: PatientActor): PatientReader {
-  const { patientId: id, centreId, contentVersion, timeZone, cardiacGroup } = actor;
   return {
     database: services.prisma,
     runQuery: sql => runDriverQuery(services.pool, sql),
-    patient: { id, centreId, contentVersion, timeZone, cardiacGroup },
+    patient: { ...actor, id: actor.patientId },
     now: services.clock.now(),
   };
 }
 
 /**
- * Increments the patient's version, marks `operationIds` as applied and runs `statements`, all in
+ * Increments the patient's version, marks `operationIds` as applied and runs the plan, all in
  * one atomic statement. It stores nothing and returns false when the version is no longer
  * `actor.version`, and stores nothing and throws when an operation or a record is already stored.
  */
@@ -25,7 +24,7 @@ export async function commitIfUnchanged(
   services: Services,
   actor: PatientActor,
   operationIds: string[],
-  statements: PatientStatement[],
+  { statements, emitEvent }: WritePlan,
 ): Promise<boolean> {
   const clauses = statements.map(
     (statement, index) => Prisma.sql`${Prisma.raw(`statement_${index}`)} AS (${statement})`,
@@ -46,6 +45,7 @@ export async function commitIfUnchanged(
   if (!patient) {
     return false;
   }
+  emitEvent?.(services.realtime, patient);
   services.realtime.emitRoutineChange({
     patientId: patient.id,
     userIds: getRecipientUserIds(patient),

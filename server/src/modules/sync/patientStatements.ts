@@ -1,7 +1,8 @@
 import type { QueryResultRow } from 'pg';
 import type { Database } from '../../database/client';
 import type { Prisma } from '../../generated/prisma/client';
-import type { LockedPatient, PatientWrite } from './patientWrite';
+import type { Realtime } from '../../realtime/realtime';
+import type { LockedPatient, PatientRecipients, PatientWrite } from './patientWrite';
 
 /**
  * An INSERT or UPDATE that selects the patient's `id` and new `version` from the relation `patient`.
@@ -9,11 +10,19 @@ import type { LockedPatient, PatientWrite } from './patientWrite';
  */
 export type PatientStatement = Prisma.Sql;
 
+/** What a write stores and announces, decided from reads alone. */
+export interface WritePlan {
+  /** They may run as parts of one statement, in which none sees the changes of another. */
+  statements: PatientStatement[];
+  /** Runs after the commit. */
+  emitEvent?: (realtime: Realtime, recipients: PatientRecipients) => void;
+}
+
 /** Reads one patient's data, inside or outside a transaction, in order to plan statements. */
 export interface PatientReader {
   database: Database;
   runQuery: <Row extends QueryResultRow>(sql: Prisma.Sql) => Promise<Row[]>;
-  patient: Pick<LockedPatient, 'id' | 'centreId' | 'contentVersion' | 'timeZone' | 'cardiacGroup'>;
+  patient: Omit<LockedPatient, 'language' | 'lastSyncAt' | 'careTeamUserIds'>;
   now: Date;
 }
 
@@ -30,4 +39,9 @@ export async function executeStatements(
       WITH patient (id, version) AS (VALUES (${patient.id}::uuid, ${version}::integer))
       ${statement}`;
   }
+}
+
+export async function executePlan(write: PatientWrite, plan: WritePlan): Promise<void> {
+  await executeStatements(write, plan.statements);
+  write.afterCommit(() => plan.emitEvent?.(write.services.realtime, write.patient));
 }

@@ -59,9 +59,9 @@ async function applyOptimistically<Type extends OperationType>(
     return false;
   }
   const { actor } = optimistic;
-  const statements = await planOperations(createUnlockedReader(services, actor), operations);
+  const plan = await planOperations(createUnlockedReader(services, actor), operations);
   const ids = operations.map(operation => operation.id);
-  return statements !== null && commitIfUnchanged(services, actor, ids, statements);
+  return plan !== null && commitIfUnchanged(services, actor, ids, plan);
 }
 
 function applyInTransaction(push: Push, operations: Operation[]): Promise<OperationResult[]> {
