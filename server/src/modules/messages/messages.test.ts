@@ -288,4 +288,15 @@ describe('GET /message-threads', () => {
 
     expect(body.items).toMatchObject([{ patientId: patient.id, lastMessage: null }]);
   });
+
+  it('finds a patient by the words of the name in any order', async () => {
+    const { patient, professional } = await server.createCareTeam({ name: 'José Luis Núñez' });
+
+    const { body } = await professional.api
+      .get('/message-threads')
+      .query({ search: 'Núñez, José' })
+      .expect(200);
+
+    expect(body.items).toMatchObject([{ patientId: patient.id }]);
+  });
 });

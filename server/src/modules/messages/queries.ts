@@ -1,5 +1,6 @@
-import { normalizeSearchText } from '@senda/domain';
 import type { Database } from '../../database/client';
+import { Prisma } from '../../generated/prisma/client';
+import { listSearchConditions } from '../patients/search';
 import { loadMessages, toMessage } from './records';
 import type { MessagePage, MessageQuery, ThreadPage, ThreadQuery } from './schemas';
 
@@ -60,23 +61,27 @@ export async function listThreads(
   professionalId: string,
   { search, limit, offset }: ThreadQuery,
 ): Promise<ThreadPage> {
-  const searchText = normalizeSearchText(search);
+  const searchConditions = listSearchConditions(search);
+  // A search also finds a patient without messages, so that the team can write first.
+  const condition =
+    searchConditions.length > 0
+      ? Prisma.join(searchConditions, ' AND ')
+      : Prisma.sql`latest.id IS NOT NULL`;
   const rows = await database.$queryRaw<ThreadRow[]>`
     SELECT p.id AS "patientId", p.name AS "patientName", p.record_number AS "recordNumber",
-      unread.count AS "unreadCount", latest.id AS "lastMessageId"
+      coalesce(unread.count, 0) AS "unreadCount", latest.id AS "lastMessageId"
     FROM care_links l
     JOIN patients p ON p.id = l.patient_id
     LEFT JOIN LATERAL (
       SELECT id, received_at FROM messages WHERE patient_id = p.id ORDER BY sequence DESC LIMIT 1
     ) latest ON true
-    CROSS JOIN LATERAL (
-      SELECT count(*)::int FROM messages
-      WHERE patient_id = p.id AND sender_role = 'patient' AND read_at IS NULL
-    ) unread
+    LEFT JOIN (
+      SELECT patient_id, count(*)::int FROM messages
+      WHERE sender_role = 'patient' AND read_at IS NULL GROUP BY patient_id
+    ) unread ON unread.patient_id = p.id
     WHERE l.professional_id = ${professionalId}::uuid AND p.deletion_requested_at IS NULL
-      AND strpos(p.search_text, ${searchText}) > 0
-      AND (latest.id IS NOT NULL OR ${searchText !== ''})
-    ORDER BY unread.count > 0 DESC, latest.received_at DESC NULLS LAST, p.name, p.id
+      AND ${condition}
+    ORDER BY unread.count IS NULL, latest.received_at DESC NULLS LAST, p.name, p.id
     LIMIT ${limit + 1} OFFSET ${offset}`;
 
   const lastMessages = await loadMessages(

@@ -3,9 +3,10 @@ import type { ProfessionalActor } from '../../access/actor';
 import type { Database } from '../../database/client';
 import { toPage, type Page } from '../../database/paging';
 import { Prisma } from '../../generated/prisma/client';
+import { HAS_OPEN_ALERT, IS_IN_FOLLOW_UP } from './patientConditions';
 import { getSyncDeadline } from './patientDetails';
 import type { PatientListFilter, PatientListQuery } from './schemas';
-import { listSearchTerms } from './search';
+import { listSearchConditions } from './search';
 
 // Every SQL fragment here is a condition on the patient row `p`.
 
@@ -14,20 +15,11 @@ const { sql } = Prisma;
 /** Only a patient with an open alert matches these. */
 const ALERT_FILTERS: PatientListFilter[] = ['alerts', 'redAlerts', 'amberAlerts'];
 
-const HAS_OPEN_ALERT = sql`EXISTS (SELECT FROM alerts WHERE patient_id = p.id AND status = 'open')`;
-
-/** A discharged patient stays in the list until their last alert is closed. */
-const IS_IN_FOLLOW_UP = sql`(p.status <> 'discharged' OR ${HAS_OPEN_ALERT})`;
-
 function createAccessCondition(actor: ProfessionalActor): Prisma.Sql {
   return sql`p.centre_id = ${actor.centreId}::uuid AND p.deletion_requested_at IS NULL
     AND EXISTS (
       SELECT FROM care_links
       WHERE patient_id = p.id AND professional_id = ${actor.professionalId}::uuid)`;
-}
-
-function listSearchConditions(text: string): Prisma.Sql[] {
-  return listSearchTerms(text).map(term => sql`p.search_text LIKE ${`%${term}%`}`);
 }
 
 function createFilterCondition(

@@ -1,5 +1,5 @@
 import { createTextSchema, MAX_SEARCH_LENGTH, normalizeSearchText } from '@senda/domain';
-import type { Prisma } from '../../generated/prisma/client';
+import { Prisma } from '../../generated/prisma/client';
 import { pageQuerySchema } from '../../http/route';
 
 export const searchTextSchema = createTextSchema(MAX_SEARCH_LENGTH, 0).default('').meta({
@@ -20,7 +20,7 @@ export function createSearchText({
 }
 
 /** Returns the words of `text`, escaped for a LIKE pattern. */
-export function listSearchTerms(text: string): string[] {
+function listSearchTerms(text: string): string[] {
   return normalizeSearchText(text)
     .replace(/[\\%_]/g, '\\$&')
     .split(/[ ,]/)
@@ -29,4 +29,9 @@ export function listSearchTerms(text: string): string[] {
 
 export function createSearchFilter(text: string): Prisma.PatientWhereInput {
   return { AND: listSearchTerms(text).map(term => ({ searchText: { contains: term } })) };
+}
+
+/** Returns one SQL condition for each word of `text`, on the row of `patients` whose alias is `p`. */
+export function listSearchConditions(text: string): Prisma.Sql[] {
+  return listSearchTerms(text).map(term => Prisma.sql`p.search_text LIKE ${`%${term}%`}`);
 }
