@@ -1,8 +1,9 @@
 import type { Database } from '../../database/client';
 import { toLocalDate, toNullableInstant } from '../../database/conversions';
 import type { Prisma, Professional } from '../../generated/prisma/client';
+import { IS_IN_FOLLOW_UP } from '../patients/patientConditions';
 import type { Colleague, Cover, StaffMember } from './schemas';
-import { ACTIVE_PROFESSIONAL, PATIENT_IN_FOLLOW_UP } from './staffing';
+import { ACTIVE_PROFESSIONAL } from './staffing';
 
 export const COLLEAGUE_SELECTION = { id: true, name: true, role: true } as const;
 
@@ -42,16 +43,20 @@ function getStaffStatus({ deactivatedAt, userId }: Professional): StaffMember['s
   return userId ? 'active' : 'invited';
 }
 
-function countSolePatients(database: Database, professionalId: string): Promise<number> {
-  return database.patient.count({
-    where: {
-      ...PATIENT_IN_FOLLOW_UP,
-      careLinks: {
-        some: { professionalId },
-        none: { professional: { id: { not: professionalId }, ...ACTIVE_PROFESSIONAL } },
-      },
-    },
-  });
+/** Counts, by professional id, the patients in follow-up who have no other active professional. */
+async function countSolePatients(
+  database: Database,
+  centreId: string,
+): Promise<Map<string, number>> {
+  const rows = await database.$queryRaw<{ id: string; count: number }[]>`
+    SELECT link.professional_id AS id, count(*)::int
+    FROM care_links link JOIN patients p ON p.id = link.patient_id
+    WHERE p.centre_id = ${centreId}::uuid AND ${IS_IN_FOLLOW_UP} AND NOT EXISTS (
+      SELECT FROM care_links other JOIN professionals member ON member.id = other.professional_id
+      WHERE other.patient_id = link.patient_id AND other.professional_id <> link.professional_id
+        AND member.user_id IS NOT NULL AND member.deactivated_at IS NULL)
+    GROUP BY link.professional_id`;
+  return new Map(rows.map(({ id, count }) => [id, count]));
 }
 
 export async function listStaff(
@@ -71,22 +76,18 @@ export async function listStaff(
       _count: { select: { careLinks: true } },
     },
   });
-  const members: StaffMember[] = [];
-  for (const row of rows) {
-    const patientCount = row._count.careLinks;
-    members.push({
-      id: row.id,
-      name: row.name,
-      role: row.role,
-      isAdministrator: row.isAdministrator,
-      status: getStaffStatus(row),
-      email: row.user?.email ?? null,
-      invitationExpiresAt: toNullableInstant(row.codes[0]?.expiresAt ?? null),
-      isTotpEnabled: Boolean(row.user?.totpEnabledAt),
-      cover: row.cover && toCover(row.cover),
-      patientCount,
-      solePatientCount: patientCount === 0 ? 0 : await countSolePatients(database, row.id),
-    });
-  }
-  return members;
+  const solePatientCounts = await countSolePatients(database, centreId);
+  return rows.map(row => ({
+    id: row.id,
+    name: row.name,
+    role: row.role,
+    isAdministrator: row.isAdministrator,
+    status: getStaffStatus(row),
+    email: row.user?.email ?? null,
+    invitationExpiresAt: toNullableInstant(row.codes[0]?.expiresAt ?? null),
+    isTotpEnabled: Boolean(row.user?.totpEnabledAt),
+    cover: row.cover && toCover(row.cover),
+    patientCount: row._count.careLinks,
+    solePatientCount: solePatientCounts.get(row.id) ?? 0,
+  }));
 }
