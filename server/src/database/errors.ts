@@ -11,12 +11,17 @@ const sqlStateSchema = z.union([
   z.object({ code: z.string() }).transform(error => error.code),
 ]);
 
-/** Prisma's report of a refused connection, which has no SQLSTATE. */
-const unreachableErrorSchema = z.object({
-  meta: z.object({
-    driverAdapterError: z.object({ cause: z.object({ kind: z.literal('DatabaseNotReachable') }) }),
+/** How pg and Prisma report a failed connection attempt. The server connects to nothing else. */
+const unreachableErrorSchema = z.union([
+  z.object({ syscall: z.enum(['connect', 'getaddrinfo']) }),
+  z.object({
+    meta: z.object({
+      driverAdapterError: z.object({
+        cause: z.object({ kind: z.literal('DatabaseNotReachable') }),
+      }),
+    }),
   }),
-});
+]);
 
 const UNIQUE_VIOLATION = '23505';
 const DISK_FULL = '53100';

@@ -1,5 +1,9 @@
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { DatabaseError } from 'pg';
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createPool, createPrismaClient } from '../database/client';
@@ -32,6 +36,23 @@ describe('while PostgreSQL is stopped', () => {
 
     expect(toApiError(error, logger)).toMatchObject({ status: 503, code: 'database_unavailable' });
   });
+
+  it('reports a missing Unix socket as database_unavailable', async () => {
+    const directory = await mkdtemp(path.join(tmpdir(), 'senda-socket-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    const pool = createPool(`postgres:///senda?host=${directory}`, 1, logger);
+    onTestFinished(() => pool.end());
+
+    const error = await pool.query('SELECT 1').catch(queryError => queryError);
+
+    expect(toApiError(error, logger)).toMatchObject({ code: 'database_unavailable' });
+  });
+});
+
+it('reports a database in recovery as database_unavailable', () => {
+  const error = Object.assign(new DatabaseError('In recovery', 0, 'error'), { code: '57P03' });
+
+  expect(toApiError(error, logger)).toMatchObject({ code: 'database_unavailable' });
 });
 
 it('reports any other failure as internal_error', () => {
