@@ -54,7 +54,7 @@ async function writeThroughFault(url, injectFault) {
       const results = response?.body.results ?? [];
       acknowledgedIds.push(
         ...payloads
-          .filter((_, position) => results[position]?.status === 'applied')
+          .filter((_, resultIndex) => results[resultIndex]?.status === 'applied')
           .map(({ id }) => id),
       );
     }
@@ -75,8 +75,15 @@ async function writeThroughFault(url, injectFault) {
   return acknowledgedIds;
 }
 
-function countStoredReadings(ids) {
-  return fixtures.prisma.measurement.count({ where: { id: { in: ids } } });
+/** Lists the readings that are missing, and the fevers that do not have exactly one alert. */
+async function listIncompleteWrites(ids) {
+  const { rows } = await fixtures.services.pool.query(
+    `SELECT id FROM unnest($1::uuid[]) AS id LEFT JOIN measurements m USING (id)
+     WHERE m.value1 IS NULL
+       OR (m.value1 >= 38)::int <> (SELECT count(*) FROM alerts WHERE source_id = m.id)`,
+    [ids],
+  );
+  return rows;
 }
 
 /** Restarts PostgreSQL when the run owns it. Otherwise it ends this database's connections. */
@@ -101,7 +108,7 @@ describe('the production entry point', { timeout: 180_000 }, () => {
       await startInstance(instance.port);
     });
 
-    expect(await countStoredReadings(acknowledgedIds)).toBe(acknowledgedIds.length);
+    expect(await listIncompleteWrites(acknowledgedIds)).toEqual([]);
   });
 
   it('resumes by itself and loses no acknowledged write when PostgreSQL is interrupted', async () => {
@@ -109,7 +116,7 @@ describe('the production entry point', { timeout: 180_000 }, () => {
 
     const acknowledgedIds = await writeThroughFault(instance.url, interruptDatabase);
 
-    expect(await countStoredReadings(acknowledgedIds)).toBe(acknowledgedIds.length);
+    expect(await listIncompleteWrites(acknowledgedIds)).toEqual([]);
     expect(await instance.stop()).toBe(0);
   });
 

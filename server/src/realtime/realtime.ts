@@ -33,7 +33,7 @@ export interface Realtime {
   toUsers: (userIds: string[]) => Recipients;
   toCentre: (centreId: string) => Recipients;
   /** Emits `patient:changed` for a frequent write; other instances get it after a short delay. */
-  emitRoutineChange: (change: PatientChange) => void;
+  emitBatchedChange: (change: PatientChange) => void;
   disconnectSessions: (sessionIds: string[]) => void;
   close: () => Promise<void>;
 }
@@ -55,8 +55,7 @@ function releaseEndedClients(pool: Pool): void {
 async function closeAdapter({ sockets: { adapter } }: SocketServer, pool: Pool): Promise<void> {
   await adapter.close();
   const timer = setInterval(() => void adapter.close(), ADAPTER_CLOSE_INTERVAL_MS);
-  await pool.end();
-  clearInterval(timer);
+  await pool.end().finally(() => clearInterval(timer));
   await adapter.close();
 }
 
@@ -92,7 +91,7 @@ export function createRealtime(config: Config, logger: Logger): Realtime {
     io,
     toUsers: selectRooms,
     toCentre: centreId => selectRooms([centreId]),
-    emitRoutineChange: changeBatcher.add,
+    emitBatchedChange: changeBatcher.add,
     disconnectSessions: sessionIds => selectRooms(sessionIds).disconnectSockets(true),
     close: async () => {
       changeBatcher.flush();

@@ -1,7 +1,7 @@
 import type { MessageSender } from '@senda/domain';
 import {
   handleEach,
-  planSingle,
+  createSingleOperationPlanner,
   type OperationHandlers,
   type OperationPlanners,
 } from '../sync/operationHandler';
@@ -25,7 +25,7 @@ export const messageOperationHandlers: OperationHandlers = {
 };
 
 export const messageOperationPlanners: OperationPlanners = {
-  'message.send': planSingle(({ patient, now }, { payload, occurredAt }) =>
+  'message.send': createSingleOperationPlanner(({ patient, now }, { payload, occurredAt }) =>
     Promise.resolve(
       planMessage(getPatientSender(patient), { ...payload, sentAt: occurredAt }, now),
     ),

@@ -1,6 +1,6 @@
 import { starterQuestionnaires } from '../../../data/questionnaires';
 import type { ServerModule } from '../serverModule';
-import { handleEach, planSingle } from '../sync/operationHandler';
+import { handleEach, createSingleOperationPlanner } from '../sync/operationHandler';
 import { retractQuestionnaireResponse } from './retraction';
 import { loadQuestionnaireResponses } from './records';
 import { questionnaireRoutes } from './routes';
@@ -12,7 +12,7 @@ export const questionnairesModule: ServerModule = {
     'questionnaire.submit': handleEach(storeSubmission),
     'questionnaire.retract': handleEach(retractQuestionnaireResponse),
   },
-  operationPlanners: { 'questionnaire.submit': planSingle(planSubmission) },
+  operationPlanners: { 'questionnaire.submit': createSingleOperationPlanner(planSubmission) },
   recordSources: {
     questionnaireResponse: { table: 'questionnaire_responses', load: loadQuestionnaireResponses },
   },

@@ -1,6 +1,6 @@
 import { STARTER_SYMPTOM_PROTOCOLS } from '../../../data/symptomProtocols';
 import type { ServerModule } from '../serverModule';
-import { planSingle } from '../sync/operationHandler';
+import { createSingleOperationPlanner } from '../sync/operationHandler';
 import { symptomOperationHandlers } from './operations';
 import { listSymptomReports } from './queries';
 import { planReport } from './reporting';
@@ -9,7 +9,7 @@ import { symptomRoutes } from './routes';
 export const symptomsModule: ServerModule = {
   routes: symptomRoutes,
   operationHandlers: symptomOperationHandlers,
-  operationPlanners: { 'symptom.report': planSingle(planReport) },
+  operationPlanners: { 'symptom.report': createSingleOperationPlanner(planReport) },
   recordSources: {
     symptomReport: {
       table: 'symptom_reports',

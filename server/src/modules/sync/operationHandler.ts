@@ -37,7 +37,7 @@ export function handleEach<Type extends OperationType>(
 }
 
 /** Builds a planner from a function that plans one operation. A longer run gets no plan. */
-export function planSingle<Type extends OperationType>(
+export function createSingleOperationPlanner<Type extends OperationType>(
   planOperation: (reader: PatientReader, operation: OperationOf<Type>) => Promise<WritePlan | null>,
 ): OperationPlanner<Type> {
   return async (reader, [operation, ...laterOperations]) =>

@@ -46,7 +46,7 @@ export async function commitIfUnchanged(
     return false;
   }
   emitEvent?.(services.realtime, patient);
-  services.realtime.emitRoutineChange({
+  services.realtime.emitBatchedChange({
     patientId: patient.id,
     userIds: getRecipientUserIds(patient),
   });

@@ -104,6 +104,35 @@ describe('without a transaction', () => {
     ]);
   });
 
+  it('raises the alert of a missed dose that a paused patient makes up', async () => {
+    await scenario.addPrescription();
+    const task = await scenario.getTask('01-12 09:00');
+    scenario.setTime('01-12 15:00');
+    await scenario.professional.api
+      .put(`${scenario.path}/status`)
+      .send({ status: 'paused' })
+      .expect(200);
+    disableTransactions();
+
+    await scenario.confirmDose(task, server.clock.now().toISOString());
+
+    expect(await scenario.listAlerts()).toMatchObject([
+      { cause: expect.stringContaining('paused_dose_taken') },
+    ]);
+  });
+
+  it('raises no alert for the late dose of an active patient', async () => {
+    await scenario.addPrescription();
+    const task = await scenario.getTask('01-12 09:00');
+    scenario.setTime('01-12 15:00');
+    disableTransactions();
+
+    const result = await scenario.confirmDose(task, server.clock.now().toISOString());
+
+    expect(result.status).toBe('applied');
+    expect(await scenario.listAlerts()).toEqual([]);
+  });
+
   it('stores a questionnaire response', async () => {
     disableTransactions();
 
