@@ -66,10 +66,11 @@ function createUrgencyQuery(condition: Prisma.Sql, searchText: string): Prisma.S
       ? Prisma.empty
       : sql`JOIN patients p ON p.id = a.patient_id AND ${Prisma.join(searchConditions, ' AND ')}`;
   return sql`SELECT a.patient_id FROM alerts a ${searchJoin}
-    WHERE a.status = 'open' AND (SELECT ${condition} FROM patients p WHERE p.id = a.patient_id)
-      AND a.id IN (
-        SELECT id FROM alerts WHERE patient_id = a.patient_id AND status = 'open'
+    WHERE a.status = 'open' AND (
+      SELECT ${condition} AND a.id = (
+        SELECT id FROM alerts WHERE patient_id = p.id AND status = 'open'
         ORDER BY level DESC, due_at, id LIMIT 1)
+      FROM patients p WHERE p.id = a.patient_id)
     ORDER BY a.level DESC, a.due_at, a.id`;
 }
 
@@ -110,10 +111,10 @@ export async function findPatientIds(
   });
   const condition = Prisma.join(
     [
-      // The urgency query evaluates these in order, and the search is the cheapest.
+      // The urgency query evaluates these in order, so the most selective come first.
       ...listSearchConditions(query.q),
-      createAccessCondition(actor),
       createFilterCondition(query, now, timeZone),
+      createAccessCondition(actor),
     ],
     ' AND ',
   );
