@@ -69,6 +69,7 @@ async function evaluateReport(
     drugs: await loadTriageDrugs(reader, payload.activeDrugIds),
     otherReports: await listSymptomReports(database, {
       patientId: patient.id,
+      category: { not: category },
       createdAt: { gte: from, lte: to },
     }),
   });
