@@ -64,6 +64,15 @@ test('sign-in', async ({ phone, patient }) => {
   await capturePhone(phone, 'auth-recovery');
 });
 
+test('sign-in while the database is stopped', async ({ phone, patient }) => {
+  await phone.page.route('**/auth/login', route =>
+    route.fulfill({ status: 503, json: { code: 'database_unavailable', message: 'Simulated' } }),
+  );
+  await phone.submitSignIn(patient);
+  await expect(phone.page.getByText('is not working at the moment')).toBeVisible();
+  await capturePhone(phone, 'auth-sign-in-unavailable');
+});
+
 test('authenticator', async ({ phone, pharmacist }) => {
   const { page, pressButton } = phone;
   await pharmacist.api.patch('/centre/settings', { isTotpRequired: true });
