@@ -1,12 +1,10 @@
 import {
   answerFollowUp,
-  createMeasurementAlert,
   getCompletionRange,
   retractMeasurement,
   reviseLaterWeights,
   toMeasurementCompletion,
   type Measurement,
-  type MeasurementProtocol,
   type OperationOf,
 } from '@senda/domain';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
@@ -14,6 +12,7 @@ import { raiseAlerts, retractAlertSource } from '../alerts/raiseAlert';
 import { reopenTask } from '../schedule/taskCompletion';
 import { toPatientReader } from '../sync/patientStatements';
 import type { PatientWrite } from '../sync/patientWrite';
+import { listMeasurementAlerts } from './alertRequests';
 import { loadProtocol } from './protocol';
 import { loadMeasurements, loadNearbyWeights, toMeasurement, updateMeasurements } from './records';
 
@@ -23,20 +22,6 @@ async function loadMeasurement(write: PatientWrite, id: string): Promise<Measure
     throw createNotFoundError('payload.measurementId');
   }
   return measurement;
-}
-
-async function raiseMeasurementAlerts(
-  write: PatientWrite,
-  measurements: Measurement[],
-  protocol: MeasurementProtocol,
-  weights: Measurement[] = [],
-): Promise<void> {
-  await raiseAlerts(
-    write,
-    measurements.flatMap(
-      measurement => createMeasurementAlert(measurement, protocol, weights) ?? [],
-    ),
-  );
 }
 
 export async function storeFollowUpAnswer(
@@ -51,11 +36,8 @@ export async function storeFollowUpAnswer(
   }
   const answeredMeasurement = answerFollowUp(measurement, payload.isUnwell);
   await updateMeasurements(write, [answeredMeasurement]);
-  await raiseMeasurementAlerts(
-    write,
-    [answeredMeasurement],
-    await loadProtocol(toPatientReader(write)),
-  );
+  const protocol = await loadProtocol(toPatientReader(write));
+  await raiseAlerts(write, listMeasurementAlerts([answeredMeasurement], protocol));
 }
 
 async function reopenMeasurementTask(write: PatientWrite, measurement: Measurement): Promise<void> {
@@ -101,5 +83,5 @@ export async function storeMeasurementRetraction(
     await retractAlertSource(write, weight.id);
   }
   // The mistaken weight may have hidden a smaller change in the opposite direction.
-  await raiseMeasurementAlerts(write, revisedWeights, protocol, storedWeights);
+  await raiseAlerts(write, listMeasurementAlerts(revisedWeights, protocol, storedWeights));
 }

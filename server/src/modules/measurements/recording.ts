@@ -1,7 +1,6 @@
 import {
   applyWeightRule,
   createMeasurement,
-  createMeasurementAlert,
   findMeasurementIssues,
   reviseLaterWeights,
   toMeasurementCompletion,
@@ -24,6 +23,7 @@ import {
   type WritePlan,
 } from '../sync/patientStatements';
 import type { PatientWrite } from '../sync/patientWrite';
+import { listMeasurementAlerts } from './alertRequests';
 import { createMeasurementInsert } from './bulkQueries';
 import { loadProtocol } from './protocol';
 import { loadNearbyWeights, updateMeasurements } from './records';
@@ -84,9 +84,7 @@ async function planRecording(
       ...(await planTaskCompletions(reader, measurements.map(toMeasurementCompletion))),
     ],
     revisedWeights,
-    alerts: [...measurements, ...revisedWeights].flatMap(
-      measurement => createMeasurementAlert(measurement, protocol, references) ?? [],
-    ),
+    alerts: listMeasurementAlerts([...measurements, ...revisedWeights], protocol, references),
   };
 }
 

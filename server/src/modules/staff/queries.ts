@@ -2,6 +2,7 @@ import type { Database } from '../../database/client';
 import { toLocalDate, toNullableInstant } from '../../database/conversions';
 import type { Prisma, Professional } from '../../generated/prisma/client';
 import { IS_IN_FOLLOW_UP } from '../patients/patientConditions';
+import { IS_ACTIVE_MEMBER } from './memberConditions';
 import type { Colleague, Cover, StaffMember } from './schemas';
 import { ACTIVE_PROFESSIONAL } from './staffing';
 
@@ -54,7 +55,7 @@ async function countSolePatients(
     WHERE p.centre_id = ${centreId}::uuid AND ${IS_IN_FOLLOW_UP} AND NOT EXISTS (
       SELECT FROM care_links other JOIN professionals member ON member.id = other.professional_id
       WHERE other.patient_id = link.patient_id AND other.professional_id <> link.professional_id
-        AND member.user_id IS NOT NULL AND member.deactivated_at IS NULL)
+        AND ${IS_ACTIVE_MEMBER})
     GROUP BY link.professional_id`;
   return new Map(rows.map(({ id, count }) => [id, count]));
 }

@@ -3,6 +3,7 @@ import type { Database } from '../../database/client';
 import { Prisma } from '../../generated/prisma/client';
 import { createNotFoundError } from '../../http/ApiError';
 import type { Services } from '../../services';
+import { IS_ACTIVE_MEMBER } from '../staff/memberConditions';
 
 /** The patient's row as it was when the write took its lock. */
 export interface LockedPatient {
@@ -40,7 +41,7 @@ export const RECIPIENT_COLUMNS = Prisma.sql`
   ARRAY(
     SELECT member.user_id::text
     FROM care_links JOIN professionals member ON member.id = professional_id
-    WHERE patient_id = p.id AND member.user_id IS NOT NULL AND member.deactivated_at IS NULL
+    WHERE patient_id = p.id AND ${IS_ACTIVE_MEMBER}
   ) AS "careTeamUserIds"`;
 
 /** The users who may receive this patient's events: the care team and the patient. */
